@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+export const STOCK_LEVELS = ['in_stock', 'low', 'out', 'unknown'];
+export const MEASURED_UNITS = ['ml', 'g', 'dose'];
+export const COUNTED_UNITS = [
+  'tablet',
+  'capsule',
+  'lozenge',
+  'sachet',
+  'suppository',
+  'pessary',
+  'patch',
+  'ampoule',
+  'syringe',
+  'pen',
+  'vial',
+  'bottle',
+  'tube',
+  'piece',
+];
+
+const cents = z.int().nonnegative();
+
+const packSize = {
+  size: z.number().positive(),
+  unit: z.string(),
+  content: z
+    .object({ amount: z.number().positive(), unit: z.string() })
+    .nullable()
+    .describe('What each unit holds, such as 2 ml in an ampoule'),
+};
+
+const availability = {
+  lowestPriceMinor: cents.nullable(),
+  pharmacyCount: z.int().nonnegative().describe('Pharmacies not out of stock'),
+};
+
+export const productSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  nameBg: z.string().nullable(),
+  substance: z.string(),
+  substanceBg: z.string().nullable(),
+  atcCode: z.string().nullable(),
+  form: z.string(),
+  formBg: z.string().nullable(),
+  strength: z.string(),
+  holder: z.string().nullable(),
+  rxRequired: z.boolean().describe('False when some pack needs none'),
+  registered: z.boolean(),
+  inCatalogue: z.boolean(),
+  ...availability,
+  cheapestPack: z.object({ id: z.string(), ...packSize }).nullable(),
+});
+
+export const packSchema = z.object({
+  id: z.string(),
+  productId: z.string(),
+  ...packSize,
+  rxRequired: z.boolean(),
+  nationalNumbers: z.array(z.string()),
+  ceilingMinor: cents.nullable(),
+  ceilingDate: z.iso.date().nullable(),
+  reimbursement: z.object({ minMinor: cents, maxMinor: cents }).nullable(),
+  ...availability,
+});
+
+export const offerSchema = z.object({
+  packId: z.string(),
+  pharmacyId: z.string(),
+  priceMinor: cents,
+  currency: z.string(),
+  stock: z.enum(STOCK_LEVELS),
+  updatedAt: z.iso.datetime(),
+});
