@@ -1,0 +1,19 @@
+import { catalogueRoutes } from './catalogue/routes.js';
+import { watchChanges } from './database/changes.js';
+import { createHttpServer } from './http/createHttpServer.js';
+import { healthRoutes } from './http/health.js';
+import { pharmacyRoutes } from './pharmacies/routes.js';
+
+const SUBJECTS = [healthRoutes, catalogueRoutes, pharmacyRoutes];
+
+/** Builds the API from its parts, without listening. Each subject takes the parts that it needs. */
+export const buildApp = async ({ env = {}, clock = Date, ...given }) => {
+  const parts = { env, clock, ...given };
+  const app = await createHttpServer(parts);
+  app.decorate('changes', await watchChanges(parts.db));
+  app.addHook('preClose', () => app.changes.close());
+  for (const subject of SUBJECTS) {
+    await app.register(subject, parts);
+  }
+  return app;
+};

@@ -1,0 +1,36 @@
+import { Command } from 'commander';
+import { openDatabase } from '../database/open.js';
+import { addMedicineCommands } from '../imports/medicines/commands.js';
+import { addPriceCommands } from '../imports/prices/commands.js';
+import { addListingCommands } from '../matching/commands.js';
+import { addPharmacyCommands } from '../pharmacies/commands.js';
+import { readDatabaseUrl } from '../settings.js';
+import { runProgram } from './runProgram.js';
+
+const withDatabase =
+  action =>
+  async (...args) => {
+    const db = await openDatabase(readDatabaseUrl(process.env));
+    try {
+      await action(db, ...args);
+    } finally {
+      await db.end();
+    }
+  };
+
+const program = new Command('catalogue').description(
+  "The operator's commands. They take DATABASE_URL.",
+);
+const importCommand = program
+  .command('import')
+  .description('read outside data into the catalogue');
+
+for (const addCommands of [
+  addMedicineCommands,
+  addPharmacyCommands,
+  addPriceCommands,
+  addListingCommands,
+]) {
+  addCommands({ program, importCommand, withDatabase });
+}
+await runProgram(() => program.parseAsync());

@@ -1,0 +1,24 @@
+import { groupBy } from '../collections.js';
+
+const totalAmount = ({ size, content }) => size * (content?.amount ?? 1);
+
+/** Every product with its register facts, and its packs from the smallest up. */
+export const loadProducts = async db => {
+  // One statement, so that products and packs come from one moment.
+  const { rows } = await db.query(
+    `SELECT id, null AS product_id, registered, facts FROM products
+     UNION ALL SELECT id, product_id, registered, facts FROM packs ORDER BY id`,
+  );
+  const rowsByProduct = groupBy(rows, row => row.product_id);
+  const recordOf = ({ id, registered, facts }) => ({
+    ...facts,
+    id,
+    registered,
+  });
+  return (rowsByProduct.get(null) ?? []).map(row => ({
+    ...recordOf(row),
+    packs: (rowsByProduct.get(row.id) ?? [])
+      .map(recordOf)
+      .sort((a, b) => totalAmount(a) - totalAmount(b) || a.size - b.size),
+  }));
+};

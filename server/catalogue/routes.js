@@ -1,0 +1,182 @@
+import {
+  offerSchema,
+  packSchema,
+  productSchema,
+} from '@neven/domain/records/catalogue';
+import { z } from 'zod';
+import { createMirror } from '../database/mirror.js';
+import { answers, idParams } from '../http/schemas.js';
+import { Refusal } from '../refusal.js';
+import { positiveInteger, readSettings } from '../settings.js';
+import { loadAvailability } from './availability.js';
+import { loadProducts } from './loadProducts.js';
+import { indexMedicines } from './medicineIndex.js';
+import { loadOffers } from './offers.js';
+import { packRecords, productRecord } from './records.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const MOST_RELATED = 50;
+const tags = ['Catalogue'];
+const productList = answers(z.array(productSchema));
+
+const searchQuery = z.object({
+  q: z.string().trim().min(2).max(100),
+  otc: z
+    .stringbool()
+    .default(false)
+    .describe('Only what needs no prescription'),
+  limit: z.coerce.number().int().min(1).max(100).default(30),
+});
+
+const byLowestPrice = (a, b) =>
+  (a.lowestPriceMinor ?? Number.MAX_VALUE) -
+  (b.lowestPriceMinor ?? Number.MAX_VALUE);
+
+const found = (record, what) => {
+  if (!record) {
+    throw new Refusal('not_found', `There is no such ${what}.`, 404);
+  }
+  return record;
+};
+
+export const catalogueRoutes = async (app, { db, clock, env }) => {
+  const { OFFER_MAX_AGE_DAYS } = readSettings(env, {
+    OFFER_MAX_AGE_DAYS: positiveInteger(14),
+  });
+  const oldestServed = () =>
+    new Date(clock.now() - OFFER_MAX_AGE_DAYS * DAY_MS);
+
+  const [medicines, availability] = await Promise.all([
+    createMirror(app, ['medicines'], async () =>
+      indexMedicines(await loadProducts(db)),
+    ),
+    createMirror(app, ['medicines', 'pharmacies', 'offers'], () =>
+      loadAvailability(db, oldestServed()),
+    ),
+  ]);
+  const currentAvailability = async () => {
+    if (availability.value.oldestOffer < oldestServed()) {
+      await availability.refresh();
+    }
+    return availability.value.byId;
+  };
+  const productOf = request =>
+    found(medicines.value.productsById.get(request.params.id), 'product');
+  const recordsOf = async products => {
+    const byId = await currentAvailability();
+    return products.map(product => productRecord(product, byId));
+  };
+
+  app.get(
+    '/products',
+    {
+      schema: {
+        tags,
+        summary: 'Search by brand or substance, in either script',
+        querystring: searchQuery,
+        response: productList,
+      },
+    },
+    async ({ query: { q, otc, limit } }) => {
+      const byId = await currentAvailability();
+      const reachOf = ({ id }) =>
+        byId.has(id) ? byId.get(id).pharmacyCount + 1 : 0;
+      return recordsOf(
+        medicines.value.search(q, {
+          limit,
+          reachOf,
+          accepts: product => !(otc && product.rxRequired),
+        }),
+      );
+    },
+  );
+
+  app.get(
+    '/products/:id',
+    {
+      schema: {
+        tags,
+        summary: 'One product',
+        params: idParams,
+        response: answers(productSchema),
+      },
+    },
+    async request =>
+      productRecord(productOf(request), await currentAvailability()),
+  );
+
+  app.get(
+    '/products/:id/packs',
+    {
+      schema: {
+        tags,
+        summary: "A product's pack sizes",
+        params: idParams,
+        response: answers(z.array(packSchema)),
+      },
+    },
+    async request =>
+      packRecords(productOf(request), await currentAvailability()),
+  );
+
+  app.get(
+    '/products/:id/alternatives',
+    {
+      schema: {
+        tags,
+        summary: 'The same ingredients, strength and form, cheapest first',
+        params: idParams,
+        response: productList,
+      },
+    },
+    async request =>
+      (await recordsOf(medicines.value.alternativesOf(productOf(request))))
+        .sort(byLowestPrice)
+        .slice(0, MOST_RELATED),
+  );
+
+  app.get(
+    '/products/:id/same-substance',
+    {
+      schema: {
+        tags,
+        summary:
+          'What is offered with the same ingredients, in any strength or form',
+        params: idParams,
+        response: productList,
+      },
+    },
+    async request => {
+      const product = productOf(request);
+      const alternatives = new Set(
+        medicines.value.alternativesOf(product).map(({ id }) => id),
+      );
+      return (await recordsOf(medicines.value.sameSubstanceAs(product)))
+        .filter(record => record.inCatalogue)
+        .sort(
+          (a, b) =>
+            alternatives.has(b.id) - alternatives.has(a.id) ||
+            byLowestPrice(a, b),
+        )
+        .slice(0, MOST_RELATED);
+    },
+  );
+
+  app.get(
+    '/packs/:id/offers',
+    {
+      schema: {
+        tags,
+        summary: "A pack's price and stock in each pharmacy",
+        params: idParams,
+        response: answers(z.array(offerSchema)),
+      },
+    },
+    request =>
+      loadOffers(
+        db,
+        found(medicines.value.packsById.get(request.params.id), 'pack').id,
+        oldestServed(),
+      ),
+  );
+};

@@ -1,0 +1,42 @@
+const RETRY_MS = 1000;
+
+/**
+ * A value held in memory, and loaded again when one of `subjects` changes. Readers keep the
+ * old value meanwhile, changes during a load share the next one, and a failed load is retried.
+ */
+export const createMirror = async (app, subjects, load) => {
+  let latest = Promise.resolve();
+  let waiting = null;
+  let retry;
+  let isClosed = false;
+
+  const mirror = {
+    value: null,
+    refresh: () => {
+      if (!waiting) {
+        waiting = latest.then(async () => {
+          waiting = null;
+          mirror.value = await load();
+        });
+        latest = waiting.catch(() => {});
+      }
+      return waiting;
+    },
+  };
+
+  const keepUp = () =>
+    mirror.refresh().catch(err => {
+      app.log.error({ err }, `reloading ${subjects[0]} failed`);
+      clearTimeout(retry);
+      retry = isClosed ? undefined : setTimeout(keepUp, RETRY_MS);
+    });
+
+  subjects.forEach(subject => app.changes.on(subject, keepUp));
+  app.addHook('onClose', async () => {
+    isClosed = true;
+    clearTimeout(retry);
+    await latest;
+  });
+  await mirror.refresh();
+  return mirror;
+};

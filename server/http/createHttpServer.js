@@ -1,0 +1,57 @@
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import {
+  jsonSchemaTransform,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { positiveInteger, readSettings } from '../settings.js';
+import { sendError, sendNotFound } from './errors.js';
+import { loggerOptions } from './logging.js';
+
+const SETTINGS = {
+  // A carrier puts thousands of phones behind one address.
+  RATE_LIMIT_PER_MINUTE: positiveInteger(12000),
+  TRUSTED_PROXIES: z.string().optional(),
+};
+
+/** Fastify with what every route shares: validation, errors, headers, limits, compression and OpenAPI. */
+export const createHttpServer = async ({ env, logStream }) => {
+  const settings = readSettings(env, SETTINGS);
+  const app = Fastify({
+    logger: logStream ? loggerOptions(logStream) : false,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    frameworkErrors: sendError,
+    // Subjects load their data as they register.
+    pluginTimeout: 0,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  // Answers are held to their schemas by tests, not on every request.
+  app.setSerializerCompiler(() => value => JSON.stringify(value));
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(sendNotFound);
+
+  await app.register(helmet);
+  await app.register(rateLimit, {
+    max: settings.RATE_LIMIT_PER_MINUTE,
+    timeWindow: 60000,
+  });
+  await app.register(etag, { weak: true });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  await app.register(swagger, {
+    openapi: { info: { title: 'Невен API', version: '1' } },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, async () =>
+    app.swagger(),
+  );
+  return app;
+};

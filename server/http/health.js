@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { Refusal } from '../refusal.js';
+import { answers } from './schemas.js';
+
+const optionsFor = summary => ({
+  config: { rateLimit: false },
+  schema: {
+    tags: ['Operations'],
+    summary,
+    response: answers(z.object({ status: z.literal('ok') })),
+  },
+});
+
+export const healthRoutes = async (app, { db }) => {
+  app.get('/health', optionsFor('The process answers'), async () => ({
+    status: 'ok',
+  }));
+
+  app.get('/health/ready', optionsFor('The database answers too'), async () => {
+    await db.query('SELECT 1').catch(() => {
+      throw new Refusal('database_down', 'The database does not answer.', 503);
+    });
+    return { status: 'ok' };
+  });
+};

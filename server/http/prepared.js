@@ -1,0 +1,25 @@
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+
+/** An answer that is serialised, compressed and tagged once, for many requests. */
+export const prepareJson = async value => {
+  const plain = Buffer.from(JSON.stringify(value));
+  return {
+    plain,
+    gzipped: await promisify(gzip)(plain),
+    etag: `W/"${hash('sha1', plain, 'base64url')}"`,
+  };
+};
+
+/** For routes with `compress: false`. The ETag plugin turns a known tag into a 304. */
+export const sendPrepared = (reply, { plain, gzipped, etag }) => {
+  reply
+    .type('application/json; charset=utf-8')
+    .headers({ etag, vary: 'accept-encoding' });
+  return /\bgzip\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(
+    reply.request.headers['accept-encoding'],
+  )
+    ? reply.header('content-encoding', 'gzip').send(gzipped)
+    : reply.send(plain);
+};

@@ -1,0 +1,96 @@
+import { announceChange } from '../../database/changes.js';
+import { inTransaction, lock } from '../../database/transaction.js';
+import { upsertRows } from '../../database/upsert.js';
+import { rematchListings } from '../../matching/listings.js';
+import { strengthKey } from '../../medicines/quantities.js';
+import { createReport } from '../report.js';
+import { assignIds } from './assignIds.js';
+import { buildProducts } from './buildProducts.js';
+import { readRegister } from './readRegister.js';
+
+const nationalKeys = pack =>
+  pack.facts.nationalNumbers.map(number => `national:${number}`);
+
+const saveRecords = async (client, table, records, keyKinds) => {
+  const { rows: stored } = await client.query(
+    `SELECT id, identity_keys FROM ${table} ORDER BY registered DESC, id`,
+  );
+  const identified = assignIds(records, stored, keyKinds);
+  await upsertRows(
+    client,
+    table,
+    ['id'],
+    identified.map(({ id, keys, facts, columns }) => ({
+      id,
+      identity_keys: keys,
+      registered: true,
+      facts,
+      ...columns,
+    })),
+  );
+  await client.query(
+    `UPDATE ${table} SET registered = false WHERE registered AND id NOT IN (SELECT unnest($1::text[]))`,
+    [identified.map(({ id }) => id)],
+  );
+  return identified;
+};
+
+const rebuildCatalogue = async client => {
+  const { rows: registers } = await client.query(
+    'SELECT kind, edition, entries FROM registers ORDER BY kind',
+  );
+  const products = await saveRecords(
+    client,
+    'products',
+    buildProducts(registers).map(product => ({
+      ...product,
+      keys: [
+        `signature:${product.signature}`,
+        ...product.packs.flatMap(nationalKeys),
+        ...product.registrations.map(
+          number =>
+            `registration:${number}|${strengthKey(product.facts.strength)}`,
+        ),
+      ],
+    })),
+    ['signature', 'national', 'registration'],
+  );
+  const packs = await saveRecords(
+    client,
+    'packs',
+    products.flatMap(product =>
+      product.packs.map(pack => ({
+        ...pack,
+        keys: [`size:${product.id}|${pack.sizeKey}`, ...nationalKeys(pack)],
+        columns: { product_id: product.id },
+      })),
+    ),
+    ['size', 'national'],
+  );
+  return { products: products.length, packs: packs.length };
+};
+
+/** Replaces one register's edition, and derives the catalogue again from all of them. */
+export const importMedicines = async (db, file) => {
+  const report = createReport(file);
+  const { kind, edition, entries } = await readRegister(file, report);
+  return inTransaction(db, async client => {
+    await lock(client, 'medicines');
+    const { rowCount } = await client.query(
+      `INSERT INTO registers (kind, edition, entries) VALUES ($1, $2, $3)
+       ON CONFLICT (kind) DO UPDATE SET edition = $2, entries = $3, imported_at = clock_timestamp()
+       WHERE (registers.edition > $2) IS NOT TRUE`,
+      [kind, edition, JSON.stringify(entries)],
+    );
+    if (rowCount === 0) {
+      return {
+        ...report,
+        skipped: 'a newer edition of this register is already imported',
+      };
+    }
+    const totals = await rebuildCatalogue(client);
+    await rematchListings(client);
+    await announceChange(client, 'medicines');
+    return { ...report, counts: { rows: entries.length }, totals };
+  });
+};

@@ -1,0 +1,68 @@
+import { announceChange } from '../database/changes.js';
+import { inTransaction } from '../database/transaction.js';
+import { upsertRows } from '../database/upsert.js';
+import { Refusal } from '../refusal.js';
+import { readEkatte, readPosition } from './places.js';
+import {
+  createReport,
+  describeEmptiness,
+  readRow,
+  RowFault,
+} from './report.js';
+import { readTable } from './tables/readTable.js';
+
+const COLUMNS = {
+  ekatte: { label: 'ekatte', heading: /^(ekatte|екатте)$/ },
+  name: { label: 'name', heading: /^(name|име|наименование)$/ },
+  geo: { label: 'geo', heading: /^geo$/ },
+  village: { heading: /^(village|село)$/, optional: true },
+  municipality: { heading: /^(municipality|община)$/, optional: true },
+  province: { heading: /^(province|област)$/, optional: true },
+};
+
+const readSettlement = ({
+  ekatte,
+  name,
+  geo,
+  village,
+  municipality,
+  province,
+}) => {
+  if (!name) {
+    throw new RowFault('the name is empty');
+  }
+  const [lng, lat = ''] = geo.split(',');
+  return {
+    ekatte: readEkatte(ekatte),
+    name,
+    is_town: village === '0',
+    municipality,
+    province,
+    ...readPosition(lat, lng),
+  };
+};
+
+export const importSettlements = async (db, file) => {
+  const report = createReport(file);
+  const settlements = new Map();
+  for await (const row of readTable(file, COLUMNS)) {
+    const settlement = readRow(report, row, readSettlement);
+    if (settlement) {
+      settlements.set(settlement.ekatte, settlement);
+    }
+  }
+  if (settlements.size === 0) {
+    throw new Refusal('no_rows', describeEmptiness(report));
+  }
+  await inTransaction(db, async client => {
+    await upsertRows(
+      client,
+      'settlements',
+      ['ekatte'],
+      [...settlements.values()],
+    );
+    await announceChange(client, 'pharmacies');
+  });
+  report.counts = { settlements: settlements.size };
+  return report;
+};

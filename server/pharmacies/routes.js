@@ -1,0 +1,55 @@
+import { pharmacySchema } from '@neven/domain/records/pharmacy';
+import { z } from 'zod';
+import { createMirror } from '../database/mirror.js';
+import { prepareJson, sendPrepared } from '../http/prepared.js';
+import { answers } from '../http/schemas.js';
+import { loadPharmacies } from './loadPharmacies.js';
+
+const bboxSchema = z
+  .string()
+  .regex(
+    /^ *-?\d+(\.\d+)? *(, *-?\d+(\.\d+)? *){3}$/,
+    'must be west,south,east,north',
+  )
+  .transform(text => text.split(',').map(Number))
+  .refine(
+    ([west, south, east, north]) => west <= east && south <= north,
+    'must be west,south,east,north',
+  );
+
+export const pharmacyRoutes = async (app, { db }) => {
+  const directory = await createMirror(app, ['pharmacies'], async () => {
+    const pharmacies = await loadPharmacies(db);
+    return { pharmacies, country: await prepareJson(pharmacies) };
+  });
+
+  app.get(
+    '/pharmacies',
+    {
+      schema: {
+        tags: ['Pharmacies'],
+        summary: 'The pharmacies in an area, or in the whole country',
+        querystring: z.object({ bbox: bboxSchema.optional() }),
+        response: answers(z.array(pharmacySchema)),
+      },
+      compress: false,
+    },
+    async (request, reply) => {
+      const { pharmacies, country } = directory.value;
+      if (!request.query.bbox) {
+        return sendPrepared(reply, country);
+      }
+      const [west, south, east, north] = request.query.bbox;
+      const inside = pharmacies.filter(
+        ({ lat, lng }) =>
+          lng >= west && lng <= east && lat >= south && lat <= north,
+      );
+      return sendPrepared(
+        reply,
+        inside.length === pharmacies.length
+          ? country
+          : await prepareJson(inside),
+      );
+    },
+  );
+};
