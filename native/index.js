@@ -1,0 +1,11 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createLocation } from './location';
+import { createNetwork } from './network';
+
+/** The services of `src/services`, on a phone. `settings` are those of `.env`. */
+export const createPhoneServices = settings => ({
+  apiUrl: settings.API_URL,
+  keyValueStore: createAsyncStorage('neven'),
+  network: createNetwork(settings.API_URL),
+  location: createLocation(),
+});

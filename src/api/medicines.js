@@ -1,0 +1,39 @@
+import {
+  offerSchema,
+  packSchema,
+  productSchema,
+} from '@neven/domain/records/catalogue';
+import { backend } from './backend';
+import { cachedQuery } from './cachedQuery';
+
+const products = productSchema.array();
+
+export const {
+  searchProducts,
+  getProduct,
+  getPacks,
+  getAlternatives,
+  getSameSubstance,
+  getOffers,
+} = backend.injectEndpoints({
+  endpoints: build => ({
+    searchProducts: build.query(
+      cachedQuery(products, params => ({ url: '/products', params })),
+    ),
+    getProduct: build.query(
+      cachedQuery(productSchema, id => ({ url: `/products/${id}` })),
+    ),
+    getPacks: build.query(
+      cachedQuery(packSchema.array(), id => ({ url: `/products/${id}/packs` })),
+    ),
+    getAlternatives: build.query(
+      cachedQuery(products, id => ({ url: `/products/${id}/alternatives` })),
+    ),
+    getSameSubstance: build.query(
+      cachedQuery(products, id => ({ url: `/products/${id}/same-substance` })),
+    ),
+    getOffers: build.query(
+      cachedQuery(offerSchema.array(), id => ({ url: `/packs/${id}/offers` })),
+    ),
+  }),
+}).endpoints;

@@ -1,0 +1,51 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { colors } from '../../styles/colors';
+import { layout, radius, space } from '../../styles/layout';
+import GlyphButton from '../GlyphButton';
+import Glyph from '../icons/Glyph';
+import { inputStyle } from './inputStyle';
+
+const SearchField = ({ label, value, onChangeText, style, ...inputProps }) => {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.field, style]}>
+      <Glyph name="magnify" size={22} color={colors.secondary} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.secondary}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={100}
+        style={styles.input}
+        {...inputProps}
+      />
+      {value ? (
+        <GlyphButton
+          icon="close-circle"
+          size={20}
+          color={colors.secondary}
+          label={t('common.clear')}
+          onPress={() => onChangeText('')}
+        />
+      ) : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: {
+    ...layout.row,
+    paddingLeft: space.m,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  input: { ...inputStyle, minHeight: 48 },
+});
+
+export default SearchField;

@@ -1,0 +1,68 @@
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { colors } from '../../styles/colors';
+import { radius, space } from '../../styles/layout';
+import ActionButton from '../ActionButton';
+import Typography from '../Typography';
+
+/** Asks before something that can't be taken back. `confirm` holds an ActionButton's props. */
+const QuestionDialog = ({
+  isOpen,
+  title,
+  text,
+  confirm,
+  cancelTitle,
+  onCancel,
+  children,
+}) => {
+  const { t } = useTranslation();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={isOpen}
+      onRequestClose={onCancel}
+    >
+      <View style={styles.scrim}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.dialog}
+          contentContainerStyle={styles.content}
+        >
+          <Typography kind="heading" role="heading">
+            {title}
+          </Typography>
+          {text ? (
+            <Typography color={colors.secondary}>{text}</Typography>
+          ) : null}
+          {children}
+          <ActionButton {...confirm} />
+          <ActionButton
+            look="plain"
+            title={cancelTitle ?? t('common.cancel')}
+            onPress={onCancel}
+          />
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: space.xl,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    flexGrow: 0,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: space.m, padding: space.xl, paddingBottom: space.m },
+});
+
+export default QuestionDialog;

@@ -1,0 +1,19 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { getAllPharmacies } from '../api/pharmacies';
+import { useAnswer } from './useAnswer';
+
+const REFRESH_AFTER_SECONDS = 60 * 60;
+
+const indexById = weakMapMemoize(
+  (pharmacies = []) =>
+    new Map(pharmacies.map(pharmacy => [pharmacy.id, pharmacy])),
+);
+
+/** The country's pharmacies, as `useAnswer` gives them, and `byId`. */
+export const usePharmacyDirectory = () => {
+  const answer = useAnswer(getAllPharmacies, undefined, {
+    refetchOnMountOrArgChange: REFRESH_AFTER_SECONDS,
+    refetchOnFocus: false,
+  });
+  return { ...answer, byId: indexById(answer.value) };
+};

@@ -1,0 +1,6 @@
+export default {
+  common: require('./common.json'),
+  units: require('./units.json'),
+  medicines: require('./medicines.json'),
+  more: require('./more.json'),
+};

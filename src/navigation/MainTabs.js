@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { KEEPERS, SCREENS } from '../screens';
+import { colors } from '../styles/colors';
+import { layout } from '../styles/layout';
+import TabStrip from './TabStrip';
+import { TABS } from './tabs';
+
+const Tabs = createBottomTabNavigator();
+const Stack = createStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.brand,
+    background: colors.background,
+  },
+};
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: layout.fill };
+const KEEP_PAGE_TITLE = { enabled: false };
+
+// Every tab can open every screen, so Back always returns to where the user came from.
+const TabStack = ({ route }) => (
+  <Stack.Navigator
+    initialRouteName={TABS.find(({ name }) => name === route.name).firstScreen}
+    screenOptions={SCREEN_OPTIONS}
+  >
+    {Object.entries(SCREENS).map(([name, getComponent]) => (
+      <Stack.Screen key={name} name={name} getComponent={getComponent} />
+    ))}
+  </Stack.Navigator>
+);
+
+const renderTabStrip = props => <TabStrip {...props} />;
+
+const MainTabs = () => {
+  const [isReady, setIsReady] = useState(false);
+  return (
+    <NavigationContainer
+      theme={THEME}
+      documentTitle={KEEP_PAGE_TITLE}
+      onReady={() => setIsReady(true)}
+    >
+      <Tabs.Navigator tabBar={renderTabStrip} screenOptions={SCREEN_OPTIONS}>
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} component={TabStack} />
+        ))}
+      </Tabs.Navigator>
+      {isReady && KEEPERS.map((Keeper, at) => <Keeper key={at} />)}
+    </NavigationContainer>
+  );
+};
+
+export default MainTabs;

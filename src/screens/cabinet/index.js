@@ -1,0 +1,3 @@
+export const screens = {
+  Cabinet: () => require('./CabinetScreen').default,
+};

@@ -1,0 +1,13 @@
+import * as cabinet from './cabinet';
+import * as lab from './lab';
+import * as map from './map';
+import * as medicines from './medicines';
+import * as more from './more';
+
+const AREAS = [map, medicines, cabinet, lab, more];
+
+/** Each route's name, with a function that loads its screen when first shown. */
+export const SCREENS = Object.assign({}, ...AREAS.map(area => area.screens));
+
+/** Components that draw nothing, and keep something up to date while the app runs. */
+export const KEEPERS = AREAS.flatMap(area => area.keepers ?? []);

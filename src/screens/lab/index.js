@@ -1,0 +1,3 @@
+export const screens = {
+  Lab: () => require('./LabScreen').default,
+};

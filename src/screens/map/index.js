@@ -1,0 +1,3 @@
+export const screens = {
+  Map: () => require('./MapScreen').default,
+};

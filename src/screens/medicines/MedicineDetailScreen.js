@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { getPacks, getProduct } from '../../api/medicines';
+import Pending from '../../components/Pending';
+import ScreenFrame from '../../components/ScreenFrame';
+import { useAnswer } from '../../hooks/useAnswer';
+import MedicineOverview from './components/MedicineOverview';
+
+/** Route params: `productId`, and optionally the `packId` to show first. */
+const MedicineDetailScreen = ({ route: { params } }) => {
+  const { t } = useTranslation();
+  const product = useAnswer(getProduct, params.productId);
+  const packs = useAnswer(getPacks, params.productId);
+
+  if (!product.value || !packs.value) {
+    return (
+      <ScreenFrame scrolls title={t('medicines.detail')}>
+        <Pending answers={[product, packs]} />
+      </ScreenFrame>
+    );
+  }
+  return (
+    <MedicineOverview
+      key={params.productId}
+      product={product.value}
+      packs={packs.value}
+      firstPackId={params.packId}
+      answers={[product, packs]}
+    />
+  );
+};
+
+export default MedicineDetailScreen;

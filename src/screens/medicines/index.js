@@ -1,0 +1,4 @@
+export const screens = {
+  MedicineSearch: () => require('./MedicineSearchScreen').default,
+  MedicineDetail: () => require('./MedicineDetailScreen').default,
+};

@@ -1,0 +1,3 @@
+export const screens = {
+  More: () => require('./MoreScreen').default,
+};

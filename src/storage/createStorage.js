@@ -1,0 +1,38 @@
+import { createRecordStore } from './records';
+import { createResponseCache } from './responseCache';
+
+/** The app's one way to the phone's storage. */
+export const createStorage = keyValueStore => {
+  const cache = createResponseCache(keyValueStore);
+  const records = createRecordStore(keyValueStore, cache.clear);
+
+  // One operation at a time, in the order asked, so that none sees half of another.
+  let last = Promise.resolve();
+  const inTurn =
+    operation =>
+    (...args) => {
+      const result = last.then(() => operation(...args));
+      last = result.catch(() => {});
+      return result;
+    };
+
+  const storage = {
+    loadRecords: inTurn(records.load),
+    saveRecords: inTurn(records.save),
+    removeRecords: inTurn(records.remove),
+    // A cache that fails is only a cache that misses.
+    readCached: inTurn(key => cache.read(key).catch(() => null)),
+    writeCached: inTurn((...args) => cache.write(...args).catch(() => {})),
+
+    /** Work that began under another count must not write: the user has deleted everything since. */
+    eraseCount: 0,
+    eraseAll: () => {
+      storage.eraseCount += 1;
+      return inTurn(async () => {
+        await cache.clear();
+        await keyValueStore.clear();
+      })();
+    },
+  };
+  return storage;
+};
