@@ -24,6 +24,9 @@ export const readSettings = (env, shape) => {
 export const positiveInteger = fallback =>
   z.coerce.number().int().positive().default(fallback);
 
+export const portNumber = fallback =>
+  z.coerce.number().int().min(0).max(65535).default(fallback);
+
 export const readDatabaseUrl = env =>
   readSettings(env, {
     DATABASE_URL: z.string({

@@ -8,6 +8,9 @@ const describeFailure = error => {
   if (error instanceof pg.DatabaseError) {
     return `PostgreSQL answered: ${error.message}`;
   }
+  if (error.code === 'EADDRINUSE') {
+    return `Port ${error.port} is in use. Free it, or set another.`;
+  }
   return ['ECONNREFUSED', 'ENOTFOUND'].includes(error.code)
     ? 'PostgreSQL does not answer. Start it, or correct DATABASE_URL.'
     : error;

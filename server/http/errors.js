@@ -15,23 +15,19 @@ export const sendError = (error, request, reply) => {
       .send({ code: error.code, message: error.message });
   }
   if (error.statusCode >= 400 && error.statusCode < 500) {
-    return reply
-      .code(error.statusCode)
-      .send({
-        code: CODES[error.statusCode] ?? 'bad_request',
-        message: error.message,
-      });
+    return reply.code(error.statusCode).send({
+      code: CODES[error.statusCode] ?? 'bad_request',
+      message: error.message,
+    });
   }
   request.log.error(
     { err: error, route: request.routeOptions.url },
     'request failed',
   );
-  return reply
-    .code(500)
-    .send({
-      code: 'server_error',
-      message: 'Something went wrong on our side.',
-    });
+  return reply.code(500).send({
+    code: 'server_error',
+    message: 'Something went wrong on our side.',
+  });
 };
 
 export const sendNotFound = (request, reply) =>

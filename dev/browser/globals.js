@@ -1,0 +1,2 @@
+// React Native's libraries expect this name.
+window.global = window;

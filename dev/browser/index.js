@@ -1,0 +1,14 @@
+import './globals';
+import { AppRegistry } from 'react-native';
+import { registerApp } from '../../App';
+import { name as appName } from '../../app.json';
+import { createBrowserServices } from './services';
+
+registerApp(createBrowserServices());
+
+// A phone has its fonts from the start, and keeps them offline.
+Promise.all(Array.from(document.fonts, font => font.load())).then(() =>
+  AppRegistry.runApplication(appName, {
+    rootTag: document.getElementById('root'),
+  }),
+);

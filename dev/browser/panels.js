@@ -1,0 +1,25 @@
+const frame = window.parent.document;
+
+const element = (tag, properties) =>
+  Object.assign(frame.createElement(tag), properties);
+
+/**
+ * Shows beside the phone's frame what a phone would show outside the app. Each line is a text,
+ * or a `{title, onPress}` button. It replaces the panel with the same title.
+ */
+export const showPanel = (title, lines) => {
+  const id = `panel-${title}`;
+  const panel =
+    frame.getElementById(id) ?? element('section', { id, ariaLabel: title });
+  panel.replaceChildren(
+    element('h2', { textContent: title }),
+    ...lines.map(line =>
+      line.onPress
+        ? element('button', { textContent: line.title, onclick: line.onPress })
+        : element('p', { textContent: line }),
+    ),
+  );
+  if (!panel.isConnected) {
+    frame.getElementById('panels')?.append(panel);
+  }
+};

@@ -1,0 +1,5 @@
+import catalogue from './catalogue.js';
+import pharmacies from './pharmacies.js';
+
+/** Each answer under its method and OpenAPI path. */
+export const ANSWERS = { ...catalogue, ...pharmacies };

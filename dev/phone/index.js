@@ -1,0 +1,10 @@
+import { Platform } from 'react-native';
+import Config from 'react-native-config';
+import { registerApp } from '../../App';
+import { createPhoneServices } from '../../native';
+
+// The Android emulator's name for the computer that it runs on.
+const HOST = Platform.OS === 'android' ? '10.0.2.2' : 'localhost';
+const apiUrl = Config.DEV_API_URL || `http://${HOST}:3000`;
+
+registerApp(createPhoneServices({ ...Config, API_URL: apiUrl }));
