@@ -22,13 +22,11 @@ export const readHours = text => {
       { length: ((DAYS.indexOf(last) - DAYS.indexOf(first) + 7) % 7) + 1 },
       (_, step) => (DAYS.indexOf(first) + step) % 7,
     ).flatMap(day =>
-      ranges
-        .split(',')
-        .map(range => ({
-          day,
-          open: range.slice(0, 5),
-          close: range.slice(6),
-        })),
+      ranges.split(',').map(range => ({
+        day,
+        open: range.slice(0, 5),
+        close: range.slice(6),
+      })),
     ),
   );
   return { is24h: false, hours };
