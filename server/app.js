@@ -2,6 +2,7 @@ import { catalogueRoutes } from './catalogue/routes.js';
 import { watchChanges } from './database/changes.js';
 import { createHttpServer } from './http/createHttpServer.js';
 import { healthRoutes } from './http/health.js';
+import { createJobs } from './jobs.js';
 import { pharmacyRoutes } from './pharmacies/routes.js';
 
 const SUBJECTS = [healthRoutes, catalogueRoutes, pharmacyRoutes];
@@ -12,6 +13,8 @@ export const buildApp = async ({ env = {}, clock = Date, ...given }) => {
   const app = await createHttpServer(parts);
   app.decorate('changes', await watchChanges(parts.db));
   app.addHook('preClose', () => app.changes.close());
+  app.decorate('jobs', createJobs(parts.db, app.log));
+  app.addHook('preClose', () => app.jobs.close());
   for (const subject of SUBJECTS) {
     await app.register(subject, parts);
   }
