@@ -61,7 +61,7 @@ export const importSettlements = async (db, file) => {
       ['ekatte'],
       [...settlements.values()],
     );
-    await announceChange(client, 'pharmacies');
+    await announceChange(client, 'settlements');
   });
   report.counts = { settlements: settlements.size };
   return report;

@@ -1,9 +1,11 @@
 import { pharmacySchema } from '@neven/domain/records/pharmacy';
+import { settlementSchema } from '@neven/domain/records/settlement';
 import { z } from 'zod';
 import { createMirror } from '../database/mirror.js';
 import { prepareJson, sendPrepared } from '../http/prepared.js';
 import { answers } from '../http/schemas.js';
 import { loadPharmacies } from './loadPharmacies.js';
+import { loadSettlements } from './loadSettlements.js';
 
 const bboxSchema = z
   .string()
@@ -22,6 +24,23 @@ export const pharmacyRoutes = async (app, { db }) => {
     const pharmacies = await loadPharmacies(db);
     return { pharmacies, country: await prepareJson(pharmacies) };
   });
+
+  const settlements = await createMirror(app, ['settlements'], async () =>
+    prepareJson(await loadSettlements(db)),
+  );
+
+  app.get(
+    '/settlements',
+    {
+      schema: {
+        tags: ['Pharmacies'],
+        summary: "The country's towns and villages",
+        response: answers(z.array(settlementSchema)),
+      },
+      compress: false,
+    },
+    (request, reply) => sendPrepared(reply, settlements.value),
+  );
 
   app.get(
     '/pharmacies',

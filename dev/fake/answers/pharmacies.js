@@ -35,4 +35,22 @@ const mint = {
   greenRx: false,
 };
 
-export default { 'GET /pharmacies': [linden, mint] };
+const settlements = [
+  ['68134', 'София', true, 'Столична', 'София (столица)', 42.6977, 23.3219],
+  ['56784', 'Пловдив', true, 'Пловдив', 'Пловдив', 42.1421, 24.7499],
+  ['10135', 'Варна', true, 'Варна', 'Варна', 43.2074, 27.9147],
+  ['04234', 'Бистрица', false, 'Столична', 'София (столица)', 42.585, 23.3594],
+].map(([ekatte, name, isTown, municipality, province, lat, lng]) => ({
+  ekatte,
+  name,
+  isTown,
+  municipality,
+  province,
+  lat,
+  lng,
+}));
+
+export default {
+  'GET /pharmacies': [linden, mint],
+  'GET /settlements': settlements,
+};

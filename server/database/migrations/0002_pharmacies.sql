@@ -24,7 +24,11 @@ CREATE TABLE pharmacies (
   is_24h boolean NOT NULL DEFAULT false,
   nhif_contract boolean,
   green_rx boolean,
-  updated_at timestamptz NOT NULL DEFAULT now()
+  created_at timestamptz NOT NULL DEFAULT now(),
+  updated_at timestamptz NOT NULL DEFAULT now(),
+  -- When a pharmacy that had other hours began to work round the clock.
+  became_24h_at timestamptz,
+  retired_at timestamptz
 );
 CREATE INDEX ON pharmacies (eik);
 
