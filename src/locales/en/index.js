@@ -2,5 +2,6 @@ export default {
   common: require('./common.json'),
   units: require('./units.json'),
   medicines: require('./medicines.json'),
+  household: require('./household.json'),
   more: require('./more.json'),
 };

@@ -1,4 +1,5 @@
 import * as basics from './basics';
+import * as household from './household';
 
 /** Every stored collection. The store, backup and deletion all work from this list. */
-export const COLLECTIONS = [basics].flatMap(Object.values);
+export const COLLECTIONS = [basics, household].flatMap(Object.values);
