@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createCrashes } from './crashes';
 import { createLocation } from './location';
 import { createNetwork } from './network';
 
@@ -8,4 +9,5 @@ export const createPhoneServices = settings => ({
   keyValueStore: createAsyncStorage('neven'),
   network: createNetwork(settings.API_URL),
   location: createLocation(),
+  crashes: createCrashes(),
 });

@@ -4,8 +4,10 @@ import { createHttpServer } from './http/createHttpServer.js';
 import { healthRoutes } from './http/health.js';
 import { createJobs } from './jobs.js';
 import { pharmacyRoutes } from './pharmacies/routes.js';
+import { usageRoutes } from './usage/routes.js';
+import { createSearchCounts } from './usage/searchCounts.js';
 
-const SUBJECTS = [healthRoutes, catalogueRoutes, pharmacyRoutes];
+const SUBJECTS = [healthRoutes, catalogueRoutes, pharmacyRoutes, usageRoutes];
 
 /** Builds the API from its parts, without listening. Each subject takes the parts that it needs. */
 export const buildApp = async ({ env = {}, clock = Date, ...given }) => {
@@ -15,6 +17,7 @@ export const buildApp = async ({ env = {}, clock = Date, ...given }) => {
   app.addHook('preClose', () => app.changes.close());
   app.decorate('jobs', createJobs(parts.db, app.log));
   app.addHook('preClose', () => app.jobs.close());
+  app.decorate('searchCounts', createSearchCounts(parts));
   for (const subject of SUBJECTS) {
     await app.register(subject, parts);
   }

@@ -5,6 +5,7 @@ import { addPriceCommands } from '../imports/prices/commands.js';
 import { addListingCommands } from '../matching/commands.js';
 import { addPharmacyCommands } from '../pharmacies/commands.js';
 import { readDatabaseUrl } from '../settings.js';
+import { addUsageCommands } from '../usage/commands.js';
 import { runProgram } from './runProgram.js';
 
 const withDatabase =
@@ -30,6 +31,7 @@ for (const addCommands of [
   addPharmacyCommands,
   addPriceCommands,
   addListingCommands,
+  addUsageCommands,
 ]) {
   addCommands({ program, importCommand, withDatabase });
 }

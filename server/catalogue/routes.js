@@ -25,6 +25,11 @@ const searchQuery = z.object({
     .stringbool()
     .default(false)
     .describe('Only what needs no prescription'),
+  atc: z
+    .string()
+    .regex(/^[A-Z]\w{0,6}(,[A-Z]\w{0,6}){0,9}$/)
+    .optional()
+    .describe('Only these ATC groups, such as R02,A01AD'),
   limit: z.coerce.number().int().min(1).max(100).default(30),
 });
 
@@ -77,17 +82,21 @@ export const catalogueRoutes = async (app, { db, clock, env }) => {
         response: productList,
       },
     },
-    async ({ query: { q, otc, limit } }) => {
+    async ({ query: { q, otc, atc, limit } }) => {
       const byId = await currentAvailability();
       const reachOf = ({ id }) =>
         byId.has(id) ? byId.get(id).pharmacyCount + 1 : 0;
-      return recordsOf(
-        medicines.value.search(q, {
-          limit,
-          reachOf,
-          accepts: product => !(otc && product.rxRequired),
-        }),
-      );
+      const groups = atc?.split(',');
+      const products = medicines.value.search(q, {
+        limit,
+        reachOf,
+        accepts: ({ rxRequired, atcCode }) =>
+          !(otc && rxRequired) &&
+          (!groups || groups.some(group => atcCode?.startsWith(group))),
+      });
+      // What a filter hid is not missing from the catalogue.
+      app.searchCounts.count(q, products.length === 0 && !otc && !atc);
+      return recordsOf(products);
     },
   );
 

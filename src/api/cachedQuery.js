@@ -1,10 +1,6 @@
-const SLOW_MS = 4000;
+import { withinMs } from '../utils/withinMs';
 
-const withinMs = (ms, promise) =>
-  new Promise(resolve => {
-    const timer = setTimeout(resolve, ms, null);
-    promise.then(resolve).finally(() => clearTimeout(timer));
-  });
+const SLOW_MS = 4000;
 
 /**
  * A query whose last answer is kept on the phone, and stands in when the API is slow, unreachable
