@@ -1,5 +1,6 @@
 import { catalogueRoutes } from './catalogue/routes.js';
 import { watchChanges } from './database/changes.js';
+import { entitlementRoutes } from './entitlement/routes.js';
 import { createHttpServer } from './http/createHttpServer.js';
 import { healthRoutes } from './http/health.js';
 import { createJobs } from './jobs.js';
@@ -7,7 +8,13 @@ import { pharmacyRoutes } from './pharmacies/routes.js';
 import { usageRoutes } from './usage/routes.js';
 import { createSearchCounts } from './usage/searchCounts.js';
 
-const SUBJECTS = [healthRoutes, catalogueRoutes, pharmacyRoutes, usageRoutes];
+const SUBJECTS = [
+  healthRoutes,
+  catalogueRoutes,
+  pharmacyRoutes,
+  usageRoutes,
+  entitlementRoutes,
+];
 
 /** Builds the API from its parts, without listening. Each subject takes the parts that it needs. */
 export const buildApp = async ({ env = {}, clock = Date, ...given }) => {

@@ -1,7 +1,8 @@
 import { buildApp } from '../../server/app.js';
+import { startSandboxStore } from '../store/sandboxChecker.js';
 
 /** Each gives `{parts, env, routes, close}`, all optional: what it hands the server, and its own pages. */
-const STAND_INS = {};
+const STAND_INS = { store: startSandboxStore };
 
 /** The real API with stand-ins for the services outside it. Tests find those in `app.standIns`. */
 export const buildDevApp = async ({ env, ...given }) => {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { buildApp } from '../app.js';
 import { refuseDemo } from '../database/demoMark.js';
 import { openDatabase } from '../database/open.js';
+import { createReceiptCheckers } from '../entitlement/receiptCheckers.js';
 import { portNumber, readDatabaseUrl, readSettings } from '../settings.js';
 import { runProgram } from './runProgram.js';
 
@@ -14,7 +15,12 @@ await runProgram(async () => {
   const db = await openDatabase(readDatabaseUrl(env));
   await refuseDemo(db);
 
-  const app = await buildApp({ db, env, logStream: process.stdout });
+  const app = await buildApp({
+    db,
+    env,
+    receiptCheckers: createReceiptCheckers(env),
+    logStream: process.stdout,
+  });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => app.close().then(() => db.end()));
   }

@@ -1,6 +1,7 @@
 import catalogue from './catalogue.js';
+import entitlement from './entitlement.js';
 import more from './more.js';
 import pharmacies from './pharmacies.js';
 
 /** Each answer under its method and OpenAPI path. */
-export const ANSWERS = { ...catalogue, ...pharmacies, ...more };
+export const ANSWERS = { ...catalogue, ...entitlement, ...pharmacies, ...more };
