@@ -4,6 +4,7 @@ import { entitlementRoutes } from './entitlement/routes.js';
 import { createHttpServer } from './http/createHttpServer.js';
 import { healthRoutes } from './http/health.js';
 import { createJobs } from './jobs.js';
+import { barcodeRoutes } from './matching/routes.js';
 import { pharmacyRoutes } from './pharmacies/routes.js';
 import { usageRoutes } from './usage/routes.js';
 import { createSearchCounts } from './usage/searchCounts.js';
@@ -11,6 +12,7 @@ import { createSearchCounts } from './usage/searchCounts.js';
 const SUBJECTS = [
   healthRoutes,
   catalogueRoutes,
+  barcodeRoutes,
   pharmacyRoutes,
   usageRoutes,
   entitlementRoutes,

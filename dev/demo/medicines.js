@@ -1,3 +1,4 @@
+import { checkDigitOf } from '@neven/domain/barcodes';
 import { readDemoTable, workbookFile } from './tables.js';
 
 // Each form as the registers and the shops write it, its container, and the unit of a measured pack.
@@ -67,8 +68,18 @@ const packsOf = ({ strengths, sizes, euro, ...medicine }, row) => {
   );
 };
 
+const isSample = ({ name, count }) => name === 'Analgin' && count === '20';
+
+/** Analgin's 20 tablets get the first code, 3800000000010, which is easy to type. */
+const withBarcode = pack => {
+  const digits = `380${(isSample(pack) ? '1' : pack.nationalNumber).padStart(9, '0')}`;
+  return { ...pack, barcode: digits + checkDigitOf(digits) };
+};
+
 /** Familiar names with invented numbers and prices. `reach` is `wide`, `none` (never sold) or blank. */
-export const DEMO_PACKS = readDemoTable('medicines.csv', '|').flatMap(packsOf);
+export const DEMO_PACKS = readDemoTable('medicines.csv', '|')
+  .flatMap(packsOf)
+  .map(withBarcode);
 
 const bdaRow = pack => ({
   'Рег. №': pack.registration,

@@ -175,6 +175,7 @@ export const createMatcher = products => {
     return {
       packId: cause ? null : fitting[0].pack.id,
       cause,
+      fitting: fitting.map(({ pack }) => pack.id),
       candidates: fitting.slice(0, 5).map(({ pack }) => pack.id),
     };
   };

@@ -1,64 +1,128 @@
-import { loadProducts } from '../catalogue/loadProducts.js';
-import { Refusal } from '../refusal.js';
-import { createMatcher } from './createMatcher.js';
+import { normaliseBarcode } from '@neven/domain/barcodes';
+import { wordsOf } from '@neven/domain/text/fold';
+import { groupBy } from '../collections.js';
+import { currentRegisters } from './currentRegisters.js';
+import { decide } from './decide.js';
 
-let latest = { edition: null, match: null };
+export const currentMatcher = async client =>
+  (await currentRegisters(client)).matchText;
 
-/** The matcher for the registers as they are now. Building one takes a second, so it is kept. */
-export const currentMatcher = async client => {
+/** Equal for `Аптеки Гален` and `ГАЛЕН`, and for `Аптека 36,6 Марина` and `36.6 Пазара`. */
+const chainOf = ({ eik, brand }) =>
+  wordsOf(brand).find(word => !/^апте[кч]/.test(word)) ?? eik;
+
+const loadEvidence = async (client, eik, listings) => {
   const { rows } = await client.query(
-    'SELECT current_database() || max(imported_at) AS edition FROM registers',
+    `SELECT given.barcode, given."nationalNumber",
+            CASE WHEN decided.name IS NOT NULL THEN json_build_object('packId', decided.pack_id) END AS decision,
+            (SELECT json_build_object('packId', pack_id, 'chains', chains)
+             FROM barcodes WHERE given.barcode IS NOT NULL AND barcode = given.barcode) AS known
+     FROM (
+       SELECT sent.name, position, coalesce(sent.barcode, listings.barcode) AS barcode,
+              coalesce(sent.national_number, listings.national_number) AS "nationalNumber"
+       FROM unnest($2::text[], $3::text[], $4::text[], $5::text[])
+            WITH ORDINALITY AS sent (code, name, barcode, national_number, position)
+       LEFT JOIN listings ON listings.eik = $1 AND listings.code = sent.code AND listings.name = sent.name
+     ) AS given
+     LEFT JOIN listing_decisions AS decided ON decided.eik = $1 AND decided.name = given.name
+     ORDER BY position`,
+    [
+      eik,
+      listings.map(({ code }) => code),
+      listings.map(({ name }) => name),
+      listings.map(({ barcode }) => normaliseBarcode(barcode ?? '')),
+      listings.map(
+        ({ nationalNumber }) => nationalNumber?.replace(/^0+/, '') || null,
+      ),
+    ],
   );
-  const [{ edition }] = rows;
-  if (!edition) {
-    throw new Refusal(
-      'no_medicines',
-      'There are no medicines to match prices to. Import the medicines first.',
-    );
-  }
-  if (latest.edition !== edition) {
-    latest = { edition, match: createMatcher(await loadProducts(client)) };
-  }
-  return latest.match;
+  return rows;
 };
 
-export const rematchListings = async client => {
-  const { rows } = await client.query('SELECT DISTINCT name FROM listings');
-  if (rows.length === 0) {
-    return;
-  }
-  const match = await currentMatcher(client);
-  await client.query(
-    `UPDATE listings SET pack_id = matched.pack_id
-     FROM unnest($1::text[], $2::text[]) AS matched (name, pack_id)
-     WHERE listings.name = matched.name AND listings.pack_id IS DISTINCT FROM matched.pack_id`,
-    [rows.map(({ name }) => name), rows.map(({ name }) => match(name).packId)],
-  );
+/**
+ * Adds `packId` and `cause` to each of a company's `{code, name, barcode, nationalNumber}`, and
+ * stores nothing. A listing that omits its barcode or number keeps the one that it had.
+ */
+export const matchListings = async (client, company, listings) => {
+  const { matchText, packIdByNationalNumber } = await currentRegisters(client);
+  const evidence = await loadEvidence(client, company.eik, listings);
+  const chain = chainOf(company);
+  return listings.map((listing, at) => {
+    const { barcode, nationalNumber, decision, known } = evidence[at];
+    return {
+      ...listing,
+      chain,
+      barcode,
+      nationalNumber,
+      ...decide({
+        decision,
+        numberedPackId: packIdByNationalNumber.get(nationalNumber),
+        known,
+        byText: matchText(listing.name),
+        chain,
+      }),
+    };
+  });
 };
 
-/** Stores a company's `{code, name, packId}` listings, and gives their ids in the same order. */
+const STORED_FIELDS = [
+  'code',
+  'name',
+  'packId',
+  'cause',
+  'chain',
+  'barcode',
+  'nationalNumber',
+  'witnessedPackId',
+];
+const MATCH_COLUMNS = [
+  'pack_id',
+  'cause',
+  'chain',
+  'barcode',
+  'national_number',
+  'witnessed_pack_id',
+];
+const matchIn = table => MATCH_COLUMNS.map(column => `${table}.${column}`);
+
+/** Stores what `matchListings` gave, and gives the listings' ids in the same order. */
 export const saveListings = async (client, eik, listings) => {
   const { rows } = await client.query(
     `WITH given AS (
        SELECT given.*, listings.id
-       FROM unnest($2::text[], $3::text[], $4::text[]) WITH ORDINALITY AS given (code, name, pack_id, position)
+       FROM unnest(${STORED_FIELDS.map((_, at) => `$${at + 2}::text[]`)})
+            WITH ORDINALITY AS given (code, name, ${MATCH_COLUMNS}, position)
        LEFT JOIN listings ON listings.eik = $1 AND listings.code = given.code AND listings.name = given.name
      ), changed AS (
-       UPDATE listings SET pack_id = given.pack_id FROM given
-       WHERE listings.id = given.id AND listings.pack_id IS DISTINCT FROM given.pack_id
+       UPDATE listings SET (${MATCH_COLUMNS}) = (${matchIn('given')}) FROM given
+       WHERE listings.id = given.id AND (${matchIn('listings')}) IS DISTINCT FROM (${matchIn('given')})
      ), added AS (
-       INSERT INTO listings (eik, code, name, pack_id)
-       SELECT $1, code, name, pack_id FROM given WHERE id IS NULL RETURNING id, code, name
+       INSERT INTO listings (eik, code, name, ${MATCH_COLUMNS})
+       SELECT $1, code, name, ${MATCH_COLUMNS} FROM given WHERE id IS NULL RETURNING id, code, name
      )
      SELECT coalesce(given.id, added.id) AS id FROM given LEFT JOIN added USING (code, name) ORDER BY position`,
     [
       eik,
-      ...['code', 'name', 'packId'].map(field =>
-        listings.map(listing => listing[field]),
-      ),
+      ...STORED_FIELDS.map(field => listings.map(listing => listing[field])),
     ],
   );
   return rows.map(({ id }) => id);
+};
+
+/** Matches stored listings again: all of them, or those with one of `names`. */
+export const rematchListings = async (client, names = null) => {
+  const { rows } = await client.query(
+    'SELECT eik, chain, code, name FROM listings WHERE $1::text[] IS NULL OR name = ANY($1) ORDER BY eik',
+    [names],
+  );
+  for (const [eik, listings] of groupBy(rows, row => row.eik)) {
+    const company = { eik, brand: listings[0].chain ?? '' };
+    await saveListings(
+      client,
+      eik,
+      await matchListings(client, company, listings),
+    );
+  }
 };
 
 export const listListings = async db => {

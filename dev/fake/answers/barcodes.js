@@ -1,0 +1,3 @@
+export default {
+  'GET /barcodes/{code}': { productId: 'paracetamol', packId: 'twenty' },
+};

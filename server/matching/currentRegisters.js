@@ -1,0 +1,42 @@
+import { LRUCache } from 'lru-cache';
+import { loadProducts } from '../catalogue/loadProducts.js';
+import { Refusal } from '../refusal.js';
+import { createMatcher } from './createMatcher.js';
+
+const REMEMBERED_NAMES = 50000;
+
+let latest = { edition: null };
+
+const prepare = products => {
+  const matches = new LRUCache({
+    max: REMEMBERED_NAMES,
+    memoMethod: createMatcher(products),
+  });
+  return {
+    matchText: text => matches.memo(text),
+    packIdByNationalNumber: new Map(
+      products
+        .flatMap(product => product.packs)
+        .filter(pack => pack.registered)
+        .flatMap(pack => pack.nationalNumbers.map(number => [number, pack.id])),
+    ),
+  };
+};
+
+/** What matching needs of the registers as they are now. Preparing it takes a second, so it is kept. */
+export const currentRegisters = async client => {
+  const { rows } = await client.query(
+    'SELECT current_database() || max(imported_at) AS edition FROM registers',
+  );
+  const [{ edition }] = rows;
+  if (!edition) {
+    throw new Refusal(
+      'no_medicines',
+      'There are no medicines to match prices to. Import the medicines first.',
+    );
+  }
+  if (latest.edition !== edition) {
+    latest = { edition, ...prepare(await loadProducts(client)) };
+  }
+  return latest;
+};
