@@ -1,3 +1,5 @@
+import { parseDecimal } from '@neven/domain/text/decimal';
+import { iso1A2Code } from '@rapideditor/country-coder';
 import { RowFault } from './report.js';
 
 /** Five digits. Spreadsheets drop the leading zeros, and some files add a district. */
@@ -9,19 +11,27 @@ export const readEkatte = text => {
   return digits.padStart(5, '0');
 };
 
-const isAroundBulgaria = (lat, lng) =>
-  lat > 41.2 && lat < 44.25 && lng > 22.3 && lng < 28.7;
+export const isInBulgaria = ({ lat, lng }) => iso1A2Code([lng, lat]) === 'BG';
 
-export const readPosition = (latText, lngText) => {
+/** The two numbers of `42.69, 23.32` or `42,69; 23,32`, as text. */
+export const splitCoordinates = text =>
+  /^(\d+(?:[.,]\d+)?) *[,; ] *(\d+[.,]\d+)$/.exec(text)?.slice(1) ??
+  [...text.split(/[,;](.*)/), ''].slice(0, 2);
+
+export const readPosition = (latText, lngText, isInside) => {
   const [lat, lng] = [latText, lngText].map(text =>
-    Number(text.replace(',', '.')),
+    parseDecimal(text.replace(/°? ?[NE]?$/, '')),
   );
-  if (isAroundBulgaria(lng, lat)) {
-    throw new RowFault('latitude and longitude are swapped');
-  }
-  if (!isAroundBulgaria(lat, lng)) {
+  if (lat === null || lng === null) {
     throw new RowFault(
-      `"${latText}, ${lngText}" is not a position in Bulgaria`,
+      `"${latText}, ${lngText}" is not a position in decimal degrees`,
+    );
+  }
+  if (!isInside({ lat, lng })) {
+    throw new RowFault(
+      isInside({ lat: lng, lng: lat })
+        ? `latitude and longitude are swapped in ${lat}, ${lng}`
+        : `the position ${lat}, ${lng} is outside Bulgaria`,
     );
   }
   return { lat, lng };

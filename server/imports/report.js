@@ -9,12 +9,22 @@ export const createReport = file => ({
   counts: {},
   rejectedCount: 0,
   rejected: [],
+  warningCount: 0,
+  warnings: [],
 });
 
 export const rejectRow = (report, line, cause) => {
   report.rejectedCount += 1;
   if (report.rejected.length < LISTED_REJECTIONS) {
     report.rejected.push({ line, cause });
+  }
+};
+
+/** Notes what was wrong in a row that was taken all the same. */
+export const warnRow = (report, line, cause) => {
+  report.warningCount += 1;
+  if (report.warnings.length < LISTED_REJECTIONS) {
+    report.warnings.push({ line, cause });
   }
 };
 
@@ -45,6 +55,7 @@ export const describeReport = ({
   counts,
   rejected,
   rejectedCount,
+  warnings = [],
 }) =>
   skipped
     ? `${file}: skipped, ${skipped}`
@@ -54,6 +65,9 @@ export const describeReport = ({
         ...(rejectedCount > rejected.length
           ? [`  and ${rejectedCount - rejected.length} more`]
           : []),
+        ...warnings.map(
+          ({ line, cause }) => `  ${file}:${line}: warning: ${cause}`,
+        ),
       ].join('\n');
 
 /** The message for a file in which no row could be used. */

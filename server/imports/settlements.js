@@ -1,8 +1,14 @@
 import { announceChange } from '../database/changes.js';
 import { inTransaction } from '../database/transaction.js';
 import { upsertRows } from '../database/upsert.js';
+import { placeStrayPharmacies } from '../pharmacies/placeStrays.js';
 import { Refusal } from '../refusal.js';
-import { readEkatte, readPosition } from './places.js';
+import {
+  isInBulgaria,
+  readEkatte,
+  readPosition,
+  splitCoordinates,
+} from './places.js';
 import {
   createReport,
   describeEmptiness,
@@ -20,6 +26,16 @@ const COLUMNS = {
   province: { heading: /^(province|област)$/, optional: true },
 };
 
+const BORDER_STEPS = [0, -0.01, 0.01];
+
+// The drawn border is simplified, and passes a few hundred metres short of two villages.
+const isAboutInBulgaria = ({ lat, lng }) =>
+  BORDER_STEPS.some(north =>
+    BORDER_STEPS.some(east =>
+      isInBulgaria({ lat: lat + north, lng: lng + east }),
+    ),
+  );
+
 const readSettlement = ({
   ekatte,
   name,
@@ -31,14 +47,14 @@ const readSettlement = ({
   if (!name) {
     throw new RowFault('the name is empty');
   }
-  const [lng, lat = ''] = geo.split(',');
+  const [lng, lat] = splitCoordinates(geo);
   return {
     ekatte: readEkatte(ekatte),
     name,
-    is_town: village === '0',
+    is_town: /^(0([.,]0+)?|false|no|не)$/i.test(village),
     municipality,
     province,
-    ...readPosition(lat, lng),
+    ...readPosition(lat, lng, isAboutInBulgaria),
   };
 };
 
@@ -61,6 +77,7 @@ export const importSettlements = async (db, file) => {
       ['ekatte'],
       [...settlements.values()],
     );
+    await placeStrayPharmacies(client);
     await announceChange(client, 'settlements');
   });
   report.counts = { settlements: settlements.size };
