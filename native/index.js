@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createCrashes } from './crashes';
+import { createLabServices } from './lab';
 import { createLocation } from './location';
 import { createNetwork } from './network';
 
@@ -10,4 +11,5 @@ export const createPhoneServices = settings => ({
   network: createNetwork(settings.API_URL),
   location: createLocation(),
   crashes: createCrashes(),
+  ...createLabServices(settings.API_URL),
 });

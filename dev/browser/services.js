@@ -1,13 +1,17 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createCrashes } from './crashes';
+import { createLabServices } from './lab';
 import { createLocation } from './location';
 import { createNetwork } from './network';
 
+const apiUrl = `${window.location.origin}/api`;
+
 /** The services of `src/services`, in a browser. */
 export const createBrowserServices = () => ({
-  apiUrl: `${window.location.origin}/api`,
+  apiUrl,
   keyValueStore: createAsyncStorage('neven'),
   network: createNetwork(),
   location: createLocation(),
   crashes: createCrashes(),
+  ...createLabServices(apiUrl),
 });

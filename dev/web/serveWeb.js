@@ -3,10 +3,12 @@ import { createReadStream } from 'node:fs';
 import { createServer } from 'node:http';
 import { extname, resolve } from 'node:path';
 import { framePage } from './framePage.js';
+import { sendPrintedPdf } from './printPdf.js';
 
 const TYPES = {
   '.html': 'text/html; charset=utf-8',
   '.js': 'text/javascript; charset=utf-8',
+  '.mjs': 'text/javascript; charset=utf-8',
   '.css': 'text/css',
   '.ttf': 'font/ttf',
 };
@@ -20,6 +22,12 @@ export const sendFile = path => (request, response) =>
 const FILES = {
   '/app': sendFile('app.html'),
   '/frame.css': sendFile('frame.css'),
+  '/pdf.mjs': sendFile(
+    '../../node_modules/pdfjs-dist/legacy/build/pdf.min.mjs',
+  ),
+  '/pdf.worker.mjs': sendFile(
+    '../../node_modules/pdfjs-dist/legacy/build/pdf.worker.min.mjs',
+  ),
   '/fonts/regular.ttf': sendFile('../../assets/fonts/Lato-Regular.ttf'),
   '/fonts/bold.ttf': sendFile('../../assets/fonts/Lato-Bold.ttf'),
   '/fonts/black.ttf': sendFile('../../assets/fonts/Lato-Black.ttf'),
@@ -40,6 +48,7 @@ export const serveWeb = async ({ port = 0, sendBundle, sendApi, frame }) => {
         .writeHead(200, { 'content-type': TYPES['.html'] })
         .end(framePage(frame)),
     '/app.js': sendBundle,
+    '/print': sendPrintedPdf,
   };
   const server = createServer((request, response) => {
     const [path] = request.url.split('?');

@@ -1,3 +1,4 @@
+import { createTurns } from '../utils/createTurns';
 import { createRecordStore } from './records';
 import { createResponseCache } from './responseCache';
 
@@ -7,14 +8,7 @@ export const createStorage = keyValueStore => {
   const records = createRecordStore(keyValueStore, cache.clear);
 
   // One operation at a time, in the order asked, so that none sees half of another.
-  let last = Promise.resolve();
-  const inTurn =
-    operation =>
-    (...args) => {
-      const result = last.then(() => operation(...args));
-      last = result.catch(() => {});
-      return result;
-    };
+  const inTurn = createTurns();
 
   const storage = {
     loadRecords: inTurn(records.load),

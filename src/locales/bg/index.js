@@ -4,4 +4,6 @@ export default {
   medicines: require('./medicines.json'),
   household: require('./household.json'),
   more: require('./more.json'),
+  lab: require('./lab.json'),
+  subscription: require('./subscription.json'),
 };

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Disclaimer from '../../components/Disclaimer';
 import RowGroup from '../../components/RowGroup';
 import ScreenFrame from '../../components/ScreenFrame';
+import SubscriptionRows from '../lab/subscription/SubscriptionRows';
 import LanguageRow from './components/LanguageRow';
 
 const MoreScreen = () => {
@@ -11,6 +12,7 @@ const MoreScreen = () => {
       <RowGroup>
         <LanguageRow />
       </RowGroup>
+      <SubscriptionRows />
       <Disclaimer />
     </ScreenFrame>
   );

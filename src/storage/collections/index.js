@@ -1,5 +1,6 @@
 import * as basics from './basics';
 import * as household from './household';
+import * as lab from './lab';
 
 /** Every stored collection. The store, backup and deletion all work from this list. */
-export const COLLECTIONS = [basics, household].flatMap(Object.values);
+export const COLLECTIONS = [basics, household, lab].flatMap(Object.values);
