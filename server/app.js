@@ -4,6 +4,7 @@ import { entitlementRoutes } from './entitlement/routes.js';
 import { createHttpServer } from './http/createHttpServer.js';
 import { healthRoutes } from './http/health.js';
 import { createJobs } from './jobs.js';
+import { legalRoutes } from './legal/routes.js';
 import { barcodeRoutes } from './matching/routes.js';
 import { pharmacyRoutes } from './pharmacies/routes.js';
 import { usageRoutes } from './usage/routes.js';
@@ -16,6 +17,7 @@ const SUBJECTS = [
   pharmacyRoutes,
   usageRoutes,
   entitlementRoutes,
+  legalRoutes,
 ];
 
 /** Builds the API from its parts, without listening. Each subject takes the parts that it needs. */

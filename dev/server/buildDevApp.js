@@ -1,4 +1,5 @@
 import { buildApp } from '../../server/app.js';
+import { DEMO_OPERATOR } from '../demo/operator.js';
 import { startSandboxStore } from '../store/sandboxChecker.js';
 
 /** Each gives `{parts, env, routes, close}`, all optional: what it hands the server, and its own pages. */
@@ -17,7 +18,7 @@ export const buildDevApp = async ({ env, ...given }) => {
   const app = await buildApp({
     ...merged('parts'),
     ...given,
-    env: { ...merged('env'), ...env },
+    env: { ...DEMO_OPERATOR, ...merged('env'), ...env },
   });
   started.forEach(
     ({ routes }) => routes && app.register(routes, { prefix: '/dev' }),

@@ -1,3 +1,5 @@
+import { oneAtATime } from '../oneAtATime.js';
+
 const RETRY_MS = 1000;
 
 /**
@@ -5,24 +7,13 @@ const RETRY_MS = 1000;
  * old value meanwhile, changes during a load share the next one, and a failed load is retried.
  */
 export const createMirror = async (app, subjects, load) => {
-  let latest = Promise.resolve();
-  let waiting = null;
   let retry;
   let isClosed = false;
 
-  const mirror = {
-    value: null,
-    refresh: () => {
-      if (!waiting) {
-        waiting = latest.then(async () => {
-          waiting = null;
-          mirror.value = await load();
-        });
-        latest = waiting.catch(() => {});
-      }
-      return waiting;
-    },
-  };
+  const loads = oneAtATime(async () => {
+    mirror.value = await load();
+  });
+  const mirror = { value: null, refresh: loads.run };
 
   const keepUp = () =>
     mirror.refresh().catch(err => {
@@ -35,7 +26,7 @@ export const createMirror = async (app, subjects, load) => {
   app.addHook('onClose', async () => {
     isClosed = true;
     clearTimeout(retry);
-    await latest;
+    await loads.idle();
   });
   await mirror.refresh();
   return mirror;

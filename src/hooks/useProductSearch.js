@@ -6,13 +6,17 @@ import { useDebounced } from './useDebounced';
 const SHORTEST_TERM = 2;
 const DEBOUNCE_MS = 300;
 
-/** The answer for what is being typed. `isActive` is false while that is too short to search. */
-export const useProductSearch = (text, { isOtcOnly = false } = {}) => {
+/**
+ * The answer for what is being typed. `isActive` is false while that is too short to search.
+ * A `link`'s `atc` narrows the search for as long as the text is its `query`.
+ */
+export const useProductSearch = (text, { isOtcOnly = false, link } = {}) => {
   const term = squeezeSpaces(text);
   const q = useDebounced(term.toLowerCase(), DEBOUNCE_MS);
+  const atc = q === link?.query ? link.atc : undefined;
   const answer = useAnswer(
     searchProducts,
-    isOtcOnly ? { q, otc: true } : { q },
+    { q, otc: isOtcOnly || undefined, atc },
     { skip: q.length < SHORTEST_TERM },
   );
   return {

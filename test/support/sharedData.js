@@ -11,16 +11,19 @@ export const sharedPath = (...parts) =>
 export const WITHOUT_SHARED =
   !existsSync(sharedPath('data')) && 'the real files are not in ../shared';
 
-/** Imports the real files as an operator would, with the prices dated today. Gives each command's result. */
-export const importSharedData = async url => [
-  await runCatalogue(
+export const importSharedRegisters = url =>
+  runCatalogue(
     url,
     'import',
     'medicines',
     ...readdirSync(sharedPath('data/registers')).map(name =>
       sharedPath('data/registers', name),
     ),
-  ),
+  );
+
+/** Imports the real files as an operator would, with the prices dated today. Gives each command's result. */
+export const importSharedData = async url => [
+  await importSharedRegisters(url),
   await runCatalogue(
     url,
     'import',

@@ -1,3 +1,13 @@
+import { readOperator } from '../../../server/legal/operator.js';
+import { DEMO_OPERATOR } from '../../demo/operator.js';
+
+const day = '2027-01-02';
+
 export default {
+  'GET /about': {
+    operator: readOperator(DEMO_OPERATOR),
+    isDemo: true,
+    sourceDates: { bda: day, ncpr: day, prices: day, pharmacies: day },
+  },
   'POST /crashes': {},
 };

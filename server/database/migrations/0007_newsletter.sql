@@ -30,10 +30,11 @@ CREATE TABLE newsletter_notes (
   markdown text NOT NULL
 );
 
+-- An empty week has no content.
 CREATE TABLE newsletter_issues (
   week date PRIMARY KEY,
   composed_at timestamptz NOT NULL,
-  content jsonb NOT NULL
+  content jsonb
 );
 
 -- Mail that waits: a request's confirmation, or a week's issue.

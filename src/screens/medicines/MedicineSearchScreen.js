@@ -12,13 +12,13 @@ import { space } from '../../styles/layout';
 import SearchResults from './components/SearchResults';
 import SearchStart from './components/SearchStart';
 
-/** Route params, both optional: `query`, and `otc` for only what needs no prescription. */
+/** Route params, all optional: `query`, its `atc` groups, and `otc` for only what needs no prescription. */
 const MedicineSearchScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [text, setText] = useState(params?.query ?? '');
   const [isOtcOnly, setIsOtcOnly] = useState(Boolean(params?.otc));
-  const search = useProductSearch(text, { isOtcOnly });
+  const search = useProductSearch(text, { isOtcOnly, link: params });
 
   // A search that can't be remembered is not worth a message.
   const remember = () =>

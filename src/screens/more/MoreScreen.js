@@ -1,11 +1,26 @@
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import Disclaimer from '../../components/Disclaimer';
+import Marigold from '../../components/icons/Marigold';
+import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import ScreenFrame from '../../components/ScreenFrame';
+import SectionTitle from '../../components/SectionTitle';
+import Typography from '../../components/Typography';
+import { space } from '../../styles/layout';
+import { APP_VERSION } from '../../version';
 import SubscriptionRows from '../lab/subscription/SubscriptionRows';
+import CrashReportsRow from './components/CrashReportsRow';
+import EraseRow from './components/EraseRow';
 import LanguageRow from './components/LanguageRow';
 
-const MoreScreen = () => {
+const PAGES = [
+  { name: 'Disclaimer', icon: 'stethoscope', titleKey: 'more.disclaimer' },
+  { name: 'Terms', icon: 'file-document-outline', titleKey: 'more.terms' },
+  { name: 'Privacy', icon: 'shield-lock-outline', titleKey: 'more.privacy' },
+  { name: 'Sources', icon: 'database-outline', titleKey: 'more.sources.title' },
+];
+
+const MoreScreen = ({ navigation }) => {
   const { t } = useTranslation();
   return (
     <ScreenFrame scrolls title={t('common.tabs.more')}>
@@ -13,9 +28,34 @@ const MoreScreen = () => {
         <LanguageRow />
       </RowGroup>
       <SubscriptionRows />
-      <Disclaimer />
+      <SectionTitle>{t('more.sections.data')}</SectionTitle>
+      <RowGroup>
+        <CrashReportsRow />
+        <EraseRow />
+      </RowGroup>
+      <SectionTitle>{t('more.sections.about')}</SectionTitle>
+      <RowGroup>
+        {PAGES.map(({ name, icon, titleKey }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(titleKey)}
+            onPress={() => navigation.push(name)}
+          />
+        ))}
+      </RowGroup>
+      <View style={styles.signature}>
+        <Marigold />
+        <Typography kind="caption">
+          {t('more.version', { version: APP_VERSION })}
+        </Typography>
+      </View>
     </ScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  signature: { alignItems: 'center', gap: space.s, paddingVertical: space.m },
+});
 
 export default MoreScreen;
