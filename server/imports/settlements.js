@@ -1,3 +1,4 @@
+import { squeezeSpaces } from '@neven/domain/text/fold';
 import { announceChange } from '../database/changes.js';
 import { inTransaction } from '../database/transaction.js';
 import { upsertRows } from '../database/upsert.js';
@@ -50,7 +51,7 @@ const readSettlement = ({
   const [lng, lat] = splitCoordinates(geo);
   return {
     ekatte: readEkatte(ekatte),
-    name,
+    name: squeezeSpaces(name),
     is_town: /^(0([.,]0+)?|false|no|не)$/i.test(village),
     municipality,
     province,

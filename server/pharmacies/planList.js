@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { assignPharmacies } from './identity/assignPharmacies.js';
 
 const ALWAYS_BELIEVED = 3;
@@ -14,24 +15,29 @@ const listedIds = entries =>
 const countMissing = (ids, others) =>
   [...ids].filter(id => !others.has(id)).length;
 
+// A change in these may show that an entry is, or is no longer, another source's shop.
+const isAsBefore = (entry, former) =>
+  ['name', 'chain', 'address', 'position'].every(fact =>
+    isDeepStrictEqual(entry.facts[fact], former.facts[fact]),
+  );
+
 /** Works out a source's entries after its new `list`, and what that adds and retires. Stores nothing. */
 export const planList = ({ source, eiks, entries, rejected }, stored) => {
   const earlier = stored.filter(entry => entry.source === source);
   const foreign = stored.filter(entry => entry.source !== source);
 
   // A key names one shop in every source: two exports may hold the same OpenStreetMap node.
-  const idsByKey = new Map(
-    [...(eiks ? [] : foreign), ...earlier].map(({ key, pharmacyId }) => [
-      key,
-      pharmacyId,
-    ]),
+  const byKey = new Map(
+    [...(eiks ? [] : foreign), ...earlier].map(entry => [entry.key, entry]),
   );
-  const listed = entries.map(entry => ({
-    ...entry,
-    source,
-    isListed: true,
-    pharmacyId: idsByKey.get(entry.key),
-  }));
+  const listed = entries.map(entry => {
+    const former = byKey.get(entry.key);
+    const identity =
+      former && isAsBefore(entry, former)
+        ? { pharmacyId: former.pharmacyId }
+        : { formerId: former?.pharmacyId };
+    return { ...entry, ...identity, source, isListed: true };
+  });
 
   const keys = new Set(entries.map(({ key }) => key));
   const spared = new Set(

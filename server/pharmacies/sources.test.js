@@ -120,3 +120,19 @@ test('a list that would retire many is held until it is accepted or replaced', a
   assert.equal((await acceptHeldList(db, 'list.csv')).retired, 14);
   assert.equal((await servedIds(db)).length, 5);
 });
+
+test('a corrected entry joins its shop, and one under a new sign leaves it', async t => {
+  const { db } = await createTownsDatabase(t);
+  const namesWith = async (name, metres) => {
+    await importPharmacies(
+      db,
+      osmFile([osmNode(1, { name }, inSofia(metres))]),
+    );
+    return (await loadPharmacies(db)).map(each => each.name).sort();
+  };
+  await importPharmacies(db, listFile([{}]));
+
+  assert.deepEqual(await namesWith('Липа', 200), ['Аптека Липа', 'Липа']);
+  assert.deepEqual(await namesWith('Липа', 10), ['Аптека Липа']);
+  assert.deepEqual(await namesWith('Мента', 10), ['Аптека Липа', 'Мента']);
+});

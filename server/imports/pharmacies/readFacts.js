@@ -15,12 +15,14 @@ export const cleanText = (text = '') =>
     text
       .toWellFormed()
       .normalize()
-      .replace(/\p{Cf}/gu, '')
+      .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e]/g, '')
       .replace(/\p{Cc}/gu, ' '),
   );
 
 const readEik = text =>
-  /^(?:BG ?)?(\d{9}|\d{13})(?:[.,]0+)?$/i.exec(text)?.[1] ?? null;
+  /^(?:BG)?(\d{9}|\d{13})(?:[.,]0+)?$/i.exec(
+    text.replace(/[ .,](?=\d{3})/g, ''),
+  )?.[1] ?? null;
 
 const readAnswer = text => {
   if (/^(да|има|yes|y|true|1|[xх+✓✔])$/i.test(text)) {

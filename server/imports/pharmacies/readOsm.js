@@ -13,7 +13,7 @@ const tagReader =
 
 const isWorkingPharmacy = tag =>
   [tag('amenity'), tag('healthcare')].some(kind =>
-    kind.split(';').includes('pharmacy'),
+    /\bpharmacy\b/i.test(kind),
   ) &&
   tag('disused:amenity', 'abandoned:amenity', 'was:amenity') !== 'pharmacy' &&
   tag('disused', 'abandoned') !== 'yes' &&

@@ -43,9 +43,15 @@ const contradicts = (entry, member, eiks) =>
   (eiks && member.facts.eik && !eiks.includes(member.facts.eik)) ||
   areOtherShops(entry.facts, member.facts);
 
+const unjoinedId = ({ source, key, facts, formerId }, members) =>
+  formerId &&
+  !members.get(formerId)?.some(member => areOtherShops(facts, member.facts))
+    ? formerId
+    : stableId('pharmacy', source, key, formerId);
+
 /**
  * Gives each of a list's `fresh` entries a `pharmacyId`: that of the same shop among the
- * `known` entries, listed or not, or else a new one. The surest pairs are joined first.
+ * `known` entries, listed or not, or else its `formerId` or a new one. The surest pairs join first.
  */
 export const assignPharmacies = (fresh, known, eiks) => {
   if (fresh.length === 0) {
@@ -63,7 +69,7 @@ export const assignPharmacies = (fresh, known, eiks) => {
         })),
     )
     .filter(({ doubt }) => doubt !== null)
-    .sort((a, b) => a.doubt - b.doubt);
+    .sort((a, b) => b.other.isListed - a.other.isListed || a.doubt - b.doubt);
 
   const ids = new Map(known.map(entry => [entry, entry.pharmacyId]));
   const members = groupBy(
@@ -89,7 +95,7 @@ export const assignPharmacies = (fresh, known, eiks) => {
   const pairsByOther = groupBy(pairs, ({ other }) => other);
   for (const entry of fresh) {
     if (!ids.has(entry)) {
-      assign(entry, stableId('pharmacy', entry.source, entry.key));
+      assign(entry, unjoinedId(entry, members));
       pairsByOther.get(entry)?.forEach(join);
     }
   }

@@ -20,13 +20,17 @@ export const addShopCommands = ({ program, withDatabase }) => {
     .description("tie the price files' shops to pharmacies");
   shops
     .command('list', { isDefault: true })
-    .description('the untied shops, each with the pharmacies that it may be')
+    .description(
+      'untied shops with their candidates, and shops of retired pharmacies',
+    )
     .option('--all', 'the tied shops too')
     .option('--json', 'one JSON object a line')
     .action(
       withDatabase(async (db, options) =>
         printRows(
-          (await listShops(db)).filter(({ isTied }) => options.all || !isTied),
+          (await listShops(db)).filter(
+            ({ isTied, pharmacyId }) => options.all || !isTied || !pharmacyId,
+          ),
           options,
           shopLines,
         ),
