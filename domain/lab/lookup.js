@@ -1,13 +1,15 @@
-import redCells from './markers/redCells.js';
+import markers from './markers/index.js';
 
 /**
  * Every marker. `names` holds the Bulgarian name, the English one, then other spellings.
  * `units` starts with the usual unit, and says what one of each other kind is in it.
  * `plausible` bounds what a lab could report in the usual unit. It is no reference range.
  */
-export const MARKERS = Object.entries({ ...redCells }).map(
-  ([code, marker]) => ({ ...marker, code, names: marker.names.split('; ') }),
-);
+export const MARKERS = Object.entries(markers).map(([code, marker]) => ({
+  ...marker,
+  code,
+  names: marker.names.split('; '),
+}));
 
 const BY_CODE = new Map(MARKERS.map(marker => [marker.code, marker]));
 

@@ -10,6 +10,7 @@ export const UNKNOWN_CODE = 'unknown';
 
 export const LONGEST_TEXT = 200;
 const printed = z.string().max(LONGEST_TEXT);
+const digits = z.int().nonnegative();
 
 export const analysedMarkerSchema = z.object({
   code: z.string(),
@@ -23,6 +24,9 @@ export const analysedMarkerSchema = z.object({
   refText: printed
     .nullable()
     .describe('A printed range from which no limits could be chosen'),
+  decimals: z
+    .object({ value: digits, refLow: digits, refHigh: digits })
+    .describe('How many digits each number has after its separator'),
   flag: z.enum(FLAGS),
   explanation: z.string(),
   needsCheck: z.boolean().describe('The user should compare it with the page'),

@@ -1,0 +1,65 @@
+import { flagOf } from '@neven/domain/lab/flag';
+import { isPlausible, usualUnitOf } from './identify.js';
+import { readFlag } from './pieces.js';
+import { labelsRange } from './ranges.js';
+
+const isOutside = flag => flag === 'low' || flag === 'high';
+
+const engineDoubts = ({ row }) =>
+  [row.value, row.low, row.high, ...row.range].some(piece => piece?.isDoubted);
+
+const rowIsAmbiguous = ({ row, known }) =>
+  row.hasRivalValue || known?.isAmbiguous;
+
+const flagDisagrees = ({ row, measured, printsFlags }) => {
+  const flag = flagOf(measured);
+  const printed = row.flag.map(({ text }) => readFlag(text));
+  if (flag === 'unknown') {
+    return false;
+  }
+  if (printed.length === 0) {
+    return row.isScanned && printsFlags && isOutside(flag);
+  }
+  return printed.some(sign =>
+    sign === 'marked' ? !isOutside(flag) : sign !== flag,
+  );
+};
+
+const isImplausible = ({ known, measured: { value, unit, comparator } }) =>
+  known &&
+  value !== null &&
+  !comparator &&
+  !isPlausible(known.marker, value, unit);
+
+const rangeIsBackwards = ({ measured: { refLow, refHigh } }) =>
+  refLow !== null && refHigh !== null && refLow > refHigh;
+
+/** What a lost decimal point leaves behind: `059`, or `54` beside `3.3 - 6.1`. */
+const pointMayBeLost = ({ row, measured }) => {
+  const { value, refHigh, decimals } = measured;
+  const texts = [row.value, ...row.range].map(piece => piece?.text ?? '');
+  return (
+    texts.some(text => /(?<![\d.,])0\d/.test(text)) ||
+    (row.flag.length === 0 &&
+      decimals.value === 0 &&
+      decimals.refHigh > 0 &&
+      value > 3 * refHigh)
+  );
+};
+
+const partIsUnread = ({ row, known, measured }) =>
+  (measured.value === null && row.value?.kind !== 'word') ||
+  (measured.value !== null &&
+    measured.refText !== null &&
+    !labelsRange(measured.refText)) ||
+  (known && !known.unit && measured.unit !== '') ||
+  (known && row.lacksUnit && usualUnitOf(known.marker) !== '');
+
+const ALWAYS = [rowIsAmbiguous, flagDisagrees, isImplausible, rangeIsBackwards];
+const WHEN_SCANNED = [engineDoubts, pointMayBeLost, partIsUnread];
+
+/** Whether the user should compare a row with the page. No check ever changes a number. */
+export const needsCheck = reading =>
+  [...ALWAYS, ...(reading.row.isScanned ? WHEN_SCANNED : [])].some(check =>
+    check(reading),
+  );

@@ -1,0 +1,145 @@
+import { best, median, overlap } from '../numbers.js';
+import { isValue } from './pieces.js';
+import { readNumber } from './ranges.js';
+
+const FIGURE_ROLES = ['index', 'value', 'previous', 'range', 'low', 'high'];
+
+/** Pieces that stand under one another. Narrow ones go first, so that a wide one joins no two columns. */
+const stack = pieces => {
+  const columns = [];
+  for (const piece of pieces.toSorted((a, b) => a.x1 - a.x0 - (b.x1 - b.x0))) {
+    const free = columns.filter(({ lines }) => !lines.has(piece.line));
+    const nearest = best(free, column => overlap(column, piece));
+    const column =
+      nearest && overlap(nearest, piece) > 0
+        ? nearest
+        : columns[columns.push({ pieces: [], lines: new Set() }) - 1];
+    column.pieces.push(piece);
+    column.lines.add(piece.line);
+    column.x0 = median(column.pieces.map(({ x0 }) => x0));
+    column.x1 = median(column.pieces.map(({ x1 }) => x1));
+  }
+  return columns.sort((a, b) => a.x0 - b.x0);
+};
+
+const count = ({ pieces }, kind) =>
+  pieces.filter(piece => piece.kind === kind).length;
+
+const valueOf = piece => readNumber(piece.text).value;
+
+const sharesLines = (a, b) =>
+  a !== b && [...a.lines].some(line => b.lines.has(line));
+
+const numbersRows = (column, columns) =>
+  column.pieces.every(
+    piece => /^\d+(\.\d\d)?$/.test(piece.text) && piece.x0 === piece.line.x0,
+  ) &&
+  columns.some(
+    other =>
+      sharesLines(column, other) &&
+      count(other, 'number') + count(other, 'word') > count(other, 'range'),
+  );
+
+const roleByContent = (column, columns) => {
+  if (numbersRows(column, columns)) {
+    return 'index';
+  }
+  const results = other => count(other, 'number') - count(other, 'range');
+  const hasRival = columns.some(
+    other =>
+      sharesLines(column, other) &&
+      !numbersRows(other, columns) &&
+      (results(other) > results(column) ||
+        (results(other) === results(column) && other.x0 < column.x0)),
+  );
+  return hasRival && count(column, 'number') * 2 < column.pieces.length
+    ? 'range'
+    : 'value';
+};
+
+const titleOver = (column, header) => {
+  const title = best(header, candidate => overlap(candidate, column));
+  return title && overlap(title, column) > 0 ? title.role : undefined;
+};
+
+const staysBelow = (low, high) =>
+  low.pieces.every(piece => {
+    const other = high.pieces.find(({ line }) => line === piece.line);
+    return !other || valueOf(piece) < valueOf(other);
+  });
+
+/** Tells several columns of plain numbers apart: a result, an earlier result, a range's two ends. */
+const settleRivals = (columns, header) => {
+  const values = columns.filter(({ role }) => role === 'value');
+  const rivals = values.filter(a => values.some(b => sharesLines(a, b)));
+  const titles = header
+    .map(({ role }) => role)
+    .filter(role => FIGURE_ROLES.includes(role))
+    .filter(role => role !== 'index' && role !== 'range');
+  rivals.forEach((column, i) => {
+    const title =
+      titles.length === rivals.length ? titles[i] : titleOver(column, header);
+    column.isTitled = title === 'value';
+    column.role = FIGURE_ROLES.includes(title) ? title : 'value';
+  });
+  const open = rivals.filter(
+    ({ role, isTitled }) => ['value', 'range'].includes(role) && !isTitled,
+  );
+  const ends = open.findLastIndex(
+    (column, i) => i > 0 && staysBelow(open[i - 1], column),
+  );
+  if (rivals.length >= 3 && ends > 0) {
+    open[ends - 1].role = 'low';
+    open[ends].role = 'high';
+  }
+};
+
+const isTableRow = ({ pieces }) =>
+  pieces.some(piece => isValue(piece) && !piece.isInline) &&
+  pieces.some(({ kind }) => kind === 'text') &&
+  pieces.some(
+    ({ kind, isName }) => isName || kind === 'unit' || kind === 'range',
+  );
+
+/** A table's columns as `{role, x0, x1}`, from what its rows hold. The header only settles what they leave open. */
+export const findColumns = (lines, header) => {
+  const pieces = lines
+    .filter(isTableRow)
+    .flatMap(line => line.pieces.map(piece => ({ ...piece, line })));
+  const figures = stack(
+    pieces.filter(piece => isValue(piece) || piece.kind === 'range'),
+  );
+  for (const column of figures) {
+    column.role = roleByContent(column, figures);
+  }
+  settleRivals(figures, header);
+
+  const units = stack(pieces.filter(({ kind }) => kind === 'unit'));
+  const texts = stack(pieces.filter(({ kind }) => kind === 'text'));
+  const names = ({ pieces: own }) => own.filter(({ isName }) => isName).length;
+  const main = best(texts, names);
+  return [
+    ...figures,
+    ...units.map(column => ({ ...column, role: 'unit' })),
+    ...texts.map(column => ({
+      ...column,
+      role:
+        column === main || names(column) * 2 > column.pieces.length
+          ? 'name'
+          : 'other',
+    })),
+  ];
+};
+
+/** The column in which a piece stands: of those that it touches, the one that most rows use. */
+export const columnOf = (piece, columns) => {
+  const touched = columns.filter(
+    column =>
+      overlap(column, piece) > 0 &&
+      (!isValue(piece) || FIGURE_ROLES.includes(column.role)),
+  );
+  const own =
+    isValue(piece) &&
+    columns.find(({ pieces }) => pieces.some(p => p.words === piece.words));
+  return own || best(touched, column => column.pieces.length);
+};

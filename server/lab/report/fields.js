@@ -1,0 +1,77 @@
+import { best, overlap } from '../numbers.js';
+import { columnOf } from './columns.js';
+import { namesMarker } from './names.js';
+import { isValue } from './pieces.js';
+
+const OWN_ROLES = ['flag', 'material', 'date'];
+
+const roleOfText = (piece, column, columns) => {
+  const touches = role =>
+    columns.some(other => other.role === role && overlap(other, piece) > 0);
+  if (piece.isInline || touches('name')) {
+    return 'name';
+  }
+  return column?.role ?? (piece.isName ? 'name' : 'other');
+};
+
+const roleOf = (piece, column, columns) => {
+  if (OWN_ROLES.includes(piece.kind)) {
+    return piece.kind;
+  }
+  if (piece.kind === 'text') {
+    return roleOfText(piece, column, columns);
+  }
+  if (piece.isInline) {
+    return isValue(piece) ? 'value' : piece.kind;
+  }
+  const standsAmongNames =
+    columnOf({ ...piece, kind: 'text' }, columns)?.role === 'name';
+  if (piece.kind === 'unit') {
+    return standsAmongNames && (namesMarker(piece.text) || piece.text === '%')
+      ? 'name'
+      : 'unit';
+  }
+  if (standsAmongNames && !(column?.pieces.length > 1)) {
+    return 'name';
+  }
+  if (piece.kind === 'range') {
+    // A sediment's result is printed as `2-3`.
+    return column?.role === 'value' ? 'value' : 'range';
+  }
+  return column?.role ?? 'stray';
+};
+
+const surest = values =>
+  best(
+    values,
+    ({ kind, column }) =>
+      (column?.isTitled ? 2000 : 0) +
+      (kind === 'number' ? 1000 : 0) +
+      (kind === 'text' ? 0 : 500) +
+      (column?.pieces.length ?? 0),
+  );
+
+/** A line's pieces by what they are in its row: `{name, value, unit, range, low, high, flag, material}`. */
+export const fieldsOf = (line, columns) => {
+  const pieces = line.pieces.map(piece => {
+    const column = piece.isInline ? undefined : columnOf(piece, columns);
+    return { ...piece, column, role: roleOf(piece, column, columns) };
+  });
+  const all = role => pieces.filter(piece => piece.role === role);
+  const value = surest(all('value'));
+  const spare = all('value').filter(piece => piece !== value);
+  const isLimit = ({ kind }) => kind === 'bound' || kind === 'range';
+  return {
+    line,
+    name: all('name'),
+    value,
+    hasRivalValue:
+      !value?.column?.isTitled && spare.some(({ kind }) => kind === 'number'),
+    unit: all('unit'),
+    range: [...all('range'), ...[...spare, ...all('stray')].filter(isLimit)],
+    low: all('low')[0],
+    high: all('high')[0],
+    flag: all('flag'),
+    material: all('material')[0],
+  };
+};

@@ -1,0 +1,121 @@
+import { UNKNOWN_CODE } from '@neven/domain/records/analysis';
+import { refuse } from '../refusals.js';
+import { findTestDate } from './dates.js';
+import { linesOf, textOf } from './lines.js';
+import { namesMarker } from './names.js';
+import { createPersonalTest, findSex } from './patient.js';
+import { withoutRepeats } from './repeats.js';
+import { nextSection, sectionOf } from './sections.js';
+import { describeLine, rowsOfPages } from './tables.js';
+import { toMarker } from './toMarker.js';
+import { isPaperwork } from './vocabulary.js';
+
+const MOST_DOUBTED_SHARE = 0.5;
+
+/** The rows that have a result, each with its page and the section that it stands in. */
+const resultRows = (pages, lines) => {
+  let section = 'blood';
+  return rowsOfPages(lines).map((rows, i) => {
+    const results = rows.filter(({ value, name }) => value && name.length > 0);
+    const printsUnits =
+      results.filter(({ unit }) => unit.length > 0).length * 2 > results.length;
+    section = nextSection(section, 'unsure');
+    return rows.flatMap(row => {
+      if (!row.value && row.range.length + row.unit.length === 0) {
+        section = nextSection(section, sectionOf(row.line));
+      }
+      return results.includes(row)
+        ? {
+            ...row,
+            section,
+            page: i + 1,
+            isScanned: pages[i].isScanned,
+            lacksUnit: printsUnits && !row.value.isInline && !row.unit[0],
+          }
+        : [];
+    });
+  });
+};
+
+/** Text is copied from the page only for what is surely a test's row. */
+const isTestRow = (row, marker, isPersonal) => {
+  if (marker.code !== UNKNOWN_CODE) {
+    return row.value.kind !== 'text' || !isPersonal(row.value.text);
+  }
+  const name = textOf(row.name);
+  const signs = [
+    row.isListed,
+    row.value.kind !== 'text',
+    row.unit.some(({ kind }) => kind === 'unit'),
+    row.range.some(({ kind }) => kind !== 'text'),
+    namesMarker(name),
+  ].filter(Boolean);
+  return (
+    signs.length >= (row.isListed ? 2 : 3) &&
+    /\p{L}/u.test(name) &&
+    !isPaperwork(name) &&
+    ![name, row.value.text].some(isPersonal)
+  );
+};
+
+const withoutPersonal = (marker, isPersonal) => ({
+  ...marker,
+  unit: isPersonal(marker.unit) ? '' : marker.unit,
+  refText: isPersonal(marker.refText ?? '') ? null : marker.refText,
+});
+
+const isRecognised = ({ code }) => code !== UNKNOWN_CODE;
+
+const holdsResults = (markers, lines) =>
+  markers.some(isRecognised) ||
+  (markers.length > 0 &&
+    lines.some(({ header }) => header?.some(({ role }) => role === 'range'))) ||
+  markers.some(({ unit, refHigh }) => unit.includes('/') && refHigh !== null);
+
+const checkPages = (pages, markers, lines) => {
+  const hasResults = markers.map((own, i) => holdsResults(own, lines[i]));
+  pages.forEach(({ isScanned, isPhoto, isBlurred }, i) => {
+    const doubted = markers[i].filter(marker => marker.needsCheck).length;
+    const isMostlyDoubted =
+      doubted > 2 && doubted > MOST_DOUBTED_SHARE * markers[i].length;
+    if (isScanned && (isBlurred || isMostlyDoubted)) {
+      throw refuse('page_unreadable', i + 1);
+    }
+    // A report's last page may hold only signatures.
+    const belongs =
+      hasResults.includes(true) &&
+      (!isPhoto ||
+        markers[i].length > 0 ||
+        lines[i].some(({ text }) =>
+          /лаборатор|laborator|страница/i.test(text),
+        ));
+    if (!hasResults[i] && !belongs) {
+      throw refuse('not_a_report', i + 1);
+    }
+  });
+};
+
+/** `{testDate, markers}` from pages of placed words, whether a PDF held them or an engine read them. */
+export const readReport = (pages, { language, today }) => {
+  const lines = pages.map(({ words }) => linesOf(words).map(describeLine));
+  const rows = resultRows(pages, lines);
+  const isPersonal = createPersonalTest(lines.flat());
+  const report = {
+    language,
+    sex: findSex(lines.flat()),
+    printsFlags: rows.flat().some(({ flag }) => flag.length > 0),
+  };
+  const markers = rows.map(own =>
+    own.flatMap(row => {
+      const marker = toMarker(row, report);
+      return isTestRow(row, marker, isPersonal)
+        ? withoutPersonal(marker, isPersonal)
+        : [];
+    }),
+  );
+  checkPages(pages, markers, lines);
+  return {
+    testDate: findTestDate(lines.flat(), today),
+    markers: withoutRepeats(markers),
+  };
+};

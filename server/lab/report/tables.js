@@ -1,0 +1,86 @@
+import { median, runsOf } from '../numbers.js';
+import { findColumns } from './columns.js';
+import { fieldsOf } from './fields.js';
+import { readHeader } from './headers.js';
+import { lineOf } from './lines.js';
+import { isValue, piecesOf } from './pieces.js';
+import { findProse } from './prose.js';
+import { joinWrapped } from './wrapped.js';
+
+export const describeLine = line => {
+  const header = readHeader(line);
+  return { ...line, header, pieces: header ? [] : piecesOf(line) };
+};
+
+/** Where a second name follows a result and has a result of its own. */
+const secondNameIn = ({ pieces }) => {
+  const first = pieces.findIndex(({ isName }) => isName);
+  const result = pieces.findIndex((piece, i) => i > first && isValue(piece));
+  const second = pieces.findIndex(({ isName }, i) => i > result && isName);
+  return first >= 0 &&
+    result > 0 &&
+    second > 0 &&
+    pieces.slice(second).some(({ kind }) => kind === 'number')
+    ? pieces[second]
+    : null;
+};
+
+/** Two tables side by side are read one after the other. */
+const unfold = lines => {
+  const doubled = lines.filter(secondNameIn);
+  if (doubled.length < 2) {
+    return [lines];
+  }
+  const edge =
+    median(doubled.map(line => secondNameIn(line).x0)) - doubled[0].size / 2;
+  return [word => word.x0 < edge, word => word.x0 >= edge].map(isOnSide =>
+    lines
+      .map(({ words }) => words.filter(isOnSide))
+      .filter(words => words.length > 0)
+      .map(words => describeLine(lineOf(words))),
+  );
+};
+
+const rowsOfTable = (lines, header) => {
+  const body = lines.filter(line => !line.header);
+  const columns = findColumns(body, header);
+  const rows = joinWrapped(body.map(line => fieldsOf(line, columns)));
+  const isSure = ({ value, name, unit, range }) =>
+    value &&
+    (name.some(({ isName }) => isName) || unit.length * range.length > 0);
+  const first = lines[0].header ? 0 : rows.findIndex(isSure);
+  // A table runs on below its last sure row, until a wide gap.
+  const end = rows.findIndex(
+    ({ line }, i) =>
+      i > Math.max(rows.findLastIndex(isSure), 0) &&
+      line.y - rows[i - 1].line.y > 3.5 * line.size,
+  );
+  return rows.map((row, i) => ({
+    ...row,
+    isListed:
+      first >= 0 && i >= first && (end < 0 || i < end) && !row.value?.isInline,
+  }));
+};
+
+/**
+ * Every page's rows in reading order, with headings among them as rows without a result.
+ * `isListed` marks those inside a table or a list. A header holds for the pages after it.
+ */
+export const rowsOfPages = pages => {
+  let header = [];
+  return pages.map(lines => {
+    const prose = findProse(lines);
+    const paragraphOf = line => prose.find(found => found.lines.includes(line));
+    return runsOf(
+      lines,
+      (run, line) => !line.header && paragraphOf(line) === paragraphOf(run[0]),
+    ).flatMap(
+      run =>
+        paragraphOf(run[0])?.rows ??
+        unfold(run).flatMap(table => {
+          header = table[0].header ?? header;
+          return rowsOfTable(table, header);
+        }),
+    );
+  });
+};

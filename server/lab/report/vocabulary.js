@@ -1,0 +1,47 @@
+import { foldText } from '@neven/domain/text/fold';
+
+/** A test for text with a word that starts as one of `stems`. A final `$` in a stem ends the word. */
+export const hasWord = stems => {
+  const choices = stems
+    .trim()
+    .split(/\s+/)
+    .map(stem => stem.replace(/\$$/, '(?!\\p{L})').replaceAll('_', '\\s*'));
+  const pattern = new RegExp(`(?<!\\p{L})(?:${choices.join('|')})`, 'u');
+  return text => pattern.test(foldText(text));
+};
+
+export const isWordResult = hasWord(`
+  отрицател положител отр$ пол$ негатив позитив нереактив реактив(ен|на|но)(?!.*(прот|белт))
+  следи липсва няма$ нормал неувелич увелич единичн масово бист(ър|ра) мът(ен|на) жълт сламен
+  не_се$ граничен хемолиз липеми недостатъчен предстои в_процес
+  neg$ negativ pos$ positiv non-?reactive reactive(?!.*prot) trace norm$ normal$ absent present$
+  detected clear$ cloudy yellow few$ pending h[ae]+moly[sz]ed borderline equivocal
+`);
+
+export const namesOtherFluid = hasWord(`
+  урин седимент диурез ликвор фецес фекал изпражн слюнк еякулат сперм пунктат
+  urin sediment csf$ stool f[ae]+ces f[ae]+cal saliva semen
+`);
+
+export const namesBlood = hasWord('серум плазм кръв serum plasma blood edta');
+
+export const isMaterial = text =>
+  /^\(?((пълна|венозна|капилярна|цитратна|сутрешна|edta|едта|whole|venous|24\s?[чh]\.?)\s*)?(серум|плазма|кръв|урина|ликвор|фецес|слюнка|serum|plasma|blood|urine)(\s*\(?(edta|едта|24\s?[чh]\.?))?\)?$/.test(
+    foldText(text),
+  );
+
+export const namesPatient = hasWord(
+  'пациент име$ имена презиме фамилия patient name$ surname',
+);
+
+/** Labels of a letterhead, a signature or a footer. What follows them is never a result. */
+export const isPaperwork = hasWord(`
+  пациент име$ имена презиме фамилия егн лнч уин$ рзи$ лекар д-р доктор лаборант възраст години
+  пол: роден раждан адрес ул$ бул$ гр\\. тел$ телефон факс страниц стр$ дата номер № баркод заявк
+  направлен подпис валидир отпечат извършил изготвил назначил визита ид$ цена сума лв$
+  patient name$ surname egn$ id$ doctor dr$ physician age$ sex$ gender born birth dob$ address
+  phone tel$ fax$ page$ date$ no\\. barcode order signed validated printed accession mr$ mrs$ ms$
+`);
+
+export const DATE =
+  /(?<![\d.,])(?:(\d{1,2})\s?([./-])\s?(\d{1,2})\s?\2\s?(\d{4}|\d{2})|(\d{4})[./-](\d{2})[./-](\d{2}))(?!\d(?!\d?:\d\d)|[.,]\d)/;

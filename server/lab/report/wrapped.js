@@ -1,0 +1,127 @@
+import { median } from '../numbers.js';
+import { textOf } from './lines.js';
+import { isWholeName, namesMarker } from './names.js';
+import { labelsRange } from './ranges.js';
+import { sectionOf } from './sections.js';
+import { isPaperwork } from './vocabulary.js';
+
+// In type sizes. Lines closer than `OVERLAID` can only be cells centred in one row.
+const OVERLAID = 0.9;
+const FARTHEST_WRAP = 1.75;
+const TIGHTER = 0.9;
+
+const gapBetween = (above, below) =>
+  above && below
+    ? (below.line.y - above.line.y) / Math.min(above.line.size, below.line.size)
+    : Infinity;
+
+const nameOf = group => textOf(group.flatMap(({ name }) => name));
+const rangeOf = group => textOf(group.flatMap(({ range }) => range));
+const hasValue = group => group.some(({ value }) => value);
+
+const isUnfinished = text =>
+  /[-/,(]$|(^| )(на|в|за|от|of|in)$/.test(text) ||
+  text.split('(').length > text.split(')').length;
+
+const isTail = text => /^([(/)]|\p{Ll}{2,}( |$)|[вс] )/u.test(text);
+
+const isHeading = group =>
+  group.length === 1 &&
+  !group[0].value &&
+  group[0].range.length === 0 &&
+  !isTail(group[0].line.text) &&
+  !namesMarker(group[0].line.text) &&
+  ['blood', 'other'].includes(sectionOf(group[0].line));
+
+/** How strongly their words say that two neighbours are one row. Negative when they say the opposite. */
+const affinity = (above, below) => {
+  const [first, second] = [nameOf(above), nameOf(below)];
+  if (first && second && isWholeName(`${first} ${second}`)) {
+    const isFull = group => group.some(({ unit }) => unit.length > 0);
+    return isFull(above) && isFull(below) ? -1 : 2;
+  }
+  if (isHeading(above) || isHeading(below)) {
+    return -1;
+  }
+  if (!first || !second) {
+    const isSecondRange = !second && !hasValue(below) && rangeOf(below);
+    return isSecondRange && labelsRange(rangeOf(above)) ? 1 : 0;
+  }
+  if (isUnfinished(first)) {
+    return 2;
+  }
+  if (namesMarker(first) && namesMarker(second)) {
+    return -1;
+  }
+  return isTail(second) && !namesMarker(second) ? 1 : 0;
+};
+
+const isRemark = ({ line, value, name, range }) =>
+  !value &&
+  range.length === 0 &&
+  (isPaperwork(line.text) || textOf(name).split(' ').length > 8);
+
+/** The usual distance between rows, from neighbours that each have a result. */
+const pitchOf = fields =>
+  median(
+    fields
+      .slice(1)
+      .flatMap((below, i) =>
+        below.value && fields[i].value ? [gapBetween(fields[i], below)] : [],
+      ),
+  ) ?? FARTHEST_WRAP;
+
+const merge = group => {
+  const main = group.find(({ value }) => value) ?? group[0];
+  const all = field => group.flatMap(fields => fields[field]);
+  const isSpoilt =
+    isWholeName(textOf(main.name)) &&
+    !namesMarker(nameOf(group)) &&
+    group.every(
+      ({ name }) =>
+        name === main.name || /^метод|^method|:/i.test(textOf(name)),
+    );
+  return {
+    ...main,
+    name: isSpoilt ? main.name : all('name'),
+    unit: all('unit'),
+    range: all('range'),
+    flag: all('flag'),
+    material: all('material').find(Boolean),
+  };
+};
+
+/** Joins the lines of each row whose name or range is wrapped, closest and surest first. A row has one result. */
+export const joinWrapped = fields => {
+  const pitch = pitchOf(fields);
+  const groups = fields.map(own => [own]);
+  const seams = fields
+    .slice(1)
+    .map((below, i) => ({ i, gap: gapBetween(fields[i], below) }))
+    .filter(({ i }) => !isRemark(fields[i]) && !isRemark(fields[i + 1]))
+    .filter(({ gap }) => gap < FARTHEST_WRAP)
+    .sort((a, b) => Math.round(a.gap * 10) - Math.round(b.gap * 10));
+  const rules = [
+    gap => gap < OVERLAID,
+    (gap, score) => gap < TIGHTER * pitch && score() >= 0,
+    (gap, score) => score() === 2,
+    (gap, score) => score() === 1,
+  ];
+  for (const joins of rules) {
+    for (const { i, gap } of seams) {
+      const [above, below] = [groups[i], groups[i + 1]];
+      if (
+        above !== below &&
+        !(hasValue(above) && hasValue(below)) &&
+        joins(gap, () => affinity(above, below))
+      ) {
+        groups.fill(
+          [...above, ...below],
+          i + 1 - above.length,
+          i + 1 + below.length,
+        );
+      }
+    }
+  }
+  return [...new Set(groups)].map(merge);
+};

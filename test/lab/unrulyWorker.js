@@ -1,0 +1,7 @@
+import workerpool from 'workerpool';
+
+workerpool.worker({
+  pid: () => process.pid,
+  crash: () => process.kill(process.pid, 'SIGKILL'),
+  hang: () => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0),
+});
