@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import workerpool from 'workerpool';
 import { REFUSAL_CODES, refuse } from './refusals.js';
 
@@ -11,6 +12,9 @@ export const createPool = (script, workers) => {
     maxWorkers: workers,
     forkOpts: { serialization: 'advanced' },
   });
+
+  // workerpool's own queue stalls after a crash, so tasks wait here.
+  const inTurn = pLimit(workers);
 
   const run = async (task, input, signal) => {
     signal.throwIfAborted();
@@ -29,5 +33,5 @@ export const createPool = (script, workers) => {
     }
   };
 
-  return { run, close: async () => pool.terminate(true) };
+  return { run: (...task) => inTurn(run, ...task), close: async () => pool.terminate(true) };
 };
