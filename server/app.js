@@ -4,6 +4,7 @@ import { entitlementRoutes } from './entitlement/routes.js';
 import { createHttpServer } from './http/createHttpServer.js';
 import { healthRoutes } from './http/health.js';
 import { createJobs } from './jobs.js';
+import { labRoutes } from './lab/routes.js';
 import { legalRoutes } from './legal/routes.js';
 import { barcodeRoutes } from './matching/routes.js';
 import { pharmacyRoutes } from './pharmacies/routes.js';
@@ -17,6 +18,7 @@ const SUBJECTS = [
   pharmacyRoutes,
   usageRoutes,
   entitlementRoutes,
+  labRoutes,
   legalRoutes,
 ];
 

@@ -33,5 +33,8 @@ export const createPool = (script, workers) => {
     }
   };
 
-  return { run: (...task) => inTurn(run, ...task), close: async () => pool.terminate(true) };
+  return {
+    run: (...task) => inTurn(run, ...task),
+    close: async () => pool.terminate(true),
+  };
 };

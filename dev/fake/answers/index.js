@@ -1,6 +1,7 @@
 import barcodes from './barcodes.js';
 import catalogue from './catalogue.js';
 import entitlement from './entitlement.js';
+import lab from './lab.js';
 import more from './more.js';
 import pharmacies from './pharmacies.js';
 
@@ -9,6 +10,7 @@ export const ANSWERS = {
   ...barcodes,
   ...catalogue,
   ...entitlement,
+  ...lab,
   ...pharmacies,
   ...more,
 };
