@@ -15,16 +15,13 @@ export const cachedQuery = (
   queryFn: async (argument, { extra: { storage } }, options, send) => {
     const request = requestFor(argument);
     const key = request.url + JSON.stringify(request.params ?? {});
-    const { eraseCount } = storage;
 
     const fresh = send({ ...request, schema }).then(
       ({ data: value, error }) => {
         if (error) {
           return { error };
         }
-        if (storage.eraseCount === eraseCount) {
-          storage.writeCached(key, value, { isLasting });
-        }
+        storage.writeCached(key, value, { isLasting });
         return { data: { value, savedAt: Date.now(), isFromCache: false } };
       },
     );

@@ -4,7 +4,7 @@ import { setupListeners } from '@reduxjs/toolkit/query';
 import { backend } from '../api/backend';
 import { createHttp } from '../api/http';
 import { createStorage } from '../storage/createStorage';
-import { rootReducer } from './rootReducer';
+import { allSlices } from './rootReducer';
 
 /** Thunks get the services, with `storage` and `http`, as their third argument. */
 export const createStore = services => {
@@ -14,7 +14,7 @@ export const createStore = services => {
     http: createHttp(services.apiUrl),
   };
   return configureStore({
-    reducer: rootReducer,
+    reducer: allSlices,
     // These checks walk the whole state at each action, and it holds thousands of pharmacies.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

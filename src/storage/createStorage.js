@@ -10,23 +10,12 @@ export const createStorage = keyValueStore => {
   // One operation at a time, in the order asked, so that none sees half of another.
   const inTurn = createTurns();
 
-  const storage = {
+  return {
     loadRecords: inTurn(records.load),
     saveRecords: inTurn(records.save),
     removeRecords: inTurn(records.remove),
     // A cache that fails is only a cache that misses.
     readCached: inTurn(key => cache.read(key).catch(() => null)),
     writeCached: inTurn((...args) => cache.write(...args).catch(() => {})),
-
-    /** Work that began under another count must not write: the user has deleted everything since. */
-    eraseCount: 0,
-    eraseAll: () => {
-      storage.eraseCount += 1;
-      return inTurn(async () => {
-        await cache.clear();
-        await keyValueStore.clear();
-      })();
-    },
   };
-  return storage;
 };
