@@ -1,10 +1,12 @@
-import { parseAmountMinor, toEuroMinor } from '@neven/domain/money';
-import { squeezeSpaces } from '@neven/domain/text/fold';
+import { parseAmountMinor } from '@neven/domain/money';
+import { foldText, squeezeSpaces } from '@neven/domain/text/fold';
+import { parseDecimal } from '@neven/domain/text/decimal';
 import { Refusal } from '../../refusal.js';
 import { readEkatte } from '../places.js';
 import { RowFault } from '../report.js';
 
 const LONGEST_TEXT = 300;
+const MOST_PACKS_WHEN_LOW = 3;
 
 export const PRICE_COLUMNS = {
   ekatte: { label: 'Населено място', heading: /^(населено място|екатте)/ },
@@ -14,7 +16,20 @@ export const PRICE_COLUMNS = {
   category: { label: 'Категория', heading: /^категория/ },
   price: { label: 'Цена на дребно', heading: /^цена на дребно/ },
   promotion: { heading: /^цена в промоция/, optional: true },
+  stock: { heading: /^(наличност|stock)/, optional: true },
+  barcode: { heading: /^(бар ?код|barcode|gtin|ean)/, optional: true },
+  nationalNumber: {
+    heading: /^(национален (номер|№)|national ?number)/,
+    optional: true,
+  },
 };
+
+const STOCK_WORDS = Object.entries({
+  in_stock: /^(in[ _]stock|yes|true|да|има|налич(ен|на|но|ни)|в наличност)$/,
+  low: /^(low|малко|ограничен[аои]?( наличност| количество)?)$/,
+  out: /^(out([ _]of[ _]stock)?|no|false|не|няма( наличност)?|изчерпан[аои]?)$/,
+  unknown: /^(unknown)?$/,
+});
 
 /** Reads `<brand> (<company>)_<EIK>.csv`. */
 export const companyOfFile = fileName => {
@@ -30,7 +45,7 @@ export const companyOfFile = fileName => {
   return { brand, eik };
 };
 
-const isMedicineCategory = text => {
+export const isMedicineCategory = text => {
   if (!/^-?\d+([.,]0+)?$/.test(text)) {
     throw new RowFault(`"${text}" is not a category number`);
   }
@@ -38,7 +53,7 @@ const isMedicineCategory = text => {
   return category >= 86 && category <= 101;
 };
 
-const readText = (text, what) => {
+export const readText = (text, what) => {
   if (!text || text.length > LONGEST_TEXT) {
     throw new RowFault(
       `the ${what} is ${text ? `longer than ${LONGEST_TEXT} characters` : 'empty'}`,
@@ -47,29 +62,44 @@ const readText = (text, what) => {
   return squeezeSpaces(text);
 };
 
-const readPrice = ({ price, promotion }) => {
-  const regular = parseAmountMinor(price);
+/** A promotion counts only when it is above zero and below the price. */
+export const readPrice = ({ price, promotion }, parse = parseAmountMinor) => {
+  const regular = parse(price);
   if (!regular) {
     throw new RowFault(`"${price}" is not a price`);
   }
-  const reduced = parseAmountMinor(promotion);
+  const reduced = promotion && parse(promotion);
   return reduced > 0 && reduced < regular ? reduced : regular;
 };
 
-/** A medicine's row, in euro cents. Null for other goods. */
-export const readPriceRow = (fields, { date, settlementCodes }) => {
-  if (!isMedicineCategory(fields.category)) {
-    return null;
+/** A stock level, from a word or a number of packs. */
+export const readStock = text => {
+  const packs = parseDecimal(text.replace(/\s/g, ''));
+  if (packs !== null) {
+    const someLevel = packs > MOST_PACKS_WHEN_LOW ? 'in_stock' : 'low';
+    return packs > 0 ? someLevel : 'out';
   }
+  const folded = squeezeSpaces(foldText(text));
+  const [level] = STOCK_WORDS.find(([, words]) => words.test(folded)) ?? [];
+  if (!level) {
+    throw new RowFault(
+      `"${text}" is not a stock: write in_stock, low, out or a number of packs`,
+    );
+  }
+  return level;
+};
+
+export const readShop = (fields, settlementCodes) => {
   const ekatte = readEkatte(fields.ekatte);
   if (!settlementCodes.has(ekatte)) {
     throw new RowFault(`no settlement has the code ${ekatte}`);
   }
-  return {
-    ekatte,
-    label: readText(fields.shop, 'shop'),
-    name: readText(fields.name, 'product name'),
-    code: fields.code && readText(fields.code, 'product code'),
-    priceMinor: toEuroMinor(readPrice(fields), date),
-  };
+  return { ekatte, label: readText(fields.shop, 'shop') };
 };
+
+export const readProduct = ({ name, code, barcode, nationalNumber }) => ({
+  name: readText(name, 'product name'),
+  code: code && readText(code, 'product code'),
+  barcode: barcode && readText(barcode, 'barcode'),
+  nationalNumber: nationalNumber && readText(nationalNumber, 'national number'),
+});

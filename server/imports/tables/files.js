@@ -1,17 +1,24 @@
+import { isUtf8 } from 'node:buffer';
 import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { basename, join, win32 } from 'node:path';
 import { Readable } from 'node:stream';
-import { promisify } from 'node:util';
-import yauzl from 'yauzl';
 import { Refusal } from '../../refusal.js';
+import { download, isAddress } from './download.js';
+import { MEGABYTE, openZip, startsAsZip } from './zip.js';
+
+const HEAD_BYTES = 32 * 1024;
+// The state's ZIP unpacks to about 300 MB.
+const MOST_UNPACKED_BYTES = 2048 * MEGABYTE;
 
 // Importers take a file as `{name, open}`, where `open` gives a new stream of its bytes.
 
-export const fileAt = path => ({
-  name: basename(path).normalize(),
+const namedFileAt = ({ path, name }) => ({
+  name: name.normalize(),
   open: async () => createReadStream(path),
 });
+
+export const fileAt = path => namedFileAt({ path, name: basename(path) });
 
 export const fileOf = (name, content) => ({
   name,
@@ -19,53 +26,78 @@ export const fileOf = (name, content) => ({
     Readable.from([Buffer.from(content)], { objectMode: false }),
 });
 
+export const readHead = async file => {
+  let head = Buffer.alloc(0);
+  for await (const chunk of await file.open()) {
+    head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES)]);
+    if (head.length >= HEAD_BYTES) {
+      break;
+    }
+  }
+  return head;
+};
+
 const isTable = name => /^[^.~].*\.(csv|tsv|txt|xlsx)$/i.test(name);
 
-const filesInZip = async function* (path) {
-  const zip = await promisify(yauzl.open)(path, {
-    autoClose: false,
-    decodeStrings: false,
-  }).catch(error => {
-    throw new Refusal(
-      'unreadable_file',
-      `${basename(path)} is not a readable ZIP: ${error.message}`,
-    );
+// Bulgarian Windows writes a ZIP's names in code page 866.
+const nameInZip = bytes =>
+  win32
+    .basename(new TextDecoder(isUtf8(bytes) ? 'utf-8' : 'ibm866').decode(bytes))
+    .normalize();
+
+const filesInZip = async function* (path, file) {
+  const zip = await openZip(path, MOST_UNPACKED_BYTES).catch(error => {
+    throw error instanceof Refusal
+      ? error
+      : new Refusal(
+          'unreadable_file',
+          `${file.name} is not a readable ZIP or workbook: ${error.message}`,
+        );
   });
   try {
-    const entries = [];
-    await new Promise((resolve, reject) =>
-      zip
-        .on('entry', entry => entries.push(entry))
-        .on('end', resolve)
-        .on('error', reject),
-    );
-    for (const entry of entries) {
-      const name = basename(entry.fileName.toString()).normalize();
-      if (isTable(name)) {
-        yield {
-          name,
-          open: () => promisify(zip.openReadStream).call(zip, entry),
-        };
-      }
-    }
+    const files = zip.entries.map(({ nameBytes, open }) => ({
+      name: nameInZip(nameBytes),
+      open,
+    }));
+    const isWorkbook = files.some(({ name }) => name === '[Content_Types].xml');
+    yield* isWorkbook ? [file] : files.filter(({ name }) => isTable(name));
   } finally {
     zip.close();
   }
 };
 
 /** The tables in a ZIP or a folder, or the file itself. */
-export const filesUnder = async function* (path) {
+export const filesUnder = async function* (path, name = basename(path)) {
   const entry = await stat(path).catch(() => {
     throw new Refusal('unreadable_file', `There is no file or folder ${path}.`);
   });
+  const file = namedFileAt({ path, name });
   if (entry.isDirectory()) {
     yield* (await readdir(path))
       .filter(isTable)
       .sort()
-      .map(name => fileAt(join(path, name)));
-  } else if (/\.zip$/i.test(path)) {
-    yield* filesInZip(path);
+      .map(each => fileAt(join(path, each)));
+  } else if (startsAsZip(await readHead(file))) {
+    yield* filesInZip(path, file);
+  } else if (/\.zip$/i.test(name)) {
+    throw new Refusal('unreadable_file', `${name} is not a readable ZIP.`);
   } else {
-    yield fileAt(path);
+    yield file;
+  }
+};
+
+export const wholeFile = (path, name) => [namedFileAt({ path, name })];
+
+/** The file at each path or address, or what `unpack` finds in it. A download lasts until the next is asked for. */
+export const filesAt = async function* (places, unpack = wholeFile) {
+  for (const place of places) {
+    const { path, name, remove } = isAddress(place)
+      ? await download(place)
+      : { path: place, name: basename(place) };
+    try {
+      yield* unpack(path, name);
+    } finally {
+      await remove?.();
+    }
   }
 };

@@ -1,9 +1,7 @@
-import { pipeline } from 'node:stream';
 import chardet from 'chardet';
-import { parse } from 'csv-parse';
-import { parse as parseText } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
 import { Refusal } from '../../refusal.js';
+import { csvRecords, parseLoosely, withLineFeeds } from './csvRecords.js';
+import { readHead } from './files.js';
 import {
   byCompleteness,
   fieldsOf,
@@ -12,31 +10,49 @@ import {
   requireColumns,
 } from './header.js';
 import { readSheets } from './workbook.js';
+import { startsAsZip } from './zip.js';
 
-const HEAD_BYTES = 32 * 1024;
 const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1251'];
 const DELIMITERS = [',', ';', '\t', '|'];
-// Shops' software leaves quotes unescaped and puts spaces after commas.
-const CSV_OPTIONS = {
-  relax_quotes: true,
-  relax_column_count: true,
-  ltrim: true,
-  record_delimiter: ['\r\n', '\n', '\r'],
-  max_record_size: 64 * 1024,
-};
+const MOST_LINES = 12_000_000;
 
-const readHead = async file => {
-  let head = Buffer.alloc(0);
-  for await (const chunk of await file.open()) {
-    head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES)]);
-    if (head.length >= HEAD_BYTES) {
-      break;
-    }
+const hasText = cell => cell.trim() !== '';
+const hasNul = cell => cell.includes('\0');
+
+const faultOf = (cells, { width }) => {
+  if (!cells) {
+    return 'a quotation mark is never closed';
   }
-  return head;
+  if (cells.some(hasNul)) {
+    return 'the row holds binary data';
+  }
+  return cells.length > width && cells.slice(width).some(hasText)
+    ? `the row has ${cells.length} columns, the header ${width}`
+    : null;
 };
 
-const csvRows = async function* (file, head, columns) {
+const findCsvHeader = (opening, columns) =>
+  DELIMITERS.flatMap(delimiter => {
+    const rows = parseLoosely(withLineFeeds(opening), {
+      delimiter,
+      to: HEADER_SEARCH_ROWS,
+      info: true,
+    });
+    const found = findHeader(
+      rows.map(({ record }) => record),
+      columns,
+    );
+    return found ? { ...found, ...rows[found.index], delimiter } : [];
+  }).sort(byCompleteness)[0];
+
+const textOf = async function* (file, encoding) {
+  const decoder = new TextDecoder(encoding);
+  for await (const chunk of await file.open()) {
+    yield decoder.decode(chunk, { stream: true });
+  }
+};
+
+const csvBatches = async function* (file, head, columns) {
   const encoding = chardet
     .analyse(head)
     .find(({ name }) => ENCODINGS.includes(name))?.name;
@@ -46,60 +62,67 @@ const csvRows = async function* (file, head, columns) {
       'This is neither an XLSX workbook nor text in UTF-8 or Windows-1251.',
     );
   }
-  const opening = iconv.decode(head, encoding);
-  const [header] = DELIMITERS.flatMap(delimiter => {
-    const found = findHeader(
-      parseText(opening, {
-        ...CSV_OPTIONS,
-        delimiter,
-        to: HEADER_SEARCH_ROWS,
-        skip_records_with_error: true,
-      }),
-      columns,
-    );
-    return found ? { ...found, delimiter } : [];
-  }).sort(byCompleteness);
+  const header = findCsvHeader(new TextDecoder(encoding).decode(head), columns);
   requireColumns(header);
 
-  // A failure anywhere in the pipeline surfaces in the loop below.
-  const records = pipeline(
-    await file.open(),
-    iconv.decodeStream(encoding),
-    parse({
-      ...CSV_OPTIONS,
-      delimiter: header.delimiter,
-      from: header.index + 2,
-      info: true,
-    }),
-    () => {},
-  );
-  for await (const { record, info } of records) {
-    if (record.some(cell => cell.trim())) {
-      const isShifted = record.slice(header.width).some(cell => cell.trim());
-      const fault = isShifted
-        ? `the row has ${record.length} columns, the header ${header.width}`
-        : null;
-      yield {
-        line: info.lines,
-        fields: fieldsOf(record, header),
-        fault: record.some(cell => cell.includes('\0'))
-          ? 'the row holds binary data'
-          : fault,
-      };
+  for await (const records of csvRecords(
+    textOf(file, encoding),
+    header.delimiter,
+    header.record.length,
+  )) {
+    if (records.at(-1)?.line > MOST_LINES) {
+      throw new Refusal(
+        'too_large',
+        `The file has over ${MOST_LINES} lines.`,
+        413,
+      );
     }
+    yield records
+      .filter(
+        ({ line, cells }) =>
+          line > header.info.lines && (!cells || cells.some(hasText)),
+      )
+      .map(({ line, cells }) => ({
+        line,
+        fields: fieldsOf(cells ?? [], header),
+        fault: faultOf(cells, header),
+      }));
   }
 };
 
-const workbookRows = async function* (file, columns) {
+const workbookRows = async (file, columns) => {
   const [header] = (await readSheets(file))
     .filter(rows => rows.length > 0)
     .map(rows => ({ ...findHeader(rows, columns), rows }))
     .sort(byCompleteness);
   requireColumns(header);
-  for (const [index, cells] of header.rows.entries()) {
-    if (index > header.index && cells.some(Boolean)) {
-      yield { line: index + 1, fields: fieldsOf(cells, header), fault: null };
+  return header.rows.flatMap((cells, index) =>
+    index > header.index && cells.some(Boolean)
+      ? {
+          line: index + 1,
+          fields: fieldsOf(cells, header),
+          fault: faultOf(cells.slice(0, header.width), header),
+        }
+      : [],
+  );
+};
+
+/** `readTable`'s rows in lists, which spares a long file a promise for each row. */
+export const readTableBatches = async function* (file, columns) {
+  try {
+    const head = await readHead(file);
+    if (startsAsZip(head)) {
+      yield await workbookRows(file, columns);
+    } else {
+      yield* csvBatches(file, head, columns);
     }
+  } catch (error) {
+    throw error instanceof Refusal
+      ? error
+      : new Refusal(
+          'unreadable_file',
+          `The file can't be read: ${error.message}`,
+        );
   }
 };
 
@@ -108,17 +131,7 @@ const workbookRows = async function* (file, columns) {
  * A row with a `fault` can't be trusted. A broken file throws a Refusal.
  */
 export const readTable = async function* (file, columns) {
-  try {
-    const head = await readHead(file);
-    yield* head.toString('latin1', 0, 4) === 'PK\x03\x04'
-      ? workbookRows(file, columns)
-      : csvRows(file, head, columns);
-  } catch (error) {
-    throw error instanceof Refusal
-      ? error
-      : new Refusal(
-          'unreadable_file',
-          `The file can't be read: ${error.message}`,
-        );
+  for await (const rows of readTableBatches(file, columns)) {
+    yield* rows;
   }
 };

@@ -1,0 +1,78 @@
+import { medianOfSorted } from '../../prices/median.js';
+
+const LEVA_PER_EURO = 1.95583;
+const LEVA_TOLERANCE = 0.15;
+const LEVA_SHARE = 0.8;
+// Other companies' prices differ anyway, so it takes more of them to tell.
+const FEWEST_COMPARED = { own: 2, market: 20 };
+
+const movedByLeva = (ratios, fewest) =>
+  ratios.length >= fewest &&
+  [LEVA_PER_EURO, 1 / LEVA_PER_EURO].some(
+    rate =>
+      ratios.filter(ratio => Math.abs(ratio / rate - 1) <= LEVA_TOLERANCE)
+        .length >=
+      ratios.length * LEVA_SHARE,
+  );
+
+/** Compares with the company's last prices or, where it has too few, with everyone's. */
+const findCurrencyMistake = async (client, file) => {
+  const { rows } = await client.query(
+    `SELECT fresh.median_minor::float / (
+              SELECT median_minor FROM current_listings AS own
+              WHERE own.pack_id = listings.pack_id AND own.eik = listings.eik
+              ORDER BY own.source <> $2, own.listing_id <> listings.id LIMIT 1
+            ) AS own,
+            fresh.median_minor::float / price_bounds.median_minor AS market
+     FROM listing_prices AS fresh
+     JOIN listings ON listings.id = listing_id
+     LEFT JOIN price_bounds USING (pack_id)
+     WHERE file_id = $1`,
+    [file.id, file.source],
+  );
+  const ratiosTo = kind => rows.map(row => row[kind]).filter(Boolean);
+  const kind = ratiosTo('own').length >= FEWEST_COMPARED.own ? 'own' : 'market';
+  const ratios = ratiosTo(kind).sort((a, b) => a - b);
+  return movedByLeva(ratios, FEWEST_COMPARED[kind])
+    ? `its prices are about ${medianOfSorted(ratios).toFixed(2)} times ${kind === 'own' ? 'the last ones' : "other pharmacies'"}, as if leva and euro were mixed up`
+    : null;
+};
+
+/** By pack and shop, so that a renamed product is not taken for a withdrawn one. */
+const countWithdrawn = async (client, file, previous) => {
+  const { rows } = await client.query(
+    `SELECT coalesce(sum(before), 0)::integer AS before, coalesce(sum((
+              SELECT count(*) FROM (
+                SELECT shop_id FROM unnest(old_ids) AS id, LATERAL (
+                  SELECT * FROM offers WHERE (file_id, listing_id) = ($1, id) OFFSET 0
+                ) AS offer WHERE greatest(priced_at, stocked_at) <= $3
+                EXCEPT SELECT shop_id FROM unnest(new_ids) AS id, LATERAL (
+                  SELECT shop_id FROM offers WHERE (file_id, listing_id) = ($2, id) OFFSET 0
+                ) AS offer
+              ) AS gone
+            )), 0)::integer AS withdrawn
+     FROM (
+       SELECT sum(shop_count) FILTER (WHERE file_id = $1) AS before,
+              array_agg(id) FILTER (WHERE file_id = $1) AS old_ids,
+              array_agg(id) FILTER (WHERE file_id = $2) AS new_ids
+       FROM listing_prices JOIN listings ON id = listing_id
+       WHERE file_id IN ($1, $2) AND pack_id IS NOT NULL GROUP BY pack_id
+     ) AS pack`,
+    [previous.id, file.id, file.priced_at],
+  );
+  return rows[0];
+};
+
+/** How many offers a stored file would withdraw, and why it must be held, if it must. */
+export const judgePriceFile = async (client, file, previous) => {
+  const { before, withdrawn } = previous
+    ? await countWithdrawn(client, file, previous)
+    : { before: 0, withdrawn: 0 };
+  return {
+    withdrawn,
+    heldCause:
+      previous?.priced_at && withdrawn * 2 > before
+        ? `it would withdraw ${withdrawn} of the company's ${before} offers`
+        : await findCurrencyMistake(client, file),
+  };
+};
