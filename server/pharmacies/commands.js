@@ -2,7 +2,7 @@ import { importPharmacies } from '../imports/pharmacies/importPharmacies.js';
 import { describeCounts } from '../imports/report.js';
 import { runImports } from '../imports/runImports.js';
 import { importSettlements } from '../imports/settlements.js';
-import { fileAt } from '../imports/tables/files.js';
+import { filesAt } from '../imports/tables/files.js';
 import { listPharmacies } from './listPharmacies.js';
 import { printRows } from './printRows.js';
 import { restorePharmacies, retirePharmacies } from './retire.js';
@@ -19,7 +19,7 @@ const addImports = ({ importCommand, withDatabase }) => {
     .description('towns and villages, with their codes and positions')
     .action(
       withDatabase((db, path) =>
-        runImports(db, [fileAt(path)], file => importSettlements(db, file)),
+        runImports(db, filesAt([path]), file => importSettlements(db, file)),
       ),
     );
   importCommand
@@ -37,7 +37,7 @@ const addImports = ({ importCommand, withDatabase }) => {
     .option('--dry-run', 'report, and change nothing')
     .action(
       withDatabase(async (db, path, { source, eiks, dryRun: isDryRun }) => {
-        await runImports(db, [fileAt(path)], file =>
+        await runImports(db, filesAt([path]), file =>
           importPharmacies(db, file, { source, eiks, isDryRun }),
         );
         if (isDryRun) {
@@ -51,6 +51,25 @@ const printStates = pharmacies =>
   printRows(pharmacies, {}, ({ id, isRetired, name, city, address }) => [
     [id, isRetired ? 'retired' : 'working', name, city, address],
   ]);
+
+const printCounts = counts => console.log(describeCounts(counts));
+
+const CHANGES = [
+  [
+    'retire <ids...>',
+    'take closed pharmacies off the map, whatever lists say',
+    retirePharmacies,
+    printStates,
+  ],
+  ['restore <ids...>', 'undo "retire"', restorePharmacies, printStates],
+  ['accept <source>', 'apply a held list', acceptHeldList, printCounts],
+  [
+    'forget <source>',
+    'drop a source, and retire the pharmacies that only it lists',
+    forgetSource,
+    printCounts,
+  ],
+];
 
 const addUpkeep = ({ program, withDatabase }) => {
   const pharmacies = program
@@ -69,22 +88,6 @@ const addUpkeep = ({ program, withDatabase }) => {
             [id, state, name, city, address, sources.join(', ')],
           ],
         ),
-      ),
-    );
-  pharmacies
-    .command('retire <ids...>')
-    .description('take closed pharmacies off the map, whatever lists say')
-    .action(
-      withDatabase(async (db, ids) =>
-        printStates(await retirePharmacies(db, ids)),
-      ),
-    );
-  pharmacies
-    .command('restore <ids...>')
-    .description('undo "retire"')
-    .action(
-      withDatabase(async (db, ids) =>
-        printStates(await restorePharmacies(db, ids)),
       ),
     );
   pharmacies
@@ -107,22 +110,14 @@ const addUpkeep = ({ program, withDatabase }) => {
         ),
       ),
     );
-  pharmacies
-    .command('accept <source>')
-    .description('apply a list that was held for retiring many pharmacies')
-    .action(
-      withDatabase(async (db, source) =>
-        console.log(describeCounts(await acceptHeldList(db, source))),
-      ),
-    );
-  pharmacies
-    .command('forget <source>')
-    .description('drop a source, and retire the pharmacies that only it lists')
-    .action(
-      withDatabase(async (db, source) =>
-        console.log(describeCounts(await forgetSource(db, source))),
-      ),
-    );
+  for (const [usage, description, change, print] of CHANGES) {
+    pharmacies
+      .command(usage)
+      .description(description)
+      .action(
+        withDatabase(async (db, named) => print(await change(db, named))),
+      );
+  }
 };
 
 export const addPharmacyCommands = parts =>

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createMirror } from '../database/mirror.js';
 import { prepareJson, sendPrepared } from '../http/prepared.js';
 import { answers } from '../http/schemas.js';
-import { loadPharmacies } from './loadPharmacies.js';
+import { createDirectory } from './directory.js';
 import { loadSettlements } from './loadSettlements.js';
 
 const bboxSchema = z
@@ -19,14 +19,10 @@ const bboxSchema = z
     'must be west,south,east,north',
   );
 
-export const pharmacyRoutes = async (app, { db }) => {
-  const directory = await createMirror(app, ['pharmacies'], async () => {
-    const pharmacies = await loadPharmacies(db);
-    return { pharmacies, country: await prepareJson(pharmacies) };
-  });
-
+export const pharmacyRoutes = async (app, parts) => {
+  const currentDirectory = await createDirectory(app, parts);
   const settlements = await createMirror(app, ['settlements'], async () =>
-    prepareJson(await loadSettlements(db)),
+    prepareJson(await loadSettlements(parts.db)),
   );
 
   app.get(
@@ -54,7 +50,7 @@ export const pharmacyRoutes = async (app, { db }) => {
       compress: false,
     },
     async (request, reply) => {
-      const { pharmacies, country } = directory.value;
+      const { pharmacies, country } = await currentDirectory();
       if (!request.query.bbox) {
         return sendPrepared(reply, country);
       }
