@@ -1,14 +1,14 @@
 import { constants, getPriority, setPriority } from 'node:os';
-import workerpool from 'workerpool';
 import { checkImage } from './pages/image.js';
 import { readPdfText } from './pages/pdf.js';
+import { serveTasks } from './pool.js';
 import { refuse } from './refusals.js';
 import { readReport } from './report/readReport.js';
 
 // Searches come first. Only root may raise a priority, so one that is lower already stays.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
-workerpool.worker({
+serveTasks({
   /** Each page's words, or null for a page that has to be scanned. */
   open: async ({ kind, files }) => {
     if (kind === 'pdf') {
