@@ -5,6 +5,10 @@ import { mergeEntries } from './mergeEntries.js';
 import { planList } from './planList.js';
 import { changePharmacies, loadEntries, saveEntries } from './store.js';
 
+// What sets one list's editions apart in their names: a date, or a download's "(1)".
+const EDITION_MARKS =
+  /[ _-]*(\d{1,4}([._-]\d{1,4}){1,2}|(?<!\d)20\d{6}(?!\d)|\(\d+\))/g;
+
 /**
  * A file is the next list of the source that has its name, if at least half of the shorter of
  * the two is in the other. So another town's `export.geojson` becomes `export.geojson (2)`.
@@ -14,8 +18,9 @@ export const sourceOfFile = (fileName, entries, stored) => {
     stored.filter(({ isListed }) => isListed),
     ({ source }) => source,
   );
+  const name = fileName.replace(EDITION_MARKS, '');
   for (let copy = 1; ; copy += 1) {
-    const source = copy === 1 ? fileName : `${fileName} (${copy})`;
+    const source = copy === 1 ? name : `${name} (${copy})`;
     const earlier = bySource.get(source);
     if (!earlier) {
       return source;

@@ -136,3 +136,17 @@ test('a corrected entry joins its shop, and one under a new sign leaves it', asy
   assert.deepEqual(await namesWith('Липа', 10), ['Аптека Липа']);
   assert.deepEqual(await namesWith('Мента', 10), ['Аптека Липа', 'Мента']);
 });
+
+test('files named for different days are lists of one source', async t => {
+  const { db } = await createTownsDatabase(t);
+  const counts = [];
+  for (const [name, count] of [
+    ['list-2027-01-01.csv', 9],
+    ['list_8.1.2027.csv', 8],
+    ['list 20270115 (1).csv', 7],
+  ]) {
+    await importPharmacies(db, { ...listFile(shopsAlongStreet(count)), name });
+    counts.push((await servedIds(db)).length);
+  }
+  assert.deepEqual(counts, [9, 8, 7]);
+});
