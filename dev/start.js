@@ -36,6 +36,7 @@ const startRealApi = async port => {
       note: isDemo
         ? 'Demo catalogue: its pharmacies and prices are invented.'
         : 'Imported data, shown as it is.',
+      links: { 'Mail inbox': '/api/dev/mail' },
     },
   };
 };

@@ -7,6 +7,7 @@ import { createJobs } from './jobs.js';
 import { labRoutes } from './lab/routes.js';
 import { legalRoutes } from './legal/routes.js';
 import { barcodeRoutes } from './matching/routes.js';
+import { newsletterRoutes } from './newsletter/routes.js';
 import { pharmacyRoutes } from './pharmacies/routes.js';
 import { usageRoutes } from './usage/routes.js';
 import { createSearchCounts } from './usage/searchCounts.js';
@@ -20,6 +21,7 @@ const SUBJECTS = [
   entitlementRoutes,
   labRoutes,
   legalRoutes,
+  newsletterRoutes,
 ];
 
 /** Builds the API from its parts, without listening. Each subject takes the parts that it needs. */

@@ -1,9 +1,10 @@
 import { buildApp } from '../../server/app.js';
 import { DEMO_OPERATOR } from '../demo/operator.js';
 import { startSandboxStore } from '../store/sandboxChecker.js';
+import { startMailCatcher } from './mailCatcher.js';
 
 /** Each gives `{parts, env, routes, close}`, all optional: what it hands the server, and its own pages. */
-const STAND_INS = { store: startSandboxStore };
+const STAND_INS = { store: startSandboxStore, mail: startMailCatcher };
 
 /** The real API with stand-ins for the services outside it. Tests find those in `app.standIns`. */
 export const buildDevApp = async ({ env, ...given }) => {

@@ -3,6 +3,7 @@ import { openDatabase } from '../database/open.js';
 import { addMedicineCommands } from '../imports/medicines/commands.js';
 import { addPriceCommands } from '../imports/prices/commands.js';
 import { addListingCommands } from '../matching/commands.js';
+import { addNewsletterCommands } from '../newsletter/commands.js';
 import { addPharmacyCommands } from '../pharmacies/commands.js';
 import { readDatabaseUrl } from '../settings.js';
 import { addUsageCommands } from '../usage/commands.js';
@@ -32,6 +33,7 @@ for (const addCommands of [
   addPriceCommands,
   addListingCommands,
   addUsageCommands,
+  addNewsletterCommands,
 ]) {
   addCommands({ program, importCommand, withDatabase });
 }

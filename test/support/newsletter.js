@@ -15,7 +15,7 @@ export const createMailRoom = async (t, smtpOptions) => {
   t.after(close);
   const clock = {
     time: Date.parse('2027-01-11T12:00Z'),
-    now: () => clock.time,
+    now: () => (clock.time += 1),
   };
   return {
     ...catalogue,

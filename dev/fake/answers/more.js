@@ -10,4 +10,8 @@ export default {
     sourceDates: { bda: day, ncpr: day, prices: day, pharmacies: day },
   },
   'POST /crashes': {},
+  'POST /newsletter': { status: 'pending', token: 'f'.repeat(32) },
+  'POST /newsletter/resend': { status: 'pending' },
+  'POST /newsletter/status': { status: 'subscribed' },
+  'POST /newsletter/unsubscribe': { status: 'unsubscribed' },
 };

@@ -12,6 +12,7 @@ import SubscriptionRows from '../lab/subscription/SubscriptionRows';
 import CrashReportsRow from './components/CrashReportsRow';
 import EraseRow from './components/EraseRow';
 import LanguageRow from './components/LanguageRow';
+import NewsletterCard from './components/NewsletterCard';
 
 const PAGES = [
   { name: 'Disclaimer', icon: 'stethoscope', titleKey: 'more.disclaimer' },
@@ -24,6 +25,7 @@ const MoreScreen = ({ navigation }) => {
   const { t } = useTranslation();
   return (
     <ScreenFrame scrolls title={t('common.tabs.more')}>
+      <NewsletterCard />
       <RowGroup>
         <LanguageRow />
       </RowGroup>

@@ -17,9 +17,9 @@ export const askToSubscribe = async (page, email) => {
 
 export const subscribe = async (page, site, email) => {
   await askToSubscribe(page, email);
+  await expect(shown(page, 'newsletter')).toContainText('Чака потвърждение');
   const mail = await openMail(page.context(), site, 'Потвърдете');
   await mail.getByRole('link', { name: 'Потвърди абонамента' }).click();
-  await expect(shown(page, 'newsletter')).toContainText('Чака потвърждение');
   await press(mail, 'Потвърждавам');
   await expect(mail.getByRole('heading')).toHaveText('Абонирани сте');
   await mail.close();
