@@ -19,7 +19,7 @@ export const locateOffers = (offers, pharmaciesById, position) =>
 
 const isUnplaced = offer => offer.pharmacy?.approximate ?? true;
 
-const byPrice = (a, b) =>
+export const byPrice = (a, b) =>
   a.priceMinor - b.priceMinor ||
   isUnplaced(a) - isUnplaced(b) ||
   (a.metres ?? 0) - (b.metres ?? 0) ||

@@ -1,0 +1,89 @@
+import { byPrice, isObtainable } from '../offers.js';
+import { findItem, MOST_PACKS } from './lists.js';
+
+// Two of these hold the same only if the register says what each holds.
+const CONTAINERS = [
+  'ampoule',
+  'syringe',
+  'pen',
+  'vial',
+  'bottle',
+  'tube',
+  'piece',
+];
+
+const hasSameUnits = (a, b) =>
+  a.unit === b.unit &&
+  a.content?.unit === b.content?.unit &&
+  a.content?.amount === b.content?.amount &&
+  (a.content !== null || !CONTAINERS.includes(a.unit));
+
+/** How many of `other` hold exactly as much as an item, or null if no whole number does. */
+const packsForSameAmount = ({ pack, quantity }, other) => {
+  const count = Number(((pack.size * quantity) / other.size).toFixed(6));
+  return hasSameUnits(pack, other) && Number.isInteger(count) ? count : null;
+};
+
+/** Of `{product, pack}` options, those that could stand in for `items[at]`, each with its `quantity`. */
+export const swapsFor = (items, at, options) =>
+  options
+    .map(option => ({
+      ...option,
+      quantity: packsForSameAmount(items[at], option.pack),
+    }))
+    .filter(
+      ({ pack, quantity }) =>
+        quantity &&
+        quantity + (findItem(items, pack.id)?.quantity ?? 0) <= MOST_PACKS &&
+        pack.id !== items[at].pack.id &&
+        pack.lowestPriceMinor !== null &&
+        (items[at].pack.rxRequired || !pack.rxRequired),
+    )
+    .sort(
+      (a, b) =>
+        a.pack.lowestPriceMinor * a.quantity -
+        b.pack.lowestPriceMinor * b.quantity,
+    );
+
+/**
+ * Which of `swaps` (`{quantity, offers}`) for the item `at` lowers the cheapest one-stop total most:
+ * `{swap, pharmacy, offer, savingMinor}`, or null. Where no shop has everything, the item is priced alone.
+ */
+export const bestSwap = ({ shopsById, cheapest }, at, swaps) => {
+  const restAt = ({ offers, costs, lackCount, priceMinor }) => {
+    if (cheapest.length === 0) {
+      return 0;
+    }
+    if (lackCount === 0) {
+      return priceMinor - costs[at];
+    }
+    return lackCount === 1 && !offers[at] ? priceMinor : Infinity;
+  };
+
+  let before = Infinity;
+  shopsById.forEach(shop => {
+    if (shop.offers[at]) {
+      before = Math.min(before, restAt(shop) + shop.costs[at]);
+    }
+  });
+
+  let best = null;
+  for (const swap of swaps) {
+    for (const offer of swap.offers.filter(isObtainable)) {
+      const shop = shopsById.get(offer.pharmacyId);
+      const after = shop && {
+        swap,
+        offer,
+        pharmacy: shop.pharmacy,
+        metres: shop.metres,
+        priceMinor: restAt(shop) + offer.priceMinor * swap.quantity,
+      };
+      if (after?.priceMinor < before && (!best || byPrice(after, best) < 0)) {
+        best = after;
+      }
+    }
+  }
+  return best && before < Infinity
+    ? { ...best, savingMinor: before - best.priceMinor }
+    : null;
+};
