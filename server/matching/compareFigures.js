@@ -1,82 +1,126 @@
 import { MEASURED_UNITS } from '@neven/domain/records/catalogue';
 import { amountOf, concentrationOf } from '../medicines/quantities.js';
 
-const isClose = (a, b) => Math.abs(a - b) <= 0.011 * Math.max(a, b);
-const includesClose = (values, value) =>
-  values.some(other => isClose(other, value));
+const SPIRIT_DENSITY = 0.8;
 
-const sizeOf = pack =>
+const isClose = (a, b) => Math.abs(a - b) <= 0.011 * Math.max(a, b);
+
+export const sizeOf = pack =>
   MEASURED_UNITS.includes(pack.unit)
     ? { count: 1, content: { amount: pack.size, unit: pack.unit } }
     : { count: pack.size, content: pack.content };
 
-const fitsStrength = (figure, strengths, content) => {
-  const amounts = strengths.filter(({ unit }) => unit !== '%').map(amountOf);
-  const concentrations = strengths.map(concentrationOf).filter(Boolean);
+/** Whether a listing's figure is one of a register's, in any unit: 50% is 500 mg/ml, and 1 g in 2 ml. */
+const isSameStrength = (figure, strength, content) => {
   const stated = concentrationOf(figure);
-  if (stated !== null) {
-    return concentrations.length > 0
-      ? includesClose(concentrations, stated)
-      : includesClose(amounts, stated * content?.amount) ||
-          (figure.unit !== '%' && includesClose(amounts, amountOf(figure)));
+  const concentration = concentrationOf(strength);
+  const amounts = [
+    strength.unit === '%' ? concentration : amountOf(strength),
+    concentration * content?.amount,
+  ];
+  if (stated === null) {
+    const bare = figure.unit ? [] : [strength.value, concentration / 10];
+    return [...amounts, ...bare].some(each => isClose(each, amountOf(figure)));
   }
-  const inContainer = concentrations.map(
-    concentration => concentration * content?.amount,
+  // Shops write `50 mg/ml` for an ampoule's 50 mg/2 ml, but a syrup may truly come in both.
+  const isWholeDose =
+    figure.unit !== '%' &&
+    (concentration === null || strength.per?.amount === content?.amount) &&
+    isClose(amounts[0], amountOf(figure));
+  return (
+    isWholeDose ||
+    isClose(stated, concentration ?? amounts[0] / content?.amount)
   );
-  const bare = figure.unit ? [] : strengths.map(({ value }) => value);
-  return includesClose([...amounts, ...inContainer, ...bare], amountOf(figure));
+};
+
+/** 2 when the figures are a strength's own in its order, 1 in another order, 0 when they are not. */
+const strengthAgreement = (figures, strength, content) => {
+  const taken = [];
+  for (const figure of figures) {
+    const fits = strength.map(each => isSameStrength(figure, each, content));
+    const free = fits.findIndex((fit, at) => fit && !taken.includes(at));
+    // A single strength may be restated, but 10/10 is not 10/5.
+    if (free < 0 && !(strength.length === 1 && fits[0])) {
+      return 0;
+    }
+    taken.push(Math.max(free, 0));
+  }
+  return taken.some((at, step) => at < taken[step - 1]) ? 1 : 2;
 };
 
 /**
- * Holds each figure of a listing against a pack. Gives what the listing confirms,
- * `{strength, size}`, or null when any figure contradicts the pack.
+ * Holds each figure of a listing against a pack. `strength` and `size` are each true when the
+ * listing confirms them, false when it contradicts them, and null when it does not say.
+ * `isStrained` marks strengths in another order, or `Х 20` read as 20 ml.
  */
-export const compareFigures = (listing, { strengths, nameNumbers }, pack) => {
+export const compareFigures = (listing, profile, pack) => {
   const { count, content } = sizeOf(pack);
-  const confirmed = { strength: false, count: false, content: false };
-  const isContent = value => Boolean(content) && isClose(content.amount, value);
+  const { strengths, nameNumbers, isSpirit } = profile;
+  const isContent = value =>
+    Boolean(content) &&
+    (isClose(content.amount, value) ||
+      (isSpirit &&
+        content.unit === 'g' &&
+        isClose(content.amount, value * SPIRIT_DENSITY)));
+  const isStrength = figure =>
+    strengths.flat().some(each => isSameStrength(figure, each, content));
+  const found = { strengths: [], counts: [], contents: [], strays: [] };
+  const statesSize = listing.figures.some(({ unit }) =>
+    MEASURED_UNITS.includes(unit),
+  );
+  let isNumberedName = false;
 
   for (const stated of listing.counts) {
-    if (stated === count) {
-      confirmed.count = true;
-    } else if (count === 1 && isContent(stated)) {
-      confirmed.content = true;
-    } else {
-      return null;
-    }
+    const isVolume = count === 1 && stated !== 1 && isContent(stated);
+    found[isVolume ? 'contents' : 'counts'].push(stated);
   }
   for (const figure of listing.figures) {
-    const isSize = MEASURED_UNITS.includes(figure.unit) && !figure.per;
-    if (isSize && isContent(figure.value)) {
-      confirmed.content = true;
-    } else if (
-      (!isSize || figure.unit === 'g') &&
-      (fitsStrength(figure, strengths, content) ||
-        (!figure.per && nameNumbers.includes(figure.value)))
-    ) {
-      confirmed.strength = true;
+    const { value, unit, per } = figure;
+    const isSize = MEASURED_UNITS.includes(unit) && !per;
+    if ((isSize || unit === 'g') && isContent(value)) {
+      found.contents.push(value);
+    } else if ((!isSize || unit === 'g') && isStrength(figure)) {
+      found.strengths.push(figure);
+    } else if (!isSize && !per && nameNumbers.includes(value)) {
+      isNumberedName = true;
     } else if (isSize) {
       const isComparable = content
-        ? (content.unit === 'dose') === (figure.unit === 'dose')
-        : /tablet|capsule|lozenge/.test(pack.unit);
-      if (isComparable) {
-        return null;
-      }
-    } else if (!figure.unit && isContent(figure.value)) {
-      confirmed.content = true;
+        ? (content.unit === 'dose') === (unit === 'dose')
+        : /tablet|capsule|lozenge|suppository|pessary/.test(pack.unit);
+      found.contents.push(...(isComparable ? [value] : []));
+    } else if (!unit && isContent(per?.amount) && isStrength({ value })) {
+      found.strengths.push({ value });
+      found.contents.push(per.amount);
     } else if (
-      !figure.unit &&
-      listing.counts.length === 0 &&
-      figure.value === count
+      !per &&
+      isContent(value) &&
+      (!unit || (unit === 'mg' && !statesSize))
     ) {
-      confirmed.count = true;
-    } else if (figure.unit ? strengths.length > 0 : figure.value > 9) {
-      // A lone digit is a shelf mark. Any other number must be accounted for.
-      return null;
+      // `170 МГ` on a bottle of 170 ml is a slip of the finger.
+      found.contents.push(value);
+    } else if (!unit && listing.counts.length === 0 && value === count) {
+      found.counts.push(value);
+    } else if (!unit || strengths.length > 0) {
+      found.strays.push(figure);
     }
   }
+
+  const agreement = Math.max(
+    found.strengths.length > 0 ? 0 : 2,
+    ...strengths.map(each => strengthAgreement(found.strengths, each, content)),
+  );
+  // A bottle may be given both ways: `800 г/1 л`.
+  const isSizeWrong =
+    found.counts.some(stated => stated !== count) ||
+    (found.contents.length > 0 && !found.contents.some(isContent));
+  const sizes = count === 1 && content ? found.contents : found.counts;
   return {
-    strength: confirmed.strength,
-    size: count === 1 && content ? confirmed.content : confirmed.count,
+    strength:
+      agreement > 0 &&
+      found.strays.length === 0 &&
+      (found.strengths.length > 0 || isNumberedName || null),
+    size: !isSizeWrong && (sizes.length > 0 || null),
+    isStrained:
+      agreement === 1 || listing.counts.some(stated => stated !== count),
   };
 };

@@ -1,13 +1,6 @@
-import { wordsOf } from '@neven/domain/text/fold';
 import { soundOf } from '@neven/domain/text/sound';
 import { distance } from 'fastest-levenshtein';
-import { extractFigures } from '../medicines/quantities.js';
-import { FILLER_WORD, meaningOf } from './vocabulary.js';
-
-export const nameWordsOf = name =>
-  wordsOf(extractFigures(name).rest)
-    .filter(word => !FILLER_WORD.test(word))
-    .map(text => ({ text, meaning: meaningOf(text) }));
+import { VARIANT_MEANINGS } from './vocabulary.js';
 
 /** Scripts differ mostly in vowels: Chemax is Химакс. */
 export const skeletonOf = meaning => meaning.replace(/[aeiou]/g, '');
@@ -17,6 +10,13 @@ export const soundAlike = (a, b) =>
   (Math.min(a.length, b.length) >= 5 &&
     skeletonOf(a) === skeletonOf(b) &&
     distance(a, b) <= (a.length > 7 ? 2 : 1));
+
+export const isAmong = (meanings, word) =>
+  meanings.some(
+    meaning =>
+      soundAlike(meaning, word.meaning) ||
+      (word.meaning.length > 3 && meaning.startsWith(word.meaning)),
+  );
 
 /** One to three neighbouring words read as one: `НО ШПА` is `Ношпа`. */
 export const runsOf = words =>
@@ -34,6 +34,14 @@ export const runsOf = words =>
         };
       }),
   );
+
+// The Н of a variant is N in Хексоралетен Н, and H in Енап Н.
+const TWIN_LETTERS = /^(hн|нh|pр|рp|cс|сc)$/;
+
+const isMistyped = (a, b, shortest) =>
+  Math.max(a.length, b.length) >= shortest &&
+  !VARIANT_MEANINGS.has(b) &&
+  distance(a, b) === 1;
 
 /**
  * Pairs the words of a register's name with a listing's. Gives those left over on
@@ -70,6 +78,12 @@ export const compareNames = (name, listing) => {
       other.meaning.length >= 3 &&
       !other.members[0].form &&
       run.meaning.startsWith(other.meaning),
+  );
+  pairWhere(
+    ({ members: [word, ...more] }, { members: [other, ...others] }) =>
+      more.length + others.length === 0 &&
+      (TWIN_LETTERS.test(word.text + other.text) ||
+        isMistyped(word.meaning, other.meaning, 6)),
   );
   return {
     isExact,

@@ -1,5 +1,5 @@
-import { LRUCache } from 'lru-cache';
 import { loadProducts } from '../catalogue/loadProducts.js';
+import { remembered } from '../medicines/remembered.js';
 import { Refusal } from '../refusal.js';
 import { createMatcher } from './createMatcher.js';
 
@@ -8,16 +8,15 @@ const REMEMBERED_NAMES = 50000;
 let latest = { edition: null };
 
 const prepare = products => {
-  const matches = new LRUCache({
-    max: REMEMBERED_NAMES,
-    memoMethod: createMatcher(products),
-  });
+  const packs = products.flatMap(product =>
+    product.packs.map(pack => ({ ...pack, product })),
+  );
   return {
-    matchText: text => matches.memo(text),
+    matchText: remembered(createMatcher(products), REMEMBERED_NAMES),
+    packsById: new Map(packs.map(pack => [pack.id, pack])),
     packIdByNationalNumber: new Map(
-      products
-        .flatMap(product => product.packs)
-        .filter(pack => pack.registered)
+      packs
+        .toSorted((a, b) => a.registered - b.registered)
         .flatMap(pack => pack.nationalNumbers.map(number => [number, pack.id])),
     ),
   };

@@ -1,14 +1,12 @@
 import { normaliseBarcode } from '@neven/domain/barcodes';
 import { wordsOf } from '@neven/domain/text/fold';
 import { groupBy } from '../collections.js';
+import { reviewPacks } from '../prices/bounds.js';
 import { currentRegisters } from './currentRegisters.js';
 import { decide } from './decide.js';
 
-export const currentMatcher = async client =>
-  (await currentRegisters(client)).matchText;
-
 /** Equal for `Аптеки Гален` and `ГАЛЕН`, and for `Аптека 36,6 Марина` and `36.6 Пазара`. */
-const chainOf = ({ eik, brand }) =>
+const chainOf = ({ eik, brand = '' }) =>
   wordsOf(brand).find(word => !/^апте[кч]/.test(word)) ?? eik;
 
 const loadEvidence = async (client, eik, listings) => {
@@ -46,8 +44,9 @@ const loadEvidence = async (client, eik, listings) => {
 export const matchListings = async (client, company, listings) => {
   const { matchText, packIdByNationalNumber } = await currentRegisters(client);
   const evidence = await loadEvidence(client, company.eik, listings);
-  const chain = chainOf(company);
+  const ownChain = chainOf(company);
   return listings.map((listing, at) => {
+    const chain = listing.chain ?? ownChain;
     const { barcode, nationalNumber, decision, known } = evidence[at];
     return {
       ...listing,
@@ -109,27 +108,40 @@ export const saveListings = async (client, eik, listings) => {
   return rows.map(({ id }) => id);
 };
 
-/** Matches stored listings again: all of them, or those with one of `names`. */
+const rematch = async (client, stored) => {
+  const packIds = [];
+  for (const [eik, listings] of groupBy(stored, listing => listing.eik)) {
+    const matched = await matchListings(client, { eik }, listings);
+    await saveListings(client, eik, matched);
+    packIds.push([...listings, ...matched].map(({ packId }) => packId));
+  }
+  return packIds.flat();
+};
+
+/** Matches stored listings again: all, or those with one of `names` or its barcode. A transaction's last step. */
 export const rematchListings = async (client, names = null) => {
   const { rows } = await client.query(
-    'SELECT eik, chain, code, name FROM listings WHERE $1::text[] IS NULL OR name = ANY($1) ORDER BY eik',
+    `SELECT eik, chain, code, name, barcode, pack_id AS "packId" FROM listings
+     WHERE $1::text[] IS NULL OR name = ANY($1)
+        OR barcode IN (SELECT barcode FROM listings WHERE name = ANY($1))`,
     [names],
   );
-  for (const [eik, listings] of groupBy(rows, row => row.eik)) {
-    const company = { eik, brand: listings[0].chain ?? '' };
-    await saveListings(
+  // The first round may change what a barcode means.
+  const packIds = [
+    ...(await rematch(client, rows)),
+    ...(await rematch(
       client,
-      eik,
-      await matchListings(client, company, listings),
-    );
-  }
+      rows.filter(({ barcode }) => barcode),
+    )),
+  ];
+  await reviewPacks(client, names && packIds);
 };
 
 export const listListings = async db => {
   const { rows } = await db.query(
-    `SELECT eik, code, name, pack_id AS "packId", coalesce(facts->'nationalNumbers', '[]') AS "nationalNumbers"
+    `SELECT listings.id, eik, code, name, pack_id AS "packId", coalesce(facts->'nationalNumbers', '[]') AS "nationalNumbers"
      FROM listings LEFT JOIN packs ON packs.id = pack_id
-     WHERE EXISTS (SELECT FROM offers WHERE listing_id = listings.id)
+     WHERE EXISTS (SELECT FROM current_listings WHERE listing_id = listings.id)
      ORDER BY eik, code, name`,
   );
   return rows;

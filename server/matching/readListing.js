@@ -1,34 +1,49 @@
-import { foldText, wordsOf } from '@neven/domain/text/fold';
+import { foldText } from '@neven/domain/text/fold';
 import { extractFigures } from '../medicines/quantities.js';
-import {
-  COMPANY_ABBREVIATIONS,
-  FILLER_WORD,
-  FORM_WORDS,
-  meaningOf,
-} from './vocabulary.js';
+import { runsOf } from './compareNames.js';
+import { readWords } from './readWords.js';
 
-// Shelf codes follow the name: `СОФ 1 #10 S4\ST3\F2`.
-const SHELF_CODES = /(?:\s\d)?\s(?:#|\S*\\|(?:st|s|f)-?\d).*$/;
+const NOISE = [
+  // Shelf codes follow the name: `СОФ 1 #10 S4\ST3\F2`.
+  /(?:(?<![xх×*])\s\d)?\s(?:#|\S*\\|(?:st|s|f|рафт) ?-?\d).*$/,
+  /(?<=\d ?(?:бр|мл|гр?) (?:.* )?)(?!x)[a-z]{1,2}-?\d.*$/,
+  /\S*inn:.*$/,
+  /\*{2,}/g,
+  // Ages: `6+`, `6-12 ГОД`, `3М+`.
+  /\d+ ?- ?\d+ ?(?:год[а-я]*|г|мес[а-я]*)(?![а-я])|\d+ ?(?:год|мес)[а-я]*|(?<= )\d{1,2}м?\+(?= |$)(?<![xх] ?\d+\+)/g,
+];
 // `ОТРИВИН + спрей` is Otrivin Plus. At the end of a name a plus is only a mark.
-const PLUS_IN_NAME = /^([^\d+]*[а-я]) ?\+(?! ?(?:вит|[сcц](?![а-я])|$))/;
+const PLUS_IN_NAME = /^([^a-zа-я]*[а-я]+) ?\+(?! ?(?:вит|[сcц](?![а-я])|$))/;
 const COUNT =
-  /(?:(?<![a-zа-я])|(?<=мг|мл|тб|табл|капс))[xх×*]\.? ?(\d+)(?![\d.,]*\d)(?! ?(?:мг|mg|мл|ml|гр?|g|доз[аи]?|%)(?![a-zа-я]))(?: ?бр)?/g;
+  /(?:(?<![a-zа-я])|(?<=мг|мл|mg|ml|тб|табл|капс))[xх×*]\.? ?(\d+)(?![\d.,]*\d)(?! ?(?:мг|mg|мл|ml|л|гр?|g|д|доз[аи]?|%)(?![a-zа-я]))(?: ?бр)?/g;
 const COUNT_BEFORE_FORM =
-  /(?<![\d.,/])(\d+) ?(?=(?:таблетки|табл|тбл?|капсули|капс|сашета|саше|пастили)(?![а-я]))/;
+  /(?<![\d,/]|\d\.)(\d+) ?(?=(?:таблетки|табл|тбл?|капсули|капс|сашет[аи]|саше|пастили|ампули|супозитории)(?![а-я]))/;
+const BUNDLE =
+  /(?<![\d.,/])\d+ ?\+ ?\d+(?![\d.,]* ?(?:[мmг%/]|игл))|подарък|комплект/;
 
-/** Takes a shop's text apart: `{words, forms, figures, counts}`. */
+/** How many words come before the first form, figure or bracket: the name proper. */
+const nameLengthOf = text => {
+  const words = readWords(/[a-zа-я][^\d/(]*/.exec(text)?.[0] ?? '');
+  const formAt = words.findIndex((word, at) => at > 0 && word.form);
+  return formAt < 0 ? words.length : formAt;
+};
+
+/** Takes a shop's text apart. */
 export const readListing = name => {
   const counts = [];
   const takeCount = (_, count) => {
     counts.push(Number(count));
-    return ' ';
+    return ' x ';
   };
-  const withoutCounts = foldText(name)
-    .replace(SHELF_CODES, '')
+  const text = NOISE.reduce(
+    (rest, noise) => rest.replace(noise, ' '),
+    foldText(name),
+  )
     .replace(PLUS_IN_NAME, '$1 плюс ')
     .replace(/р-р/g, 'разтвор')
-    .replace(/(вит(?:амин)?)\.? ?с(?![а-я])/, '$1 c')
-    .replace(COUNT, takeCount);
+    .replace(/(?<![а-я])в(?= ?(?:1|6|12)(?![\d.,]))(?<!\d ?в)/g, 'b')
+    .replace(/\/ ?(?=\d+ ?бр)|(?<=мл\.? )\//g, ' ');
+  const withoutCounts = text.replace(COUNT, takeCount);
   const { figures, rest } = extractFigures(
     counts.length > 0 || /\d ?бр/.test(withoutCounts)
       ? withoutCounts
@@ -37,19 +52,20 @@ export const readListing = name => {
   counts.push(
     ...figures.filter(({ unit }) => unit === 'count').map(({ value }) => value),
   );
-
-  const words = wordsOf(rest)
-    .flatMap(word => COMPANY_ABBREVIATIONS.get(word) ?? word)
-    .filter(word => !FILLER_WORD.test(word))
-    .map(word => ({
-      text: word,
-      meaning: meaningOf(word),
-      form: FORM_WORDS.find(form => form.word.test(word)),
-    }));
+  const words = readWords(rest);
   return {
     words,
-    figures: figures.filter(({ unit }) => unit !== 'count'),
+    runs: runsOf(words),
+    nameLength: nameLengthOf(text),
+    figures: figures.filter(
+      // A lone digit is a shelf mark, unless it comes first: `КОНКОР 5`.
+      ({ value, unit }) =>
+        unit !== 'count' &&
+        (unit ||
+          !/^\d$/.test(value) ||
+          value === parseFloat(/\d.*/.exec(text))),
+    ),
     counts: [...new Set(counts)],
-    isBundle: /\d ?\+ ?\d+(?![\d.,]* ?м)|подарък|комплект/.test(withoutCounts),
+    isBundle: BUNDLE.test(text),
   };
 };

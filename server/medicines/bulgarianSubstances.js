@@ -12,7 +12,8 @@ const TRANSLATIONS = new Map(
   iodine йод, silver сребро, oxygen кислород, water вода, caffeine кофеин, charcoal въглен, medicinal медицински,
   hydrogen водороден, oil масло, castor рициново, human човешки, vaccine ваксина, influenza грип, extract екстракт,
   combinations комбинации, combination комбинация, glucose глюкоза, lactulose лактулоза, ichthammol ихтиол,
-  tiotropium тиотропий, glycerol глицерол, benzoyl бензоил, ginkgo гинко, valerianae валериана, quinine хинин`
+  tiotropium тиотропий, glycerol глицерол, benzoyl бензоил, ginkgo гинко, valerianae валериана, quinine хинин,
+  alfa алфа, beta бета, pranobex пранобекс, dimethyl диметил, alcohol алкохол, dichlorobenzyl дихлоробензилов`
     .split(',')
     .map(pair => pair.trim().split(' ')),
 );
@@ -30,6 +31,26 @@ const SPELLINGS =
     /\s+/,
   );
 
+// International names are built from fixed stems, which Bulgarian respells letter by letter.
+const INTERNATIONAL_NAME =
+  /^[a-z]{4,}(ine?|ole?|ide?|one|ate|il|[aeo]n|[ae]m|mab|nib|mibe|vir|ast|stat|dopa|limus|rel)$/;
+const LETTERS = Object.fromEntries(
+  'ph ф,th т,ch х,qu кв,ae е,x кс,y и,w в,j й,a а,b б,c к,d д,e е,f ф,g г,h х,i и,k к,l л,m м,n н,o о,p п,q к,r р,s с,t т,u у,v в,z з'
+    .split(',')
+    .map(pair => pair.split(' ')),
+);
+
+const respell = word =>
+  INTERNATIONAL_NAME.test(word) &&
+  word
+    .replace(/c(?=[eiy])/g, 'ц')
+    .replace(/(?<=[aeiouy])s(?=[aeiouy])(?!artan|ul)/g, 'з')
+    .replace(/^i(?=o)|(?<=a)i(?=f)/, 'й')
+    .replace('pseudo', 'псевдо')
+    .replace(/e$/, '')
+    .replace(/(.)\1/g, '$1')
+    .replace(/[ptc]h|qu|ae|[a-z]/g, letters => LETTERS[letters]);
+
 /**
  * Gives a function that writes a substance in Bulgarian, or null unless every word is known.
  * Trade names such as "Ибупрофен Полфа" teach it most spellings.
@@ -44,7 +65,9 @@ export const createSubstanceTranslator = bulgarianNames => {
   ];
   const spellingBySound = new Map(words.map(word => [soundOf(word), word]));
   const translateWord = word =>
-    TRANSLATIONS.get(word) ?? spellingBySound.get(soundOf(word));
+    TRANSLATIONS.get(word) ??
+    spellingBySound.get(soundOf(word)) ??
+    respell(word);
 
   return substance => {
     const ingredients = ingredientsOf(substance).map(ingredient =>

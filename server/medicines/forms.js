@@ -1,4 +1,6 @@
 import { wordsOf } from '@neven/domain/text/fold';
+import { figuresIn, strengthKey } from './quantities.js';
+import { remembered } from './remembered.js';
 
 const RESPELLINGS = {
   losenge: 'lozenge',
@@ -8,6 +10,7 @@ const RESPELLINGS = {
   cutatenous: 'cutaneous',
   patche: 'patch',
   talet: 'tablet',
+  tabl: 'tablet',
 };
 const FILLERS = new Set(['a', 'and', 'for', 'in', 'or']);
 
@@ -18,19 +21,39 @@ const formWords = form =>
     .map(word => (Object.hasOwn(RESPELLINGS, word) ? RESPELLINGS[word] : word));
 
 /** Equal for `capsules, hard` and `Hard capsule`. */
-export const formKey = form => formWords(form).sort().join(' ');
+export const formKey = remembered(form => formWords(form).sort().join(' '));
 
-/** Like `formKey`, but plain, coated and film-coated tablets are one form. */
-export const interchangeableFormKey = form => {
-  const words = formWords(form);
-  return (
-    words.includes('tablet')
-      ? words.filter(word => !/^(film|coated|filmcoated)$/.test(word))
-      : words
-  )
+const SETS_APART =
+  /^(prolonged|modified|release|gastro|resistant|effervescent|(oro)?dispersible|chewable|sublingual|vaginal|soft|hard)$/;
+
+/**
+ * Like `formKey`, but plain, coated and film-coated tablets are one form. Where the
+ * registers disagree, a word that sets the form apart counts if any of `otherForms` has it.
+ */
+export const interchangeableFormKey = (form, otherForms = []) => {
+  const words = new Set([
+    ...formWords(form),
+    ...otherForms.flatMap(formWords).filter(word => SETS_APART.test(word)),
+  ]);
+  return [...words]
+    .filter(word => !(words.has('tablet') && /^(film)?(coated)?$/.test(word)))
     .sort()
     .join(' ');
 };
+
+/** The millilitres of a syringe or vial whose strength is given whole, as in `15 mg/0.3 ml`. */
+export const injectedVolumeOf = ({ strength, form }) => {
+  const per = /injection|infusion/i.test(form) && figuresIn(strength)[0]?.per;
+  return per?.unit === 'ml' && ![1, 100, 1000].includes(per.amount)
+    ? per.amount
+    : null;
+};
+
+/** Like `strengthKey`, but syringes of 10 mg/0.2 ml and 25 mg/0.5 ml differ. */
+export const doseKey = product =>
+  [strengthKey(product.strength), injectedVolumeOf(product)]
+    .filter(Boolean)
+    .join('/in ');
 
 const UNIT_BY_FORM = [
   [/lozenge|pastille/, 'lozenge'],

@@ -1,4 +1,5 @@
 import { foldText } from '@neven/domain/text/fold';
+import { remembered } from './remembered.js';
 
 // [spellings, unit, factor to that unit]
 const UNITS = [
@@ -10,9 +11,9 @@ const UNITS = [
   ['l|litres?|литър|л', 'ml', 1000],
   ['%', '%', 1],
   ['miu|million iu', 'iu', 1e6],
-  ['iu|ui|u|units?|ме|ие|ед|е', 'iu', 1],
+  ['(?:ph\\. ?eur\\. ?)?(?:units?|u)|iu|ui|ме|ие|ед|е', 'iu', 1],
   [
-    'doses?|actuations?|sprays|inhalations?|доз[аи]?|впръскван[еия]+|впр',
+    'doses?|actuations?|puffs?|sprays|inhalations?|доз[аи]?|д|впръскван[еия]+|впр',
     'dose',
     1,
   ],
@@ -95,7 +96,7 @@ export const extractFigures = text => {
   return { figures, rest };
 };
 
-export const figuresIn = text => extractFigures(text).figures;
+export const figuresIn = remembered(text => extractFigures(text).figures);
 
 /** Milligrams or international units. */
 export const amountOf = ({ value, unit }) =>
@@ -111,11 +112,12 @@ export const concentrationOf = figure => {
     : null;
 };
 
-/** Equal for two spellings of one strength. Empty when the text has none. */
-export const strengthKey = text =>
-  figuresIn(text)
+/** Equal for two spellings of one strength. Empty when the text has none. Brackets only restate it. */
+export const strengthKey = remembered(text =>
+  figuresIn(text.replace(/\(.*?\)/g, ' '))
     .map(figure => {
       const concentration = concentrationOf(figure);
       return `${concentration === null ? amountOf(figure) : `${concentration}c`}${figure.unit === 'iu' ? 'iu' : ''}`;
     })
-    .join('/');
+    .join('/'),
+);

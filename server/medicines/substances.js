@@ -3,13 +3,13 @@ import { soundOf } from '@neven/domain/text/sound';
 
 // Registers often put a whole ATC group where the ingredients should be.
 const VAGUE =
-  /combination|various|\bother|homeopathic|herbal|preparation|agents|drugs|products?\b|\b(incl|excl)|inhibitors?\b|diuretics|antiseptics|antibiotics|electrolytes|vitamins|(ics|ives|icals|ants)\b|^\W*$/i;
+  /combination|various|\bother|homeopathic|herbal|preparation|agents|drugs|products?\b|\b(incl|excl)|inhibitors?\b|diuretics|antiseptics|antibiotics|electrolytes|vitamins|solutions|(ics|ives|icals|ants)\b|^\W*$/i;
 
 export const isVagueSubstance = substance => VAGUE.test(substance);
 
 export const ingredientsOf = substance =>
   substance
-    .split(/,(?! ?\d)|[;/+]|\band\b/i)
+    .split(/(?<!\d),|,(?! ?\d)|[;/+]|\band\b/i)
     .map(part => part.trim())
     .filter(Boolean);
 

@@ -6,6 +6,7 @@ ALTER TABLE listings
   ADD witnessed_pack_id text,
   -- Why pack_id is null.
   ADD cause text;
+CREATE INDEX ON listings (name);
 CREATE INDEX ON listings (barcode) WHERE barcode IS NOT NULL;
 
 -- A barcode means the pack that most chains give it to. Sister companies share their

@@ -1,5 +1,5 @@
 import { commonest, distinct, groupBy } from '../../collections.js';
-import { pieceUnitOf } from '../../medicines/forms.js';
+import { injectedVolumeOf, pieceUnitOf } from '../../medicines/forms.js';
 
 const UNIT_BY_CONTAINER = [
   [/sachet|stick/i, 'sachet'],
@@ -34,6 +34,17 @@ const measure = entry => {
       content: { amount: entry.count, unit: 'g' },
     };
   }
+  if (entry.count >= 60 && /spray|pressurised/i.test(entry.form)) {
+    // NCPR sometimes has a spray's doses there.
+    return {
+      entry,
+      unit,
+      count: 1,
+      content: entry.content ?? { amount: entry.count, unit: 'dose' },
+    };
+  }
+  const volume = injectedVolumeOf(entry);
+  const content = entry.content ?? (volume && { amount: volume, unit: 'ml' });
   // A tablet's or a powder sachet's weight is mostly filler, and no part of the pack's size.
   const isWeighedFiller =
     pieceUnit ||
@@ -44,7 +55,7 @@ const measure = entry => {
     entry,
     unit,
     count: entry.count ?? (entry.content && 1),
-    content: isWeighedFiller ? null : entry.content,
+    content: isWeighedFiller ? null : content,
   };
 };
 
@@ -56,6 +67,16 @@ const sizeKey = ({ count, content }) =>
 
 /** A row that omits the content takes it from the product's other rows, where they agree. */
 const completeContent = (row, rows) => {
+  const weighed =
+    !row.content &&
+    row.count >= 10 &&
+    /spray|gel|cream|ointment/i.test(row.entry.form) &&
+    rows.find(
+      other => other.count === 1 && other.content?.amount === row.count,
+    );
+  if (weighed) {
+    return { ...weighed, entry: row.entry };
+  }
   const alike = rows.filter(
     other => other.content && other.count === row.count,
   );

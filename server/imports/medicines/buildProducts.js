@@ -1,24 +1,13 @@
 import { commonest, distinct, groupBy } from '../../collections.js';
+import { bulgarianFormOf } from '../../medicines/bulgarianForms.js';
+import { createNameSpeller } from '../../medicines/bulgarianNames.js';
 import { createSubstanceTranslator } from '../../medicines/bulgarianSubstances.js';
 import { formKey } from '../../medicines/forms.js';
 import { ingredientsOf, isVagueSubstance } from '../../medicines/substances.js';
 import { buildPacks } from './buildPacks.js';
+import { corrected, createAtcInference } from './completeFacts.js';
 import { groupEntries } from './groupEntries.js';
-
-// Short words in capitals are abbreviations: ACC, SR, МИГ.
-const withoutShouting = name =>
-  name
-    ?.replace(/[A-ZА-Я]{4,}/g, word => word[0] + word.slice(1).toLowerCase())
-    .replace(/ (ЗА|С|И|БЕЗ)(?= )/g, word => word.toLowerCase()) ?? null;
-const tidyForm = form =>
-  form?.toLowerCase().replace(/ ?- ?/g, '-').replace(/\.$/, '') ?? null;
-const tidyStrength = strength =>
-  strength
-    .replace(/ ?\/ ?/g, '/')
-    .replace(/(\d),(\d)/g, '$1.$2')
-    .replace(/(\d)(?=[a-zµμ])/gi, '$1 ')
-    .replace(/ %/g, '%')
-    .replace(/micrograms?|mcg/gi, 'µg');
+import { tidyForm, tidyName, tidyStrength } from './tidyText.js';
 
 /** NCPR lists a combination's ingredients where BDA has only its ATC group, and has fewer slips. */
 const chooseSubstance = entries => {
@@ -35,6 +24,12 @@ const chooseSubstance = entries => {
   );
 };
 
+/** BDA names some flavours only in Bulgarian, and NCPR in Latin. */
+const chooseName = (name, priced) =>
+  priced.find(
+    entry => entry.name.startsWith(name) && /flavou?r/i.test(entry.name),
+  )?.name ?? name;
+
 // EU numbers end with the pack's own: EU/1/08/472/001.
 const registrationOf = entry =>
   entry.registration
@@ -47,7 +42,7 @@ export const buildProducts = registers => {
     registers
       .filter(({ kind }) => isWanted(kind))
       .flatMap(({ entries, edition }) =>
-        entries.map(entry => ({ ...entry, edition })),
+        entries.map(entry => ({ ...corrected(entry), edition })),
       );
   const allAuthorised = entriesOf(kind => kind === 'bda');
   const allPriced = entriesOf(
@@ -66,12 +61,17 @@ export const buildProducts = registers => {
     distinct(allAuthorised.map(entry => entry.nameBg)),
   );
 
-  return groupEntries(allAuthorised, allPriced).map(group => {
+  const spellName = createNameSpeller(allAuthorised);
+
+  const products = groupEntries(allAuthorised, allPriced).map(group => {
     const { signature, authorised, priced } = group;
     const entries = [...priced, ...authorised];
     const pick = field =>
       commonest(authorised.map(entry => entry[field])) ??
       commonest(priced.map(entry => entry[field]));
+    const name = tidyName(chooseName(pick('name'), priced));
+    const nameBg = tidyName(pick('nameBg') ?? spellName(name));
+    const form = pick('form') ?? '';
     const substance = chooseSubstance(entries);
     const packs = buildPacks(group, paidByNationalNumber);
     const reimbursed = priced.flatMap(
@@ -82,13 +82,12 @@ export const buildProducts = registers => {
       registrations: distinct(entries.map(registrationOf)).sort(),
       packs,
       facts: {
-        name: withoutShouting(pick('name')),
-        nameBg: withoutShouting(pick('nameBg')),
+        name,
+        nameBg,
         names: distinct(
-          entries.flatMap(entry => [
-            entry.name.toLowerCase(),
-            entry.nameBg?.toLowerCase(),
-          ]),
+          [nameBg, ...entries.flatMap(entry => [entry.name, entry.nameBg])].map(
+            text => text?.toLowerCase(),
+          ),
         ).sort(),
         substance,
         substanceBg: translateSubstance(substance),
@@ -97,9 +96,10 @@ export const buildProducts = registers => {
         ).sort(),
         atcCode:
           commonest(reimbursed.map(entry => entry.atcCode)) ?? pick('atcCode'),
-        form: tidyForm(pick('form')) ?? '',
-        formBg: tidyForm(
-          pick('formBg') ?? bulgarianForms.get(formKey(pick('form') ?? '')),
+        form: tidyForm(form),
+        formBg: bulgarianFormOf(
+          form,
+          pick('formBg') ?? bulgarianForms.get(formKey(form)),
         ),
         forms: distinct(entries.map(entry => formKey(entry.form))).sort(),
         strength: tidyStrength(pick('strength') ?? ''),
@@ -117,4 +117,9 @@ export const buildProducts = registers => {
       },
     };
   });
+  const inferAtcCode = createAtcInference(products.map(({ facts }) => facts));
+  for (const { facts } of products) {
+    facts.atcCode ??= inferAtcCode(facts);
+  }
+  return products;
 };

@@ -3,7 +3,7 @@ import { soundOf } from '@neven/domain/text/sound';
 import { distance } from 'fastest-levenshtein';
 
 const FORM_WORD =
-  /^(филм|табл|обвит|капсул|твърд|мек[иа]$|прах|гранул|сироп|разтвор|инж|инфуз|перорал|капки|гел$|крем$|маз$|спрей|стомашно|ефервес|дермал|супозит|концентрат|вагинал|ректал|сублингв|дъвчащ|диспергир|трансдерм|лечеб|лиофилиз|пилули|песари|пастил|пресовани|суспензия|емулсия|шампоан|медицински|промивка|билков|течност|паста$|очн[аи]$|назал[ен]+|[xх]\d*$)/;
+  /^(филм|табл|обвит|капсул|твърд|мек[иа]$|прах|гранул|сироп|разтвор|инж|инфуз|перорал|капки|гел$|крем$|маз$|спрей|стомашно|ефервес|дермал|супозит|концентрат|вагинал|ректал|сублингв|дъвчащ|диспергир|трансдерм|лечеб|лиофилиз|пилули|песари|пастил|пресовани|суспензия|емулсия|шампоан|медицински|промивка|билков|течност|паста$|очн[аи]$|назал[ен]+|mg$|[xх]\d*$)/;
 
 const soundOfName = words => soundOf(wordsOf(words.join(' ')).join(''));
 
@@ -15,27 +15,20 @@ const opensName = (words, name) => {
   );
 };
 
-// The register types some Cyrillic words with a Latin first letter.
-const inOneScript = word => {
-  const folded = foldText(word);
-  return [...word]
-    .map((letter, at) =>
-      letter === letter.toLowerCase() ? folded[at] : folded[at].toUpperCase(),
-    )
-    .join('');
-};
-
 /** Picks `Аналгин Макс` out of `1000 mg powder Аналгин Макс 1000 mg прах`. Null if it isn't there. */
 export const findBulgarianName = (name, description) => {
   const words = description
-    .replace(/(?<=[а-я]{3})(?=\d)|(?<=[a-z\d]{2})(?=[А-Я][а-яА-Я]{2})/g, ' ')
+    .replace(
+      /(?<=[а-я]{3}\.?|[A-Z.]{3})(?=\d)|(?<=[a-z\d]{2})(?=[А-Я][а-яА-Я]{2})/g,
+      ' ',
+    )
     .split(/[\s;®]+/)
     .map(word => word.replace(/,$/, ''));
   const isCyrillic = word => /[а-я]{2}/i.test(word);
   const bySound = words.findIndex(
     (word, at) =>
       isCyrillic(word) &&
-      /^[А-ЯA-Z]/.test(word) &&
+      (/^[А-ЯA-Z]/.test(word) || /^[a-z\d]/.test(name)) &&
       opensName(words.slice(at, at + 3), name),
   );
   const start =
@@ -58,12 +51,14 @@ export const findBulgarianName = (name, description) => {
       FORM_WORD.test(foldText(word)) || (/^[\d(]/.test(word) && !isOwnNumber)
     );
   };
+  // `Етанолов разтвор на йод` is all name: an adjective needs its noun.
+  const shortest =
+    /ов$/i.test(words[start]) && words[start + 1] === 'разтвор' ? 2 : 1;
   const end = words.findIndex(
-    (word, at) => at > start && endsName(word, words[at + 1]),
+    (word, at) => at >= start + shortest && endsName(word, words[at + 1]),
   );
   return words
     .slice(start, end < 0 ? undefined : end)
-    .map(inOneScript)
     .join(' ')
-    .replace(/[\s,–-]+$/, '');
+    .replace(/( за|[\s,–-])+$/, '');
 };

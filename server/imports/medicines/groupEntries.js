@@ -1,16 +1,23 @@
 import { wordsOf } from '@neven/domain/text/fold';
 import { soundOf } from '@neven/domain/text/sound';
 import { addTo, distinct, groupBy } from '../../collections.js';
-import { formKey, pieceUnitOf } from '../../medicines/forms.js';
+import { doseKey, formKey, pieceUnitOf } from '../../medicines/forms.js';
 import { strengthKey } from '../../medicines/quantities.js';
+import { remembered } from '../../medicines/remembered.js';
 
-const nameKey = name => wordsOf(name).join('');
+const nameKey = remembered(name => wordsOf(name).join(''));
 
 /** Equal for rows of one product, whatever their register, container or importer. */
-export const signatureOf = entry =>
-  [nameKey(entry.name), formKey(entry.form), strengthKey(entry.strength)].join(
-    '|',
-  );
+const descriptionKey = entry =>
+  [nameKey(entry.name), formKey(entry.form), doseKey(entry)].join('|');
+
+/** Where BDA gives no strength, only the registration tells Kreon 10 000 from Kreon 25 000. */
+const signatureOf = entry =>
+  descriptionKey(entry) +
+  (entry.nationalNumber || entry.strength ? '' : entry.registration);
+
+const leadingFigure = entry => strengthKey(entry.strength).split('/')[0];
+const figuresKey = text => String(text.split('/').sort());
 
 const longSounds = text =>
   wordsOf(text)
@@ -24,10 +31,8 @@ const shareAWord = (a, b) =>
  * products at different times, but one homeopathic registration covers dozens of remedies.
  */
 const findAuthorised = (entry, authorised, siblings) => {
-  const strength = strengthKey(entry.strength);
-  const hasOneStrength =
-    distinct(siblings.map(sibling => strengthKey(sibling.strength))).length <=
-    1;
+  const strengthOf = other => figuresKey(strengthKey(other.strength));
+  const hasOneStrength = distinct(siblings.map(strengthOf)).length <= 1;
   const hasFewNames =
     distinct(siblings.map(sibling => nameKey(sibling.name))).length <= 3;
   const related = authorised.filter(
@@ -41,13 +46,23 @@ const findAuthorised = (entry, authorised, siblings) => {
         )),
   );
   const isOneProduct = distinct(related.map(signatureOf)).length === 1;
-  const sameFigures = other =>
-    String(strengthKey(other.strength).split('/').sort()) ===
-    String(strength.split('/').sort());
   return (
     related.find(other => signatureOf(other) === signatureOf(entry)) ??
-    related.find(sameFigures) ??
-    (isOneProduct && (hasOneStrength || !strength) ? related[0] : undefined)
+    related.find(other => doseKey(other) === doseKey(entry)) ??
+    related.find(
+      other =>
+        strengthOf(other) === strengthOf(entry) &&
+        other.content?.amount === entry.content?.amount,
+    ) ??
+    related.find(other => strengthOf(other) === strengthOf(entry)) ??
+    related.find(
+      other =>
+        isOneProduct &&
+        (hasOneStrength ||
+          !entry.strength ||
+          parseFloat(other.strength) === parseFloat(entry.strength) ||
+          leadingFigure(other) === leadingFigure(entry)),
+    )
   );
 };
 

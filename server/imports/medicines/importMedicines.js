@@ -70,27 +70,51 @@ const rebuildCatalogue = async client => {
   return { products: products.length, packs: packs.length };
 };
 
-/** Replaces one register's edition, and derives the catalogue again from all of them. */
-export const importMedicines = async (db, file) => {
-  const report = createReport(file);
-  const { kind, edition, entries } = await readRegister(file, report);
-  return inTransaction(db, async client => {
-    await lock(client, 'medicines');
-    const { rowCount } = await client.query(
-      `INSERT INTO registers (kind, edition, entries) VALUES ($1, $2, $3)
-       ON CONFLICT (kind) DO UPDATE SET edition = $2, entries = $3, imported_at = clock_timestamp()
-       WHERE (registers.edition > $2) IS NOT TRUE`,
-      [kind, edition, JSON.stringify(entries)],
-    );
-    if (rowCount === 0) {
-      return {
+/** Stores a workbook as its register's latest edition. The caller holds the `medicines` lock. */
+const storeRegister = async (client, { kind, edition, entries }, report) => {
+  const { rowCount } = await client.query(
+    `INSERT INTO registers (kind, edition, entries) VALUES ($1, $2, $3)
+     ON CONFLICT (kind) DO UPDATE SET edition = $2, entries = $3, imported_at = clock_timestamp()
+     WHERE (registers.edition > $2) IS NOT TRUE`,
+    [kind, edition, JSON.stringify(entries)],
+  );
+  return rowCount === 0
+    ? {
         ...report,
         skipped: 'a newer edition of this register is already imported',
-      };
+      }
+    : { ...report, counts: { rows: entries.length } };
+};
+
+/**
+ * Runs `work(importFile)`, then derives the catalogue once from all the registers, so that the
+ * order of the workbooks does not matter. Gives the catalogue's totals, or null if none was stored.
+ */
+export const importRegisters = (db, work) =>
+  inTransaction(db, async client => {
+    let isChanged = false;
+    await work(async file => {
+      const report = createReport(file);
+      const register = await readRegister(file, report);
+      await lock(client, 'medicines');
+      const outcome = await storeRegister(client, register, report);
+      isChanged ||= !outcome.skipped;
+      return outcome;
+    });
+    if (!isChanged) {
+      return null;
     }
     const totals = await rebuildCatalogue(client);
-    await rematchListings(client);
     await announceChange(client, 'medicines');
-    return { ...report, counts: { rows: entries.length }, totals };
+    await rematchListings(client);
+    return totals;
   });
+
+/** Imports one workbook, and gives its report. */
+export const importMedicines = async (db, file) => {
+  let report;
+  const totals = await importRegisters(db, async importFile => {
+    report = await importFile(file);
+  });
+  return { ...report, totals };
 };

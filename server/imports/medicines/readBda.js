@@ -38,7 +38,7 @@ export const readAtcCode = text =>
     .sort()
     .join(', ') || null;
 
-const STRENGTH_UNIT = String.raw`(?:micrograms?|mcg|[µμ]g|mg|g|ml|mmol|MBq|GBq|M?IU|U|units|%(?: ?[vw]/[vw])?|doses?|actuation|h|hours)(?![a-z])`;
+const STRENGTH_UNIT = String.raw`(?:micrograms?|mcg|[µμ]g|mg|g|ml|l|mmol|MBq|GBq|M?IU|(?:Ph\. ?Eur\. ?)?(?:units|U)|%(?: ?[vw]/[vw])?|doses?|actuation|h|hours)(?![a-z])`;
 const STRENGTH_FIGURE = String.raw`\d+(?:[.,]\d+| 000)*(?: ?${STRENGTH_UNIT})?`;
 const LEADING_STRENGTH = new RegExp(
   `^${STRENGTH_FIGURE}(?: ?[/+] ?(?:${STRENGTH_FIGURE}|${STRENGTH_UNIT}))*`,
@@ -46,7 +46,10 @@ const LEADING_STRENGTH = new RegExp(
 );
 
 const leadingStrength = text => {
-  const [strength = ''] = LEADING_STRENGTH.exec(squeezeSpaces(text)) ?? [];
+  const [strength = ''] =
+    LEADING_STRENGTH.exec(
+      squeezeSpaces(text.replace(/(?<=IU) ?\(.*?\)/, '')),
+    ) ?? [];
   return /[a-z%]/i.test(strength) ? strength : '';
 };
 

@@ -58,20 +58,23 @@ const readNationalNumber = text => {
 };
 
 const FORM_OPENING =
-  /tablet|capsul|solution|suspension|powder|granule|syrup|drop|spray|gel\b|cream|ointment|lozenge|pastille|supposit|pessar|patch|plaster|pillul|emulsion|concentrate|shampoo|liquid|lyophil/i;
+  /tablet|capsul|solution|suspension|powder|granule|syrup|drop|spray|gel\b|cream|ointment|lozenge|pastille|supposit|pessar|patch|plaster|pillul|emulsion|concentrate|shampoo|liquid|lyophil|inhalation/i;
 const SOLD_BY_WEIGHT =
   /gel|cream|ointment|paste|pillul|foam|tea|cutaneous|drops|syrup|liquid|shampoo|spray|emulsion/i;
 
-/** Splits `500 mg/ml - 20 ml` into the strength and what one container holds. */
+/** Splits `500 mg/ml - 20 ml` or `1% 100 ml` into the strength and what one container holds. */
 const readDose = (text, form) => {
+  const plain = text.replace(/\([^)]*[-–№][^)]*\)/g, '');
   const [, strength, sizeText] =
-    /^(.*\S)\s*[-–]\s*(\d.*)$/.exec(text.replace(/\([^)]*[-–][^)]*\)/g, '')) ??
+    /^(.*\S)\s*[-–]\s*(\d.*)$/.exec(plain) ??
+    /^(.*(?:%|\/[\d., ]*(?:ml|g))) x? ?([1-9]\d+ ?(?:ml|g))$/.exec(plain) ??
+    /^(.*\S) \(\D*(\d+ (?:actuations|doses))\)$/.exec(plain) ??
     [];
   const content = strength ? readContent(figuresIn(sizeText)) : null;
   if (content) {
     return { strength, content };
   }
-  const figures = figuresIn(text);
+  const figures = figuresIn(plain);
   const only =
     figures.length === 1 && !pieceUnitOf(form) ? readContent(figures) : null;
   return only && (only.unit !== 'g' || SOLD_BY_WEIGHT.test(form))
