@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { runProgram } from '../server/bin/runProgram.js';
 import { Refusal } from '../server/refusal.js';
 import { portNumber, readSettings } from '../server/settings.js';
+import { startDemoChain } from './demo/demoChain.js';
 import { seedDemo } from './demo/seed.js';
 import { createFakeApi, SWITCH_LINKS } from './fake/createFakeApi.js';
 import { buildDevApp } from './server/buildDevApp.js';
@@ -29,8 +30,12 @@ const startRealApi = async port => {
     logStream: process.stderr,
   });
   api.log.level = 'warn';
+  const url = await api.listen({ port, host: '127.0.0.1' });
+  if (isDemo) {
+    await startDemoChain(db, url);
+  }
   return {
-    url: await api.listen({ port, host: '127.0.0.1' }),
+    url,
     sendApi: api.routing,
     frame: {
       note: isDemo

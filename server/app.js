@@ -1,14 +1,18 @@
 import { catalogueRoutes } from './catalogue/routes.js';
 import { watchChanges } from './database/changes.js';
 import { entitlementRoutes } from './entitlement/routes.js';
+import { feedRoutes } from './feeds/routes.js';
 import { createHttpServer } from './http/createHttpServer.js';
 import { healthRoutes } from './http/health.js';
+import { createImportWorkers } from './imports/workers.js';
 import { createJobs } from './jobs.js';
 import { labRoutes } from './lab/routes.js';
 import { legalRoutes } from './legal/routes.js';
 import { barcodeRoutes } from './matching/routes.js';
 import { newsletterRoutes } from './newsletter/routes.js';
 import { pharmacyRoutes } from './pharmacies/routes.js';
+import { scheduleDailyPrices } from './prices/schedule.js';
+import { schedulePulls } from './pulls/schedule.js';
 import { usageRoutes } from './usage/routes.js';
 import { createSearchCounts } from './usage/searchCounts.js';
 
@@ -17,6 +21,9 @@ const SUBJECTS = [
   catalogueRoutes,
   barcodeRoutes,
   pharmacyRoutes,
+  feedRoutes,
+  schedulePulls,
+  scheduleDailyPrices,
   usageRoutes,
   entitlementRoutes,
   labRoutes,
@@ -32,6 +39,8 @@ export const buildApp = async ({ env = {}, clock = Date, ...given }) => {
   app.addHook('preClose', () => app.changes.close());
   app.decorate('jobs', createJobs(parts.db, app.log));
   app.addHook('preClose', () => app.jobs.close());
+  app.decorate('importWorkers', createImportWorkers(parts.db));
+  app.addHook('onClose', () => app.importWorkers.close());
   app.decorate('searchCounts', createSearchCounts(parts));
   for (const subject of SUBJECTS) {
     await app.register(subject, parts);

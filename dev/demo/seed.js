@@ -4,9 +4,10 @@ import { importMedicines } from '../../server/imports/medicines/importMedicines.
 import { importPharmacies } from '../../server/imports/pharmacies/importPharmacies.js';
 import { importPrices } from '../../server/imports/prices/importPrices.js';
 import { importSettlements } from '../../server/imports/settlements.js';
+import { seedHistory } from './history.js';
 import { registerFiles } from './medicines.js';
 import { DEMO_CHAINS, inventPharmacies, pharmaciesFile } from './pharmacies.js';
-import { inventPrices, priceFile } from './prices.js';
+import { hasFeed, inventPrices, priceFile } from './prices.js';
 import { settlementsFile } from './towns.js';
 
 const isEmpty = async db =>
@@ -32,9 +33,11 @@ const importDemo = async db => {
   for (const chain of DEMO_CHAINS) {
     await importPrices(db, priceFile(chain, inventPrices(chain, pharmacies)), {
       pricedAt: new Date(),
+      source: hasFeed(chain) ? 'feed' : 'state',
     });
   }
   await db.query('ANALYZE');
+  await seedHistory(db, Date.now());
 };
 
 const hasFreshPrices = async db =>

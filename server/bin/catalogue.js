@@ -1,10 +1,13 @@
 import { Command } from 'commander';
 import { openDatabase } from '../database/open.js';
+import { addKeyCommands } from '../feeds/commands.js';
 import { addMedicineCommands } from '../imports/medicines/commands.js';
 import { addPriceCommands } from '../imports/prices/commands.js';
 import { addListingCommands } from '../matching/commands.js';
 import { addNewsletterCommands } from '../newsletter/commands.js';
 import { addPharmacyCommands } from '../pharmacies/commands.js';
+import { addSourceCommands } from '../prices/commands.js';
+import { addPullCommands } from '../pulls/commands.js';
 import { readDatabaseUrl } from '../settings.js';
 import { addUsageCommands } from '../usage/commands.js';
 import { runProgram } from './runProgram.js';
@@ -31,6 +34,9 @@ for (const addCommands of [
   addMedicineCommands,
   addPharmacyCommands,
   addPriceCommands,
+  addPullCommands,
+  addSourceCommands,
+  addKeyCommands,
   addListingCommands,
   addUsageCommands,
   addNewsletterCommands,

@@ -3,18 +3,23 @@ import {
   packSchema,
   productSchema,
 } from '@neven/domain/records/catalogue';
+import {
+  HISTORY_DAYS,
+  pricePointSchema,
+} from '@neven/domain/records/priceHistory';
 import { z } from 'zod';
 import { createMirror } from '../database/mirror.js';
+import { sendPrepared } from '../http/prepared.js';
 import { answers, idParams } from '../http/schemas.js';
+import { loadHistory } from '../prices/dailyPrices.js';
+import { readMaxAgeMs } from '../prices/maxAge.js';
 import { Refusal } from '../refusal.js';
-import { positiveInteger, readSettings } from '../settings.js';
-import { loadAvailability } from './availability.js';
+import { watchAvailability } from './availability.js';
 import { loadProducts } from './loadProducts.js';
 import { indexMedicines } from './medicineIndex.js';
-import { loadOffers } from './offers.js';
+import { cacheOffers } from './offers.js';
 import { packRecords, productRecord } from './records.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MOST_RELATED = 50;
 const tags = ['Catalogue'];
 const productList = answers(z.array(productSchema));
@@ -45,26 +50,18 @@ const found = (record, what) => {
 };
 
 export const catalogueRoutes = async (app, { db, clock, env }) => {
-  const { OFFER_MAX_AGE_DAYS } = readSettings(env, {
-    OFFER_MAX_AGE_DAYS: positiveInteger(14),
-  });
-  const oldestServed = () =>
-    new Date(clock.now() - OFFER_MAX_AGE_DAYS * DAY_MS);
+  const maxAgeMs = readMaxAgeMs(env);
+  const oldestServed = () => new Date(clock.now() - maxAgeMs);
 
-  const [medicines, availability] = await Promise.all([
+  const [medicines, currentAvailability] = await Promise.all([
     createMirror(app, ['medicines'], async () =>
       indexMedicines(await loadProducts(db)),
     ),
-    createMirror(app, ['medicines', 'pharmacies', 'offers'], () =>
-      loadAvailability(db, oldestServed()),
-    ),
+    watchAvailability(app, db, oldestServed),
   ]);
-  const currentAvailability = async () => {
-    if (availability.value.oldestOffer < oldestServed()) {
-      await availability.refresh();
-    }
-    return availability.value.byId;
-  };
+  const offersOf = cacheOffers(app, db, oldestServed);
+  const packOf = request =>
+    found(medicines.value.packsById.get(request.params.id), 'pack');
   const productOf = request =>
     found(medicines.value.productsById.get(request.params.id), 'product');
   const recordsOf = async products => {
@@ -174,6 +171,7 @@ export const catalogueRoutes = async (app, { db, clock, env }) => {
   app.get(
     '/packs/:id/offers',
     {
+      compress: false,
       schema: {
         tags,
         summary: "A pack's price and stock in each pharmacy",
@@ -181,11 +179,20 @@ export const catalogueRoutes = async (app, { db, clock, env }) => {
         response: answers(z.array(offerSchema)),
       },
     },
-    request =>
-      loadOffers(
-        db,
-        found(medicines.value.packsById.get(request.params.id), 'pack').id,
-        oldestServed(),
-      ),
+    async (request, reply) =>
+      sendPrepared(reply, await offersOf(packOf(request).id)),
+  );
+
+  app.get(
+    '/packs/:id/history',
+    {
+      schema: {
+        tags,
+        summary: `A pack's daily prices for ${HISTORY_DAYS} days, oldest first, without the days that have none`,
+        params: idParams,
+        response: answers(z.array(pricePointSchema)),
+      },
+    },
+    request => loadHistory(db, packOf(request).id, clock.now(), maxAgeMs),
   );
 };

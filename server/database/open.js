@@ -31,6 +31,8 @@ export const openDatabase = async connectionString => {
     connectionString,
     connectionTimeoutMillis: 10000,
     keepAlive: true,
+    // Compiling a query over many packs takes longer than running it.
+    options: '-c jit=off',
   });
   // A broken connection fails its own query and is replaced. Unheard, its event would end the process.
   db.on('error', () => {});

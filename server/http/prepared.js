@@ -13,13 +13,13 @@ export const prepareJson = async value => {
 };
 
 /** For routes with `compress: false`. The ETag plugin turns a known tag into a 304. */
-export const sendPrepared = (reply, { plain, gzipped, etag }) => {
+export const sendPrepared = (reply, prepared) => {
   reply
     .type('application/json; charset=utf-8')
-    .headers({ etag, vary: 'accept-encoding' });
+    .headers({ etag: prepared.etag, vary: 'accept-encoding' });
   return /\bgzip\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(
     reply.request.headers['accept-encoding'],
   )
-    ? reply.header('content-encoding', 'gzip').send(gzipped)
-    : reply.send(plain);
+    ? reply.header('content-encoding', 'gzip').send(prepared.gzipped)
+    : reply.send(prepared.plain);
 };

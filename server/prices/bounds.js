@@ -13,12 +13,10 @@ const updateSome = async (client, packIds) => {
   const { rows: packs } = await client.query(
     `SELECT id, (facts->>'ceilingMinor')::integer AS ceiling, allowed, has_outliers, (
               SELECT coalesce(json_agg(listing), '[]') FROM (
-                SELECT coalesce(chain, listings.eik) AS chain, shop_count AS "shopCount",
-                       lowest_minor AS lowest, median_minor AS median, highest_minor AS highest
-                FROM listings
-                JOIN listing_prices ON listing_id = listings.id
-                JOIN price_sources USING (file_id)
-                WHERE listings.pack_id = packs.id
+                SELECT coalesce((SELECT chain FROM listings WHERE id = listing_id), eik) AS chain,
+                       shop_count AS "shopCount", lowest_minor AS lowest,
+                       median_minor AS median, highest_minor AS highest
+                FROM current_listings WHERE pack_id = packs.id
               ) AS listing
             ) AS listings
      FROM packs LEFT JOIN price_bounds ON pack_id = id WHERE id = ANY($1)`,

@@ -1,6 +1,7 @@
 import { distinct } from '../collections.js';
 import { announceChange } from '../database/changes.js';
 import { inTransaction, lock } from '../database/transaction.js';
+import { Refusal } from '../refusal.js';
 import { updateBounds } from './bounds.js';
 import { carryOver, lendStatePrices } from './carryOver.js';
 
@@ -88,8 +89,36 @@ export const publishFile = async (client, file, { current, held }) => {
   await announceCompany(client, file.eik, packIds);
 };
 
-export const withdrawFile = async (client, file) => {
+const withdrawFile = async (client, file) => {
   const packIds = await packsThatDiffer(client, [file.id]);
   await deleteFile(client, file);
   await announceCompany(client, file.eik, packIds);
 };
+
+const VERDICTS = {
+  accept: {
+    of: 'held',
+    apply: (client, { held, current }) =>
+      publishFile(client, held, { current }),
+  },
+  reject: { of: 'held', apply: (client, { held }) => deleteFile(client, held) },
+  withdraw: {
+    of: 'current',
+    apply: (client, { current }) => withdrawFile(client, current),
+  },
+};
+
+/** The operator accepts or rejects a source's held file, or withdraws the one in force. */
+export const settleFile = (db, { eik, source }, verdict) =>
+  changingCompany(db, { eik }, async client => {
+    const { of, apply } = VERDICTS[verdict];
+    const files = await findFiles(client, eik, source);
+    if (!files[of]) {
+      throw new Refusal(
+        'not_found',
+        `Company ${eik} has no ${of} ${source} file.`,
+        404,
+      );
+    }
+    await apply(client, files);
+  });

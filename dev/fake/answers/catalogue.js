@@ -1,3 +1,5 @@
+import { inSofia, sofiaDate } from '@neven/domain/sofiaTime';
+
 const twentyTablets = { id: 'twenty', size: 20, unit: 'tablet', content: null };
 const availability = { lowestPriceMinor: 112, pharmacyCount: 2 };
 
@@ -48,6 +50,11 @@ export default {
   ],
   'GET /products/{id}/alternatives': [panadol],
   'GET /products/{id}/same-substance': [panadol],
+  'GET /packs/{id}/history': [9, 8, 7, 3, 2, 1, 0].map(daysAgo => ({
+    date: sofiaDate(inSofia(Date.now()).subtract(daysAgo, 'days')),
+    lowestMinor: 112 + daysAgo,
+    medianMinor: 124 + daysAgo,
+  })),
   'GET /packs/{id}/offers': [
     { ...offer, pharmacyId: 'linden', priceMinor: 112, stock: 'in_stock' },
     { ...offer, pharmacyId: 'mint', priceMinor: 135, stock: 'low' },

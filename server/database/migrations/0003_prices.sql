@@ -86,34 +86,47 @@ CREATE VIEW priced_shops AS
 SELECT shop_id, max(priced_at) AS updated_at
 FROM price_sources, unnest(shop_ids) AS shop_id GROUP BY shop_id;
 
+-- LATERAL with OFFSET 0 pins these views to their keys. Left free, the planner misjudges
+-- a file that is newer than its statistics, and takes minutes where these take milliseconds.
 CREATE VIEW current_listings AS
-SELECT listing_prices.*, listings.eik, listings.pack_id, price_sources.source
-FROM listing_prices
-JOIN price_sources USING (file_id)
-JOIN listings ON listings.id = listing_id;
+SELECT listings.id AS listing_id, listings.eik, listings.pack_id, priced.*
+FROM listings, LATERAL (
+  SELECT file_id, source, shop_count, lowest_minor, median_minor, highest_minor
+  FROM listing_prices, LATERAL (
+    SELECT source FROM price_files WHERE price_files.id = file_id AND held_cause IS NULL OFFSET 0
+  ) AS file
+  WHERE listing_id = listings.id OFFSET 0
+) AS priced;
 
 CREATE VIEW listing_reach AS
 SELECT DISTINCT ON (listing_id) listing_id, shop_count, lowest_minor, median_minor, highest_minor
-FROM listing_prices JOIN price_sources USING (file_id)
-ORDER BY listing_id, shop_count DESC;
+FROM current_listings ORDER BY listing_id, shop_count DESC;
 
--- Every offer that is fit to serve. OFFSET 0 keeps the planner on the offers' key, which it
--- would misjudge for a file that is newer than its statistics.
-CREATE VIEW pack_offers AS
-SELECT pack_id, shops.pharmacy_id, listed.eik, listed.source, price_minor, stock,
-       CASE WHEN has_state_price THEN least(priced_at, stocked_at)
-            ELSE greatest(priced_at, stocked_at) END AS updated_at
+CREATE VIEW judged_listings AS
+SELECT listed.*, bounds.*, decided.*
 FROM current_listings AS listed
-LEFT JOIN price_bounds USING (pack_id)
-LEFT JOIN price_decisions USING (listing_id, pack_id)
-CROSS JOIN LATERAL (
-  SELECT * FROM offers
+LEFT JOIN LATERAL (
+  SELECT allowed, has_outliers, ceiling_minor, price_bounds.median_minor AS pack_median_minor
+  FROM price_bounds WHERE pack_id = listed.pack_id OFFSET 0
+) AS bounds ON true
+LEFT JOIN LATERAL (
+  SELECT accepted, rejected FROM price_decisions
+  WHERE (listing_id, pack_id) = (listed.listing_id, listed.pack_id) OFFSET 0
+) AS decided ON true;
+
+-- Every offer that is fit to serve.
+CREATE VIEW pack_offers AS
+SELECT pack_id, pharmacy_id, eik, source, price_minor, stock, updated_at
+FROM judged_listings AS listed, LATERAL (
+  SELECT (SELECT pharmacy_id FROM shops WHERE id = shop_id), price_minor, stock,
+         CASE WHEN has_state_price THEN least(priced_at, stocked_at)
+              ELSE greatest(priced_at, stocked_at) END AS updated_at
+  FROM offers
   WHERE (file_id, listing_id) = (listed.file_id, listed.listing_id)
     AND (has_outliers IS NOT TRUE OR allowed @> price_minor::bigint OR accepted @> price_minor::bigint)
   OFFSET 0
 ) AS offer
-JOIN shops ON shops.id = shop_id
-WHERE pack_id IS NOT NULL AND shops.pharmacy_id IS NOT NULL;
+WHERE pack_id IS NOT NULL AND pharmacy_id IS NOT NULL;
 
 -- One offer for each pharmacy: its feed's before the state's, and its cheapest that can be had.
 CREATE FUNCTION served_offers(pack text, oldest timestamptz, eiks text[] DEFAULT NULL)
@@ -127,19 +140,16 @@ $$;
 CREATE VIEW held_listings AS
 SELECT listing_id, pack_id,
        CASE WHEN max(price_minor) > ceiling_minor * 1.1 THEN 'over_ceiling'
-            WHEN max(price_minor) > bounds.median_minor THEN 'over_median'
+            WHEN max(price_minor) > pack_median_minor THEN 'over_median'
             ELSE 'under_median' END AS cause,
        count(DISTINCT shop_id)::integer AS shop_count,
        min(price_minor) AS lowest_minor, max(price_minor) AS highest_minor,
-       bounds.median_minor, ceiling_minor
-FROM current_listings AS listed
-JOIN price_bounds AS bounds USING (pack_id)
-LEFT JOIN price_decisions USING (listing_id, pack_id)
-CROSS JOIN LATERAL (
+       pack_median_minor AS median_minor, ceiling_minor
+FROM judged_listings AS listed, LATERAL (
   SELECT shop_id, price_minor FROM offers
-  WHERE (file_id, listing_id) = (listed.file_id, listed.listing_id)
+  WHERE NOT allowed @> int8range(lowest_minor, highest_minor, '[]')
+    AND (file_id, listing_id) = (listed.file_id, listed.listing_id)
     AND (price_minor::bigint <@ ANY(ARRAY[allowed, accepted, rejected])) IS NOT TRUE
   OFFSET 0
 ) AS offer
-WHERE has_outliers AND NOT allowed @> int8range(lowest_minor, highest_minor, '[]')
-GROUP BY listing_id, pack_id, bounds.median_minor, ceiling_minor;
+GROUP BY listing_id, pack_id, pack_median_minor, ceiling_minor;

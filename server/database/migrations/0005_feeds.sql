@@ -13,7 +13,6 @@ CREATE TABLE pulls (
   label text NOT NULL,
   -- The hash of each file that was last taken from there.
   digests jsonb NOT NULL DEFAULT '{}',
-  tried_at timestamptz NOT NULL DEFAULT now(),
   changed_at timestamptz,
   problem text
 );

@@ -1,39 +1,38 @@
 import { basename } from 'node:path';
-import { startOfSofiaDay } from '@neven/domain/sofiaTime';
+import { groupBy } from '../../collections.js';
+import { recordDailyPrices } from '../../prices/dailyPrices.js';
+import { readMaxAgeMs } from '../../prices/maxAge.js';
 import { Refusal } from '../../refusal.js';
 import { runImports } from '../runImports.js';
-import { filesUnder } from '../tables/files.js';
+import { isAddress, labelOfAddress, withDate } from '../tables/download.js';
+import { filesAt, filesUnder } from '../tables/files.js';
 import { importPrices } from './importPrices.js';
+import { dateOfZip, startOfPricedDay } from './pricedAt.js';
 
-const whenPriced = (path, givenDate) => {
-  const date =
-    givenDate ?? /(\d{4}-\d\d-\d\d).*\.zip$/i.exec(basename(path))?.[1];
+const whenPriced = (place, givenDate) => {
+  const name = basename(isAddress(place) ? labelOfAddress(place) : place);
+  const date = givenDate ?? dateOfZip(name);
   if (!date) {
     throw new Refusal(
       'no_date',
-      `Say which day the prices in ${basename(path)} are from, with --date YYYY-MM-DD.`,
+      `Say which day the prices in ${name} are from, with --date YYYY-MM-DD.`,
     );
   }
-  const pricedAt = startOfSofiaDay(date);
-  if (!pricedAt || pricedAt > Date.now()) {
-    throw new Refusal(
-      'bad_date',
-      pricedAt
-        ? `${date} is in the future.`
-        : `"${date}" is not a date. Write it as YYYY-MM-DD.`,
-    );
-  }
-  return pricedAt;
+  return startOfPricedDay(date).getTime();
 };
 
-const datedFiles = async function* (paths, date) {
-  // Every date is checked before the first file is imported.
-  for (const [path, pricedAt] of paths.map(each => [
-    each,
-    whenPriced(each, date),
-  ])) {
-    for await (const file of filesUnder(path)) {
-      yield { ...file, pricedAt };
+/** Day by day from the oldest, each with its entry in the history. Every date is checked before the first import. */
+const datedFiles = async function* (db, places, date) {
+  const maxAgeMs = readMaxAgeMs(process.env);
+  const days = groupBy(places, place => whenPriced(place, date));
+  for (const time of [...days.keys()].sort((a, b) => a - b)) {
+    const dated = days.get(time).map(place => withDate(place, time));
+    try {
+      for await (const file of filesAt(dated, filesUnder)) {
+        yield { ...file, pricedAt: new Date(time) };
+      }
+    } finally {
+      await recordDailyPrices(db, time, maxAgeMs);
     }
   }
 };
@@ -41,14 +40,14 @@ const datedFiles = async function* (paths, date) {
 export const addPriceCommands = ({ importCommand, withDatabase }) => {
   importCommand
     .command('prices <paths...>')
-    .description('КЗП price files: a ZIP, a folder or CSV files')
+    .description('КЗП price files: a ZIP, a folder, CSV files or addresses')
     .option(
       '--date <YYYY-MM-DD>',
       "the prices' own day, unless a ZIP's name gives it",
     )
     .action(
-      withDatabase((db, paths, { date }) =>
-        runImports(db, datedFiles(paths, date), file =>
+      withDatabase((db, places, { date }) =>
+        runImports(db, datedFiles(db, places, date), file =>
           importPrices(db, file, { pricedAt: file.pricedAt }),
         ),
       ),

@@ -23,10 +23,11 @@ const findCurrencyMistake = async (client, file) => {
               WHERE own.pack_id = listings.pack_id AND own.eik = listings.eik
               ORDER BY own.source <> $2, own.listing_id <> listings.id LIMIT 1
             ) AS own,
-            fresh.median_minor::float / price_bounds.median_minor AS market
-     FROM listing_prices AS fresh
-     JOIN listings ON listings.id = listing_id
-     LEFT JOIN price_bounds USING (pack_id)
+            fresh.median_minor::float / (
+              SELECT median_minor FROM price_bounds WHERE pack_id = listings.pack_id
+            ) AS market
+     FROM listing_prices AS fresh,
+          LATERAL (SELECT id, eik, pack_id FROM listings WHERE id = listing_id OFFSET 0) AS listings
      WHERE file_id = $1`,
     [file.id, file.source],
   );
@@ -55,7 +56,8 @@ const countWithdrawn = async (client, file, previous) => {
        SELECT sum(shop_count) FILTER (WHERE file_id = $1) AS before,
               array_agg(id) FILTER (WHERE file_id = $1) AS old_ids,
               array_agg(id) FILTER (WHERE file_id = $2) AS new_ids
-       FROM listing_prices JOIN listings ON id = listing_id
+       FROM listing_prices,
+            LATERAL (SELECT id, pack_id FROM listings WHERE id = listing_id OFFSET 0) AS listings
        WHERE file_id IN ($1, $2) AND pack_id IS NOT NULL GROUP BY pack_id
      ) AS pack`,
     [previous.id, file.id, file.priced_at],

@@ -11,8 +11,6 @@ const HELD_CAUSES = {
     `${euro(held.lowest_minor)} is under a third of the usual price of ${euro(held.median_minor)}`,
 };
 
-const byLine = (a, b) => a.line - b.line;
-
 export const countRows = listings =>
   listings.reduce((sum, { rowCount }) => sum + rowCount, 0);
 
@@ -26,8 +24,7 @@ export const listUnmatched = listings =>
     )
     .sort((a, b) => a.rank - b.rank)
     .slice(0, MOST_LISTED)
-    .map(({ row }) => row)
-    .sort(byLine);
+    .map(({ row }) => row);
 
 /** The listings with a price that waits for the operator, each at its first line. */
 export const listHeldPrices = async (client, listings) => {
@@ -36,11 +33,9 @@ export const listHeldPrices = async (client, listings) => {
     'SELECT * FROM held_listings WHERE listing_id = ANY($1) LIMIT $2',
     [[...byId.keys()], MOST_LISTED],
   );
-  return rows
-    .map(held => {
-      const { lines, code, name } = byId.get(held.listing_id);
-      const cause = HELD_CAUSES[held.cause](held);
-      return { line: lines[0], code, name, cause };
-    })
-    .sort(byLine);
+  return rows.map(held => {
+    const { lines, code, name } = byId.get(held.listing_id);
+    const cause = HELD_CAUSES[held.cause](held);
+    return { line: lines[0], code, name, cause };
+  });
 };

@@ -1,5 +1,6 @@
 import { basename } from 'node:path';
 import { unescape } from 'node:querystring';
+import { inSofia } from '@neven/domain/sofiaTime';
 import { Refusal } from '../../refusal.js';
 import { saveScratchFile } from './scratchFile.js';
 import { MEGABYTE } from './zip.js';
@@ -8,6 +9,12 @@ const MOST_BYTES = 512 * MEGABYTE;
 const PATIENCE_MS = 10 * 60 * 1000;
 
 export const isAddress = text => /^https?:\/\//i.test(text);
+
+/** Fills in `{date}` as 2027-01-07, or in a spelling such as `{date:MM_YYYY}`. */
+export const withDate = (address, time) =>
+  address.replace(/\{date(?::([YMD._/-]+))?\}/g, (_, spelling = 'YYYY-MM-DD') =>
+    inSofia(time).format(spelling),
+  );
 
 /** An address without its query and password, which may be secret. */
 export const labelOfAddress = address =>

@@ -3,13 +3,15 @@ import { getPacks, getProduct } from '../../api/medicines';
 import Pending from '../../components/Pending';
 import ScreenFrame from '../../components/ScreenFrame';
 import { useAnswer } from '../../hooks/useAnswer';
+import { usePollingWhileShown } from '../../hooks/usePollingWhileShown';
 import MedicineOverview from './components/MedicineOverview';
 
 /** Route params: `productId`, and optionally the `packId` to show first. */
 const MedicineDetailScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
-  const product = useAnswer(getProduct, params.productId);
-  const packs = useAnswer(getPacks, params.productId);
+  const polling = usePollingWhileShown();
+  const product = useAnswer(getProduct, params.productId, polling);
+  const packs = useAnswer(getPacks, params.productId, polling);
 
   if (!product.value || !packs.value) {
     return (

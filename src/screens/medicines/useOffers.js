@@ -11,12 +11,16 @@ import { useSelector } from 'react-redux';
 import { getOffers } from '../../api/medicines';
 import { useAnswer } from '../../hooks/useAnswer';
 import { usePharmacyDirectory } from '../../hooks/usePharmacyDirectory';
+import { usePollingWhileShown } from '../../hooks/usePollingWhileShown';
 import { selectPosition } from '../../redux/slices/locationSlice';
 
 /** A pack's offers in the order of `sort`, with the highlighted ones first. `rows` is null until they are known. */
 export const useOffers = (packId, sort) => {
   const position = useSelector(selectPosition);
-  const answer = useAnswer(getOffers, packId, { skip: !packId });
+  const answer = useAnswer(getOffers, packId, {
+    skip: !packId,
+    ...usePollingWhileShown(),
+  });
   const directory = usePharmacyDirectory();
   const { byId, retry: refreshDirectory } = directory;
   const offers = directory.value && answer.value;
