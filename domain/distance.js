@@ -1,5 +1,6 @@
 const EARTH_RADIUS_METRES = 6371008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
+const FARTHEST = Number.MAX_SAFE_INTEGER;
 
 /** Great-circle distance between two `{lat, lng}` points. */
 export const metresBetween = (from, to) => {
@@ -16,3 +17,27 @@ export const metresToPharmacy = (position, pharmacy) =>
   position && pharmacy && !pharmacy.approximate
     ? metresBetween(position, pharmacy)
     : null;
+
+const townOf = ({ ekatte, city }) => ekatte ?? city;
+
+/**
+ * Gives the distance to sort each `{pharmacy, metres}` row by. An unplaced shop counts as being
+ * as far as its town's centre, or as that town's farthest placed shop.
+ */
+export const createReach = (rows, position) => {
+  const farthestInTown = new Map();
+  for (const { pharmacy, metres } of rows) {
+    if (metres !== null) {
+      const town = townOf(pharmacy);
+      farthestInTown.set(town, Math.max(metres, farthestInTown.get(town) ?? 0));
+    }
+  }
+  return ({ pharmacy, metres }) =>
+    pharmacy
+      ? (metres ??
+        Math.max(
+          metresBetween(position, pharmacy),
+          farthestInTown.get(townOf(pharmacy)) ?? 0,
+        ))
+      : FARTHEST;
+};

@@ -1,8 +1,7 @@
-import { metresBetween, metresToPharmacy } from './distance.js';
+import { createReach, metresToPharmacy } from './distance.js';
 
 export const NEARBY_METRES = 5000;
 const STALE_AFTER_MS = 24 * 60 * 60 * 1000;
-const FARTHEST = Number.MAX_SAFE_INTEGER;
 
 export const isStale = (offer, now) =>
   now - Date.parse(offer.updatedAt) > STALE_AFTER_MS;
@@ -54,23 +53,7 @@ export const sortByPrice = offers =>
 
 /** An unplaced shop goes where its town is, after that town's placed shops. */
 export const sortByDistance = (offers, position) => {
-  const townOf = ({ ekatte, city }) => ekatte ?? city;
-  const farthestInTown = new Map();
-  for (const { pharmacy, metres } of offers) {
-    if (metres !== null) {
-      const town = townOf(pharmacy);
-      farthestInTown.set(town, Math.max(metres, farthestInTown.get(town) ?? 0));
-    }
-  }
-  const reachOf = ({ pharmacy, metres }) =>
-    pharmacy
-      ? (metres ??
-        Math.max(
-          metresBetween(position, pharmacy),
-          farthestInTown.get(townOf(pharmacy)) ?? 0,
-        ))
-      : FARTHEST;
-
+  const reachOf = createReach(offers, position);
   return offers
     .map(offer => ({ offer, reach: reachOf(offer) }))
     .sort(

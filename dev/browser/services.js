@@ -3,6 +3,7 @@ import { createCrashes } from './crashes';
 import { createLabServices } from './lab';
 import { createLocation } from './location';
 import { createNetwork } from './network';
+import { createOtherApps } from './otherApps';
 
 const apiUrl = `${window.location.origin}/api`;
 
@@ -12,6 +13,7 @@ export const createBrowserServices = () => ({
   keyValueStore: createAsyncStorage('neven'),
   network: createNetwork(),
   location: createLocation(),
+  otherApps: createOtherApps(),
   crashes: createCrashes(),
   ...createLabServices(apiUrl),
 });

@@ -10,7 +10,7 @@ const SLOW_MS = 4000;
 export const cachedQuery = (
   schema,
   requestFor,
-  { isLasting = false } = {},
+  { isLasting = false, patienceMs = SLOW_MS } = {},
 ) => ({
   queryFn: async (argument, { extra: { storage } }, options, send) => {
     const request = requestFor(argument);
@@ -25,7 +25,7 @@ export const cachedQuery = (
         return { data: { value, savedAt: Date.now(), isFromCache: false } };
       },
     );
-    const prompt = await withinMs(SLOW_MS, fresh);
+    const prompt = await withinMs(patienceMs, fresh);
     if (prompt?.data) {
       return prompt;
     }

@@ -1,14 +1,36 @@
 import { pharmacySchema } from '@neven/domain/records/pharmacy';
+import { settlementSchema } from '@neven/domain/records/settlement';
 import { backend } from './backend';
 import { cachedQuery } from './cachedQuery';
 
-export const { getAllPharmacies } = backend.injectEndpoints({
-  endpoints: build => ({
-    getAllPharmacies: build.query({
-      ...cachedQuery(pharmacySchema.array(), () => ({ url: '/pharmacies' }), {
-        isLasting: true,
-      }),
-      keepUnusedDataFor: 24 * 60 * 60,
+const pharmacies = pharmacySchema.array();
+
+const countryQuery = (schema, url) => ({
+  ...cachedQuery(schema, () => ({ url }), { isLasting: true }),
+  keepUnusedDataFor: 24 * 60 * 60,
+});
+
+export const { getAllPharmacies, getAreaPharmacies, getSettlements } =
+  backend.injectEndpoints({
+    endpoints: build => ({
+      getAllPharmacies: build.query(countryQuery(pharmacies, '/pharmacies')),
+      // This is what the first screen waits for, so a kept copy steps in early.
+      getAreaPharmacies: build.query(
+        cachedQuery(
+          pharmacies,
+          bbox => ({ url: '/pharmacies', params: { bbox } }),
+          { patienceMs: 700 },
+        ),
+      ),
+      getSettlements: build.query(
+        countryQuery(settlementSchema.array(), '/settlements'),
+      ),
     }),
-  }),
-}).endpoints;
+  }).endpoints;
+
+/** A pharmacy from any area that has loaded, for use until the whole country has. */
+export const selectAreaPharmacy = (state, pharmacyId) =>
+  backend.util
+    .selectCachedArgsForQuery(state, getAreaPharmacies.name)
+    .flatMap(bbox => getAreaPharmacies.select(bbox)(state).data?.value ?? [])
+    .find(({ id }) => id === pharmacyId);

@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getAllPharmacies } from '../api/pharmacies';
 import { useAnswer } from './useAnswer';
 
-const REFRESH_AFTER_SECONDS = 60 * 60;
+export const REFRESH_AFTER_SECONDS = 60 * 60;
 
 const indexById = weakMapMemoize(
   (pharmacies = []) =>
@@ -10,8 +10,9 @@ const indexById = weakMapMemoize(
 );
 
 /** The country's pharmacies, as `useAnswer` gives them, and `byId`. */
-export const usePharmacyDirectory = () => {
+export const usePharmacyDirectory = ({ skip = false } = {}) => {
   const answer = useAnswer(getAllPharmacies, undefined, {
+    skip,
     refetchOnMountOrArgChange: REFRESH_AFTER_SECONDS,
     refetchOnFocus: false,
   });

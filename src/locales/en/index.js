@@ -1,6 +1,8 @@
 export default {
   common: require('./common.json'),
   units: require('./units.json'),
+  onboarding: require('./onboarding.json'),
+  pharmacies: require('./pharmacies.json'),
   medicines: require('./medicines.json'),
   household: require('./household.json'),
   more: require('./more.json'),

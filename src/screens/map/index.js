@@ -1,3 +1,4 @@
 export const screens = {
   Map: () => require('./MapScreen').default,
+  PharmacyDetail: () => require('./PharmacyDetailScreen').default,
 };

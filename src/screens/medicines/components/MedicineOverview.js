@@ -3,15 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import Banner from '../../../components/Banner';
 import CardList from '../../../components/CardList';
 import Disclaimer from '../../../components/Disclaimer';
 import EmptyState from '../../../components/EmptyState';
 import OfflineLabel from '../../../components/OfflineLabel';
 import Pending from '../../../components/Pending';
+import LocationBanner from '../../../components/pharmacy/LocationBanner';
 import ScreenFrame from '../../../components/ScreenFrame';
 import SegmentTabs from '../../../components/SegmentTabs';
-import { useAskForLocation } from '../../../hooks/useAskForLocation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { selectPosition } from '../../../redux/slices/locationSlice';
@@ -35,7 +34,6 @@ const MedicineOverview = ({ product, packs, firstPackId, answers }) => {
   const navigation = useNavigation();
   const now = useNow();
   const position = useSelector(selectPosition);
-  const askForLocation = useAskForLocation();
   const [packId, setPackId] = useState(
     () => firstPackId ?? mostWidelySold(packs)?.id,
   );
@@ -70,14 +68,7 @@ const MedicineOverview = ({ product, packs, firstPackId, answers }) => {
           onSelect={setChosenTab}
         />
       )}
-      {!position && rows.length > 0 && (
-        <Banner
-          tone="neutral"
-          icon="crosshairs-gps"
-          title={t('medicines.offers.locate')}
-          onPress={askForLocation}
-        />
-      )}
+      {rows.length > 0 && <LocationBanner tone="neutral" />}
     </View>
   );
 

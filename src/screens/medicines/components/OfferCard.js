@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { isStale, NEARBY_METRES } from '@neven/domain/offers';
+import { fullAddress } from '@neven/domain/pharmacies/links';
+import { useNavigation } from '@react-navigation/native';
+import lowerFirst from 'lodash/lowerFirst';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Glyph from '../../../components/icons/Glyph';
 import Typography from '../../../components/Typography';
 import { useFormat } from '../../../hooks/useFormat';
+import { useOpenStatus } from '../../../hooks/useOpenStatus';
 import { colors } from '../../../styles/colors';
 import { layout, space } from '../../../styles/layout';
 import PricedLine from './PricedLine';
@@ -32,13 +36,20 @@ const highlightsOf = (offer, highlights) =>
 const OfferCard = ({ offer, pack, highlights, now }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { pharmacy, metres } = offer;
+  const navigation = useNavigation();
+  const { pharmacy, pharmacyId, metres } = offer;
+  const status = useOpenStatus(pharmacy);
   const kinds = highlightsOf(offer, highlights);
 
   return (
     <Card
       testID={kinds.includes('best') ? 'best-offer' : 'offer'}
       isHighlighted={kinds.length > 0}
+      onPress={
+        pharmacy
+          ? () => navigation.push('PharmacyDetail', { pharmacyId })
+          : undefined
+      }
     >
       {kinds.map(kind => (
         <View key={kind} style={styles.highlight}>
@@ -61,10 +72,14 @@ const OfferCard = ({ offer, pack, highlights, now }) => {
       <PricedLine
         title={pharmacy?.name ?? t('medicines.offers.pharmacy')}
         details={[
-          [metres !== null && format.distance(metres), pharmacy?.city]
+          [
+            metres !== null && format.distance(metres),
+            status && status.state !== 'unknown' && lowerFirst(status.title),
+          ]
             .filter(Boolean)
             .join(' · '),
-          pharmacy?.address,
+          pharmacy && fullAddress(pharmacy),
+          status?.holidayNote,
         ]}
         price={format.money(offer.priceMinor)}
         notes={[format.unitPrice(offer.priceMinor, pack)]}

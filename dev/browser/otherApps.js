@@ -1,0 +1,13 @@
+import { dialLink, mapsLink } from '@neven/domain/pharmacies/links';
+import { implementOtherApps } from '../../src/services/otherApps';
+import { showPanel } from './panels';
+
+export const createOtherApps = () =>
+  implementOtherApps({
+    dial: async phone => showPanel('Dialer', [dialLink(phone)]),
+    navigateTo: async pharmacy =>
+      showPanel('Maps app', [
+        `Android: ${decodeURI(mapsLink(pharmacy, 'android'))}`,
+        `iOS: ${decodeURI(mapsLink(pharmacy, 'ios'))}`,
+      ]),
+  });

@@ -1,0 +1,12 @@
+import { defineInterface } from './defineInterface';
+
+/**
+ * - `dial(phone)` opens the dialer with the number.
+ * - `navigateTo(pharmacy)` opens the maps app.
+ *
+ * Each rejects if the phone has no such app.
+ */
+export const implementOtherApps = defineInterface('OtherApps', [
+  'dial',
+  'navigateTo',
+]);
