@@ -1,0 +1,139 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  daysLeftOf,
+  dueDayOf,
+  lastDayOf,
+  statusOf,
+} from '@neven/domain/cabinet/expiry';
+import { MOST_QUANTITY } from '@neven/domain/cabinet/item';
+import { writeDate } from '@neven/domain/text/dates';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import Badge from '../../../components/Badge';
+import Card from '../../../components/Card';
+import Chip from '../../../components/Chip';
+import GlyphButton from '../../../components/GlyphButton';
+import { useMembers } from '../../../components/household/useMembers';
+import Glyph from '../../../components/icons/Glyph';
+import GlyphTile from '../../../components/icons/GlyphTile';
+import { reportingFailure } from '../../../components/ToastHost';
+import Touchable from '../../../components/Touchable';
+import Typography from '../../../components/Typography';
+import { useFormat } from '../../../hooks/useFormat';
+import { changeQuantity } from '../../../redux/slices/cabinetSlice';
+import { colors } from '../../../styles/colors';
+import { layout, space } from '../../../styles/layout';
+import { findReplacement } from '../findReplacement';
+
+const ICONS = {
+  ml: 'bottle-tonic-plus-outline',
+  bottle: 'bottle-tonic-plus-outline',
+  vial: 'eyedropper',
+  g: 'lotion-outline',
+  tube: 'lotion-outline',
+  ampoule: 'needle',
+  syringe: 'needle',
+  pen: 'needle',
+  patch: 'bandage',
+  dose: 'spray',
+};
+
+const ItemCard = ({ item, today, onUsedUp }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { nameOf } = useMembers();
+  const { id, label, quantity, opened } = item;
+  const status = statusOf(item, today);
+  const dueDay = dueDayOf(item);
+  const details = [
+    t('cabinet.until', {
+      date: writeDate(dueDay === lastDayOf(item.expiry) ? item.expiry : dueDay),
+    }),
+    opened && t('cabinet.openedOn', { date: writeDate(opened.on) }),
+    item.memberId && nameOf(item.memberId),
+  ];
+  const step = by => reportingFailure(dispatch(changeQuantity(id, by)));
+
+  return (
+    <Card testID="cabinet-item" style={styles.card}>
+      <Touchable
+        style={styles.summary}
+        onPress={() => navigation.push('CabinetItem', { itemId: id })}
+      >
+        <GlyphTile name={ICONS[item.unit] ?? 'pill'} />
+        <View style={layout.fill}>
+          <Typography kind="strong">{label}</Typography>
+          <Typography kind="detail">
+            {details.filter(Boolean).join(' · ')}
+          </Typography>
+        </View>
+        {status === 'expired' && (
+          <Badge tone="bad" title={t('cabinet.expired')} />
+        )}
+        {status === 'expiring' && (
+          <Badge
+            tone="caution"
+            title={t('cabinet.days', { count: daysLeftOf(item, today) })}
+          />
+        )}
+        {status === 'ok' && item.remind && (
+          <View role="img" aria-label={t('cabinet.hasReminder')}>
+            <Glyph name="bell-outline" size={20} color={colors.secondary} />
+          </View>
+        )}
+      </Touchable>
+      <View style={styles.controls}>
+        <View style={styles.stepper}>
+          <GlyphButton
+            icon="minus-circle-outline"
+            color={colors.brandText}
+            label={t('cabinet.less', { label })}
+            onPress={() => (quantity > 1 ? step(-1) : onUsedUp(item))}
+          />
+          <Typography kind="label" aria-live="polite">
+            {format.amount(quantity, item.unit)}
+          </Typography>
+          <GlyphButton
+            icon="plus-circle-outline"
+            color={colors.brandText}
+            label={t('cabinet.more', { label })}
+            disabled={quantity + 1 > MOST_QUANTITY}
+            onPress={() => step(1)}
+          />
+        </View>
+        {status !== 'ok' && (
+          <Chip
+            title={t('cabinet.replace')}
+            onPress={() => findReplacement(navigation, item)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  summary: {
+    ...layout.row,
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+  },
+  controls: {
+    ...layout.wrap,
+    gap: 0,
+    justifyContent: 'space-between',
+    paddingVertical: space.xs / 2,
+    paddingLeft: space.xs,
+    paddingRight: space.m,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+  stepper: { ...layout.row, gap: 0 },
+});
+
+export default ItemCard;

@@ -1,0 +1,14 @@
+import truncate from 'lodash/truncate';
+
+/** The fields of a cabinet item that the catalogue knows. */
+export const draftOf = (product, pack, format) => {
+  const name = format.productName(product);
+  return {
+    productId: product.id,
+    label: truncate(
+      /\d/.test(name) ? name : `${name} ${product.strength}`.trim(),
+      { length: 80, omission: '…' },
+    ),
+    ...(pack && { quantity: pack.size, unit: pack.unit }),
+  };
+};
