@@ -1,8 +1,11 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createBackupFiles } from './backupFiles';
 import { createCrashes } from './crashes';
 import { createLabServices } from './lab';
 import { createLocation } from './location';
 import { createNetwork } from './network';
+import { createReminders } from './reminders';
+import { createScanner } from './scanner';
 import { createOtherApps } from './otherApps';
 
 /** The services of `src/services`, on a phone. `settings` are those of `.env`. */
@@ -11,6 +14,9 @@ export const createPhoneServices = settings => ({
   keyValueStore: createAsyncStorage('neven'),
   network: createNetwork(settings.API_URL),
   location: createLocation(),
+  reminders: createReminders(),
+  scanner: createScanner(),
+  backupFiles: createBackupFiles(),
   otherApps: createOtherApps(),
   crashes: createCrashes(),
   ...createLabServices(settings.API_URL),

@@ -1,8 +1,11 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createBackupFiles } from './backupFiles';
 import { createCrashes } from './crashes';
 import { createLabServices } from './lab';
 import { createLocation } from './location';
 import { createNetwork } from './network';
+import { createReminders } from './reminders';
+import { createScanner } from './scanner';
 import { createOtherApps } from './otherApps';
 
 const apiUrl = `${window.location.origin}/api`;
@@ -13,6 +16,9 @@ export const createBrowserServices = () => ({
   keyValueStore: createAsyncStorage('neven'),
   network: createNetwork(),
   location: createLocation(),
+  reminders: createReminders(),
+  scanner: createScanner(),
+  backupFiles: createBackupFiles(),
   otherApps: createOtherApps(),
   crashes: createCrashes(),
   ...createLabServices(apiUrl),

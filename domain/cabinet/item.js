@@ -30,6 +30,7 @@ const daysOfUse = z
 export const cabinetItemSchema = z.object({
   id: z.string().min(1),
   productId: z.string().nullable(),
+  substanceKey: z.string().nullable(),
   label,
   quantity,
   unit: z.string().min(1),
@@ -57,6 +58,7 @@ export const cabinetItemSchema = z.object({
 export const scannedPackSchema = cabinetItemSchema.pick({
   id: true,
   productId: true,
+  substanceKey: true,
   label: true,
   quantity: true,
   unit: true,
@@ -70,6 +72,7 @@ export const itemFormSchema = today =>
   cabinetItemSchema
     .pick({
       productId: true,
+      substanceKey: true,
       label: true,
       unit: true,
       note: true,
@@ -98,6 +101,7 @@ export const itemFormSchema = today =>
 /** The form's first values, for an item or for what is known of a new one. */
 export const formValuesOf = (item, today, writeNumber) => ({
   productId: item.productId ?? null,
+  substanceKey: item.substanceKey ?? null,
   label: item.label ?? '',
   quantity: writeNumber(item.quantity ?? 1),
   unit: item.unit ?? 'piece',
@@ -116,3 +120,7 @@ export const formValuesOf = (item, today, writeNumber) => ({
 /** 1.1 less 1 is 0.1, which binary fractions alone don't give. */
 export const stepQuantity = (amount, step) =>
   Number((amount + step).toFixed(9));
+
+export const hasSubstanceOf = (product, { productId, substanceKey }) =>
+  productId === product.id ||
+  (substanceKey !== null && substanceKey === product.substanceKey);

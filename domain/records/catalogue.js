@@ -41,6 +41,10 @@ export const productSchema = z.object({
   nameBg: z.string().nullable(),
   substance: z.string(),
   substanceBg: z.string().nullable(),
+  substanceKey: z
+    .string()
+    .nullable()
+    .describe('Equal for the same ingredients; null when they are not known'),
   atcCode: z.string().nullable(),
   form: z.string(),
   formBg: z.string().nullable(),

@@ -1,3 +1,14 @@
+import { substanceKeyOf } from '../medicines/alternatives.js';
+
+const substanceKeys = new WeakMap();
+
+const substanceKeyFor = product => {
+  if (!substanceKeys.has(product)) {
+    substanceKeys.set(product, substanceKeyOf(product));
+  }
+  return substanceKeys.get(product);
+};
+
 const availabilityOf = (id, availability) => {
   const { lowestPriceMinor = null, pharmacyCount = 0 } =
     availability.get(id) ?? {};
@@ -20,6 +31,7 @@ export const productRecord = (product, availability) => {
     nameBg: product.nameBg,
     substance: product.substance,
     substanceBg: product.substanceBg,
+    substanceKey: substanceKeyFor(product),
     atcCode: product.atcCode,
     form: product.form,
     formBg: product.formBg,

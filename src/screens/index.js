@@ -1,10 +1,11 @@
+import * as backup from './backup';
 import * as cabinet from './cabinet';
 import * as lab from './lab';
 import * as map from './map';
 import * as medicines from './medicines';
 import * as more from './more';
 
-const AREAS = [map, medicines, cabinet, lab, more];
+const AREAS = [map, medicines, cabinet, backup, lab, more];
 
 /** Each route's name, with a function that loads its screen when first shown. */
 export const SCREENS = Object.assign({}, ...AREAS.map(area => area.screens));

@@ -9,6 +9,7 @@ const paracetamol = {
   nameBg: 'Парацетамол Софарма',
   substance: 'Paracetamol',
   substanceBg: 'парацетамол',
+  substanceKey: 'paraCetamol',
   atcCode: 'N02BE01',
   form: 'tablet',
   formBg: 'таблетки',

@@ -4,6 +4,8 @@ export default {
   onboarding: require('./onboarding.json'),
   pharmacies: require('./pharmacies.json'),
   medicines: require('./medicines.json'),
+  cabinet: require('./cabinet.json'),
+  backup: require('./backup.json'),
   household: require('./household.json'),
   more: require('./more.json'),
   lab: require('./lab.json'),

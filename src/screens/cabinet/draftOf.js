@@ -5,6 +5,7 @@ export const draftOf = (product, pack, format) => {
   const name = format.productName(product);
   return {
     productId: product.id,
+    substanceKey: product.substanceKey,
     label: truncate(
       /\d/.test(name) ? name : `${name} ${product.strength}`.trim(),
       { length: 80, omission: '…' },

@@ -32,6 +32,22 @@ const MoreScreen = ({ navigation }) => {
       <SubscriptionRows />
       <SectionTitle>{t('more.sections.data')}</SectionTitle>
       <RowGroup>
+        <ListRow
+          icon="account-group-outline"
+          title={t('household.title')}
+          onPress={() => navigation.push('Household')}
+        />
+        <ListRow
+          icon="content-save-outline"
+          title={t('backup.title')}
+          text={t('backup.rowText')}
+          onPress={() => navigation.push('Backup')}
+        />
+        <ListRow
+          icon="backup-restore"
+          title={t('backup.restoreTitle')}
+          onPress={() => navigation.push('Restore')}
+        />
         <CrashReportsRow />
         <EraseRow />
       </RowGroup>

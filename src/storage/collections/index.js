@@ -1,9 +1,14 @@
 import * as basics from './basics';
+import * as cabinet from './cabinet';
 import * as household from './household';
 import * as lab from './lab';
 import * as newsletter from './newsletter';
 
 /** Every stored collection. The store, backup and deletion all work from this list. */
-export const COLLECTIONS = [basics, household, lab, newsletter].flatMap(
-  Object.values,
-);
+export const COLLECTIONS = [
+  basics,
+  cabinet,
+  household,
+  lab,
+  newsletter,
+].flatMap(Object.values);

@@ -1,9 +1,8 @@
 import { statusOf } from '@neven/domain/cabinet/expiry';
+import { hasSubstanceOf } from '@neven/domain/cabinet/item';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { getSameSubstance } from '../../../api/medicines';
 import Banner from '../../../components/Banner';
-import { useAnswer } from '../../../hooks/useAnswer';
 import { useCollection } from '../../../hooks/useCollection';
 import { useFormat } from '../../../hooks/useFormat';
 import { cabinetItems } from '../../../storage/collections/cabinet';
@@ -17,16 +16,9 @@ const AtHomeNotice = ({ product }) => {
   const format = useFormat();
   const navigation = useNavigation();
   const today = useToday();
-  const inDate = useCollection(cabinetItems).records.filter(
-    item => item.productId && statusOf(item, today) !== 'expired',
-  );
-  // The lists are compared here, so the server never learns what is in the cabinet.
-  const related = useAnswer(getSameSubstance, product.id, {
-    skip: inDate.length === 0,
-  });
-  const productIds = [product, ...(related.value ?? [])].map(({ id }) => id);
-  const atHome = inDate.filter(({ productId }) =>
-    productIds.includes(productId),
+  const atHome = useCollection(cabinetItems).records.filter(
+    item =>
+      hasSubstanceOf(product, item) && statusOf(item, today) !== 'expired',
   );
 
   return (

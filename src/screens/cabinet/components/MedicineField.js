@@ -26,7 +26,7 @@ const MedicineField = ({ control, fill }) => {
     field.onChange(text);
     setTyped(text);
     // Under another name it may be another medicine, whose prices these are not.
-    fill({ productId: null });
+    fill({ productId: null, substanceKey: null });
   };
 
   const pick = product =>

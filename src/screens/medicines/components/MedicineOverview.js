@@ -14,7 +14,9 @@ import SegmentTabs from '../../../components/SegmentTabs';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { selectPosition } from '../../../redux/slices/locationSlice';
-import { space } from '../../../styles/layout';
+import { layout, space } from '../../../styles/layout';
+import AddToCabinetButton from '../../cabinet/components/AddToCabinetButton';
+import AtHomeNotice from '../../cabinet/components/AtHomeNotice';
 import { useOffers } from '../useOffers';
 import Alternatives from './Alternatives';
 import MedicineHeading from './MedicineHeading';
@@ -57,6 +59,7 @@ const MedicineOverview = ({ product, packs, firstPackId, answers }) => {
     <View style={styles.header}>
       <OfflineLabel answers={[...answers, offers.answer]} />
       <MedicineHeading product={product} pack={pack} />
+      <AtHomeNotice product={product} />
       <PackPicker packs={packs} selected={pack} onSelect={setPackId} />
       {!isMissing && (
         <SegmentTabs
@@ -93,7 +96,18 @@ const MedicineOverview = ({ product, packs, firstPackId, answers }) => {
   return (
     <ScreenFrame
       title={format.productName(product)}
-      footer={<Disclaimer style={styles.disclaimer} />}
+      footer={
+        <>
+          <View style={layout.row}>
+            <AddToCabinetButton
+              product={product}
+              pack={pack}
+              style={layout.fill}
+            />
+          </View>
+          <Disclaimer style={styles.disclaimer} />
+        </>
+      }
     >
       <CardList
         data={rows}

@@ -1,0 +1,4 @@
+export const screens = {
+  Backup: () => require('./BackupScreen').default,
+  Restore: () => require('./RestoreScreen').default,
+};
