@@ -4,8 +4,9 @@ import * as lab from './lab';
 import * as map from './map';
 import * as medicines from './medicines';
 import * as more from './more';
+import * as symptoms from './symptoms';
 
-const AREAS = [map, medicines, cabinet, backup, lab, more];
+const AREAS = [map, medicines, cabinet, backup, lab, more, symptoms];
 
 /** Each route's name, with a function that loads its screen when first shown. */
 export const SCREENS = Object.assign({}, ...AREAS.map(area => area.screens));

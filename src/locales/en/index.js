@@ -10,4 +10,5 @@ export default {
   more: require('./more.json'),
   lab: require('./lab.json'),
   subscription: require('./subscription.json'),
+  symptoms: require('./symptoms.json'),
 };

@@ -1,6 +1,7 @@
 import { ScrollView } from 'react-native';
 import Disclaimer from '../../../components/Disclaimer';
 import { layout } from '../../../styles/layout';
+import SymptomTiles from '../../symptoms/components/SymptomTiles';
 import RecentSearches from './RecentSearches';
 
 /** What the tab shows before anything is typed. */
@@ -10,6 +11,7 @@ const SearchStart = ({ onSearch }) => (
     contentContainerStyle={layout.page}
   >
     <RecentSearches onSearch={onSearch} />
+    <SymptomTiles />
     <Disclaimer />
   </ScrollView>
 );

@@ -1,0 +1,3 @@
+export const screens = {
+  Symptom: () => require('./SymptomScreen').default,
+};
