@@ -13,6 +13,8 @@ const ON_THE_BOX = [
   [/^acc.*powder/, 'гореща напитка акут'],
   [/^(acc|lorano)\|/, 'акут лонг'],
   [/^tantum verde .*lozenge/, 'р'],
+  [/^neo-angin/, 'n'],
+  [/^brufen retard/, 'sr'],
   [/^tylol hot d\|/, 'без захар'],
   [/^theraflu max grip/, 'горски плодове'],
   [/^theraflu cold and flu/, 'екстра'],

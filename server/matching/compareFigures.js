@@ -1,5 +1,9 @@
 import { MEASURED_UNITS } from '@neven/domain/records/catalogue';
-import { amountOf, concentrationOf } from '../medicines/quantities.js';
+import {
+  amountOf,
+  concentrationOf,
+  couldBeSwapped,
+} from '../medicines/quantities.js';
 
 const SPIRIT_DENSITY = 0.8;
 
@@ -45,7 +49,12 @@ const strengthAgreement = (figures, strength, content) => {
     }
     taken.push(Math.max(free, 0));
   }
-  return taken.some((at, step) => at < taken[step - 1]) ? 1 : 2;
+  if (taken.every((at, step) => !(at < taken[step - 1]))) {
+    return 2;
+  }
+  return strength.length === 2 && couldBeSwapped(strength.map(amountOf))
+    ? 0
+    : 1;
 };
 
 /**
@@ -55,7 +64,7 @@ const strengthAgreement = (figures, strength, content) => {
  */
 export const compareFigures = (listing, profile, pack) => {
   const { count, content } = sizeOf(pack);
-  const { strengths, nameNumbers, isSpirit } = profile;
+  const { strengths, nameNumbers, isSpirit, isInjected } = profile;
   const isContent = value =>
     Boolean(content) &&
     (isClose(content.amount, value) ||
@@ -83,7 +92,7 @@ export const compareFigures = (listing, profile, pack) => {
       found.strengths.push(figure);
     } else if (!isSize && !per && nameNumbers.includes(value)) {
       isNumberedName = true;
-    } else if (isSize) {
+    } else if (isSize && !(unit === 'g' && isInjected)) {
       const isComparable = content
         ? (content.unit === 'dose') === (unit === 'dose')
         : /tablet|capsule|lozenge|suppository|pessary/.test(pack.unit);

@@ -46,6 +46,7 @@ const profileOf = product => {
     ]),
     boxWords: meaningsIn(box.words),
     isSpirit: /^spiritus/i.test(product.name),
+    isInjected: /injection|infusion/.test(product.form),
     isPriced: product.packs.some(pack => pack.nationalNumbers.length > 0),
   };
 };

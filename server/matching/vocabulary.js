@@ -52,12 +52,20 @@ const meaningByWord = new Map(
   VARIANTS.flatMap(words => words.map(word => [word, soundOf(words[0])])),
 );
 
+/** The meaning of a word that marks a variant, such as `деца` or `kids`. */
+export const variantOf = word => meaningByWord.get(word);
+
 /** Equal for words that shops and registers use for one thing. */
 export const meaningOf = word =>
-  meaningByWord.get(word) ?? soundOf(word.replace(/(?<=.{3}о[лр])ови?$/, ''));
+  variantOf(word) ?? soundOf(word.replace(/(?<=.{3}о[лр])ови?$/, ''));
 
 /** Meanings that always make another product, whether or not the registers have it. */
 export const VARIANT_MEANINGS = new Set(meaningByWord.values());
+
+const ADDED_INGREDIENT = /^(plus|duo|trio|ko|h|hl|hd|hkt|hCt|am|komp|kombi)$/;
+
+/** A shop may shorten a name, but never writes Lorista for Lorista H. */
+export const isNeverOmitted = word => ADDED_INGREDIENT.test(word.meaning);
 
 const AUDIENCES = new Map([
   [meaningOf('adults'), 'adults'],

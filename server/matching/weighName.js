@@ -1,5 +1,10 @@
 import { compareNames, isAmong } from './compareNames.js';
-import { audienceOf, meaningOf, VARIANT_MEANINGS } from './vocabulary.js';
+import {
+  audienceOf,
+  isNeverOmitted,
+  meaningOf,
+  VARIANT_MEANINGS,
+} from './vocabulary.js';
 
 const PROSE_WORDS = 3;
 const VITAMIN = meaningOf('vitamin');
@@ -95,6 +100,7 @@ const weighSpelling = (name, profile, listing, index) => {
     missing,
     isRuledOut:
       looseForms === null ||
+      (profile.product.rxRequired && missing.some(isNeverOmitted)) ||
       (looseForms > 0 && lacksVariant) ||
       unexplained.some(isForeign),
     needsStrength:

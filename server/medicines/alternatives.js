@@ -1,7 +1,7 @@
 import { wordsOf } from '@neven/domain/text/fold';
 import { distinct, groupBy } from '../collections.js';
 import { doseKey, interchangeableFormKey } from './forms.js';
-import { figuresIn, strengthKey } from './quantities.js';
+import { couldBeSwapped, figuresIn, strengthKey } from './quantities.js';
 import { ingredientKeys } from './substances.js';
 
 // ATC gives combinations the numbers 20, 30 and from 50 up.
@@ -52,12 +52,6 @@ const isInDoubt = (product, form) =>
   UNDERSPECIFIED_CODES.some(code => product.atcCode.startsWith(code)) ||
   (SLOW_RELEASE_NAME.test(product.name) && !form.includes('release'));
 
-/** No medicine comes as both 50/1000 mg and 1000/50 mg, but many do as 5/10 mg and 10/5 mg. */
-const couldBeSwapped = strengths => {
-  const amounts = distinct(strengths.map(parseFloat)).sort((a, b) => a - b);
-  return amounts.some((amount, at) => amounts[at + 1] <= amount * 4);
-};
-
 /** `unordered` leaves out which strength is whose. */
 const describe = product => {
   const ingredients = knownIngredients(product);
@@ -77,7 +71,7 @@ const describe = product => {
     product.atcCode,
     variantNumbersOf(product),
   ].join('|');
-  const doses = couldBeSwapped(strengths)
+  const doses = couldBeSwapped(strengths.map(parseFloat))
     ? ingredients.map((ingredient, at) => `${ingredient} ${strengths[at]}`)
     : [];
   return { product, unordered, key: `${unordered}|${doses.sort()}` };

@@ -121,3 +121,7 @@ export const strengthKey = remembered(text =>
     })
     .join('/'),
 );
+
+/** No medicine comes as both 50/1000 mg and 1000/50 mg, but many do as 5/10 mg and 10/5 mg. */
+export const couldBeSwapped = amounts =>
+  amounts.some(low => amounts.some(high => high > low && high <= low * 4));

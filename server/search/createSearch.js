@@ -1,134 +1,107 @@
 import { wordsOf } from '@neven/domain/text/fold';
-import { addTo } from '../collections.js';
 import { ingredientsOf } from '../medicines/substances.js';
 import { readQuery } from './readQuery.js';
-import { FIELDS, productTerms } from './terms.js';
-import { createTrie } from './trie.js';
+import { FIELDS } from './terms.js';
+import { createWordIndex, FIELD_COUNT, NOT_FOUND, TYPO } from './wordIndex.js';
 
-// A result's cost is the sum of its words' costs. The lowest comes first.
-const UNFINISHED = 4;
-const TYPO = 12;
+// A result's cost is the sum of its words' costs. The first word is usually the brand.
 const ABSENT = 30;
-const FIELD_COUNT = Object.keys(FIELDS).length;
+const FIRST_ABSENT = 90;
+const MOST_TYPOS = 2;
 
-const toleranceOf = ({ text, isNumber }) => {
-  if (isNumber) {
-    return { edits: 0, prefixEdits: -1 };
-  }
-  return {
-    edits: (text.length >= 4) + (text.length >= 8),
-    prefixEdits: text.length >= 6 ? 1 : 0,
+const traitsOf = product => ({
+  nameLength: wordsOf(product.name).filter(word => !/^\d/.test(word)).length,
+  isCombination: ingredientsOf(product.substance).length > 1,
+  isInjected: /injection|infusion/.test(product.form),
+});
+
+const weigh = (position, found) => {
+  const hit = {
+    position,
+    cost: 0,
+    field: FIELDS.detail,
+    nameWords: 0,
+    reach: 0,
+    rank: 0,
   };
+  for (const { scores } of found) {
+    const score = scores[position];
+    if (score === NOT_FOUND) {
+      hit.cost += scores === found[0].scores ? FIRST_ABSENT : ABSENT;
+    } else {
+      const field = score % FIELD_COUNT;
+      hit.cost += score - field;
+      hit.field = Math.min(hit.field, field);
+      hit.nameWords += field <= FIELDS.name ? 1 : 0;
+    }
+  }
+  return hit;
 };
 
-const buildTrie = products => {
-  const postings = new Map();
-  products.forEach((product, position) =>
-    productTerms(product).forEach(([term, field]) =>
-      addTo(postings, term, position * FIELD_COUNT + field),
-    ),
-  );
-  return createTrie(
-    [...postings].map(([term, list]) => [term, Int32Array.from(new Set(list))]),
-  );
-};
+/** One number for all that orders results before their reach does, from the weightiest down. */
+const rankOf = (hit, { nameLength, isCombination, isInjected }) =>
+  hit.cost * 64 +
+  (hit.reach > 0 ? 0 : 32) +
+  hit.field * 8 +
+  (hit.nameWords >= nameLength ? 0 : 4) +
+  (isInjected ? 2 : 0) +
+  (isCombination ? 1 : 0);
 
 /** Gives `search(query, {limit, accepts, reachOf})`. `reachOf` says how widely a product is sold, and is 0 if not at all. */
 export const createSearch = products => {
-  const trie = buildTrie(products);
-  // Among equals, the plain product comes before its variants and combinations.
-  const complexity = products.map(
-    product =>
-      wordsOf(product.name).length + ingredientsOf(product.substance).length,
-  );
-  const nameLength = products.map(
-    product => wordsOf(product.name).filter(word => !/^\d/.test(word)).length,
-  );
+  const findWord = createWordIndex(products);
+  const traits = products.map(traitsOf);
 
-  /** Each product that a word finds, with its best `cost + field`. */
-  const findWord = word => {
-    const scores = new Map();
-    for (const reading of word.readings) {
-      trie.find(reading, toleranceOf(word), (postings, edits, isWhole) => {
-        const cost = edits * TYPO + (isWhole ? 0 : UNFINISHED);
-        for (const posting of postings) {
-          const position = Math.floor(posting / FIELD_COUNT);
-          const score = cost + (posting % FIELD_COUNT);
-          if (!(scores.get(position) <= score)) {
-            scores.set(position, score);
+  const findHits = (splits, mostTypos) => {
+    const foundByWord = new Map(
+      [...new Set(splits.flat())].map(word => [
+        word,
+        findWord(word, mostTypos),
+      ]),
+    );
+    const hits = new Map();
+    // Look-alikes of a medicine that was found as typed are other medicines: leave them out.
+    let highest = Math.min(
+      FIRST_ABSENT - 1,
+      Math.max(splits[0].length - 1, 1) * ABSENT + TYPO,
+    );
+    for (const words of splits) {
+      const found = words.map(word => foundByWord.get(word));
+      const leads = found.filter(
+        (_, at) =>
+          at === 0 || (!words[at].isNumber && words[at].text.length > 2),
+      );
+      for (const { positions } of leads) {
+        for (const position of positions) {
+          const hit = weigh(position, found);
+          if (hit.cost <= highest && !(hits.get(position)?.cost <= hit.cost)) {
+            hits.set(position, hit);
+            highest = Math.min(highest, hit.cost + TYPO - 1);
           }
-        }
-      });
-    }
-    return scores;
-  };
-
-  const findSplit = (words, found, hits) => {
-    const scoresByWord = words.map(({ text }) => found.get(text));
-    const canLead = (word, at) =>
-      at === 0 || (!word.isNumber && word.text.length > 2);
-    for (const scores of scoresByWord.filter((_, at) =>
-      canLead(words[at], at),
-    )) {
-      for (const [position, leadScore] of scores) {
-        if (leadScore % FIELD_COUNT === FIELDS.detail) {
-          continue;
-        }
-        const hit = { position, cost: 0, field: FIELDS.detail, nameWords: 0 };
-        for (const wordScores of scoresByWord) {
-          const score = wordScores.get(position);
-          const field =
-            score === undefined ? FIELDS.detail : score % FIELD_COUNT;
-          // The first word is usually the brand, so lacking it costs most.
-          hit.cost +=
-            score === undefined
-              ? ABSENT * (wordScores === scoresByWord[0] ? 3 : 1)
-              : score - field;
-          hit.field = Math.min(hit.field, field);
-          hit.nameWords += field <= FIELDS.name;
-        }
-        if (!(hits.get(position)?.cost <= hit.cost)) {
-          hits.set(position, hit);
         }
       }
     }
+    // Typos are dear to look for, so another is allowed only if it could change the results.
+    return mostTypos < MOST_TYPOS && highest >= (mostTypos + 1) * TYPO
+      ? findHits(splits, mostTypos + 1)
+      : [...hits.values()].filter(({ cost }) => cost <= highest);
   };
 
   return (query, { limit, accepts = () => true, reachOf = () => 0 }) => {
     const splits = readQuery(query);
-    const found = new Map();
-    splits
-      .flat()
-      .forEach(
-        word => found.has(word.text) || found.set(word.text, findWord(word)),
-      );
-    const hits = new Map();
-    splits.forEach(words => findSplit(words, found, hits));
-
-    const accepted = [...hits.values()].filter(({ position }) =>
-      accepts(products[position]),
+    const hits = (splits.length > 0 ? findHits(splits, 0) : []).filter(
+      ({ position }) => accepts(products[position]),
     );
-    const lowest = accepted.reduce(
-      (least, { cost }) => Math.min(least, cost),
-      Infinity,
-    );
-    // Look-alikes of a medicine that was found as typed are other medicines: leave them out.
-    const highest = Math.min(lowest + TYPO - 1, ABSENT * 3 - 1);
-    return accepted
-      .filter(({ cost }) => cost <= highest)
-      .map(hit => ({
-        ...hit,
-        reach: reachOf(products[hit.position]),
-        isWholeName: hit.nameWords >= nameLength[hit.position],
-      }))
+    for (const hit of hits) {
+      hit.reach = reachOf(products[hit.position]);
+      hit.rank = rankOf(hit, traits[hit.position]);
+    }
+    return hits
       .sort(
         (a, b) =>
-          a.cost - b.cost ||
-          (b.reach > 0) - (a.reach > 0) ||
-          a.field - b.field ||
-          b.isWholeName - a.isWholeName ||
+          a.rank - b.rank ||
           b.reach - a.reach ||
-          complexity[a.position] - complexity[b.position] ||
+          traits[a.position].nameLength - traits[b.position].nameLength ||
           a.position - b.position,
       )
       .slice(0, limit)

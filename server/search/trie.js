@@ -1,27 +1,41 @@
-const createNode = () => ({ children: new Map(), value: null });
-
-/** Terms and their values, found exactly, by prefix or within a number of edits. */
-export const createTrie = entries => {
+/**
+ * Terms and their postings, found exactly, by prefix or within a number of edits. The postings
+ * lie in the terms' order, so all that start with one prefix are one stretch of `postings`.
+ */
+export const createTrie = postingsByTerm => {
+  const postings = [];
+  const createNode = () => ({
+    children: new Map(),
+    start: postings.length,
+    ownEnd: postings.length,
+    end: postings.length,
+  });
   const root = createNode();
-  for (const [term, value] of entries) {
+  for (const term of [...postingsByTerm.keys()].sort()) {
+    const own = postingsByTerm.get(term);
     let node = root;
-    for (const letter of term) {
+    for (let at = 0; at < term.length; at += 1) {
+      const letter = term.charCodeAt(at);
       if (!node.children.has(letter)) {
         node.children.set(letter, createNode());
       }
       node = node.children.get(letter);
+      node.end = postings.length + own.length;
     }
-    node.value = value;
+    node.ownEnd = node.end;
+    own.forEach(posting => postings.push(posting));
   }
 
   /** The nodes that `word` reaches, each with the fewest edits that it takes. */
   const reach = (word, editLimit) => {
     const editsByNode = new Map();
+    const step = (node, at) =>
+      at < word.length ? node?.children.get(word.charCodeAt(at)) : undefined;
     const walk = (node, at, edits) => {
       if (at === word.length && !(editsByNode.get(node) <= edits)) {
         editsByNode.set(node, edits);
       }
-      const next = node.children.get(word[at]);
+      const next = step(node, at);
       if (next) {
         walk(next, at + 1, edits);
       }
@@ -37,7 +51,7 @@ export const createTrie = entries => {
       if (at < word.length) {
         walk(node, at + 1, edits + 1);
       }
-      const swapped = node.children.get(word[at + 1])?.children.get(word[at]);
+      const swapped = step(step(node, at + 1), at);
       if (swapped) {
         walk(swapped, at + 2, edits + 1);
       }
@@ -46,21 +60,5 @@ export const createTrie = entries => {
     return editsByNode;
   };
 
-  /** Calls `visit(value, edits, isWhole)` for each term that `word` is, or opens with at most `prefixEdits` edits. */
-  const find = (word, { edits: editLimit, prefixEdits }, visit) => {
-    for (const [node, edits] of reach(word, editLimit)) {
-      if (node.value) {
-        visit(node.value, edits, true);
-      }
-      const below = edits <= prefixEdits ? [...node.children.values()] : [];
-      while (below.length > 0) {
-        const { value, children } = below.pop();
-        if (value) {
-          visit(value, edits, false);
-        }
-        children.forEach(child => below.push(child));
-      }
-    }
-  };
-  return { find };
+  return { postings: Int32Array.from(postings), reach };
 };
