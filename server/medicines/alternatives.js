@@ -35,7 +35,7 @@ const knownIngredients = ({ substance, substances, atcCode }) => {
 };
 
 /** Equal for products with the same ingredients. Null when those are not known. */
-const substanceKeyOf = product =>
+export const substanceKeyOf = product =>
   knownIngredients(product).sort().join('+') || null;
 
 /** The 25 of Humalog Mix 25: a number that tells products apart, and is not their strength. */
