@@ -70,7 +70,7 @@ export const blankMarker = (id, reportId) => ({
   refLow: null,
   refHigh: null,
   refText: null,
-  decimals: {},
+  decimals: { value: 0, refLow: 0, refHigh: 0 },
   explanation: '',
   page: null,
 });

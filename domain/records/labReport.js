@@ -2,16 +2,11 @@ import { z } from 'zod';
 import { MOST_PAGES } from '../lab/limits.js';
 import { analysedMarkerSchema } from './analysis.js';
 
-const places = z.int().min(0).max(20).default(0);
-
 const labMarkerSchema = analysedMarkerSchema.extend({
   id: z.string(),
   reportId: z.string(),
   // Null for a marker that the user added.
   page: analysedMarkerSchema.shape.page.nullable(),
-  decimals: z
-    .object({ value: places, refLow: places, refHigh: places })
-    .prefault({}),
   editedByUser: z.boolean(),
 });
 

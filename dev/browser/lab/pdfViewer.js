@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import once from 'lodash/once';
 import { implementPdfViewer } from '../../../src/services/pdfViewer';
+
+const SCROLLS = { overflow: 'auto' };
 
 const download = async path =>
   URL.createObjectURL(await (await fetch(path)).blob());
@@ -33,10 +35,18 @@ const drawPage = async page => {
   const canvas = Object.assign(document.createElement('canvas'), {
     width: viewport.width,
     height: viewport.height,
-    style: 'display: block; width: 100%; margin-bottom: 8px',
   });
   await page.render({ canvas, viewport }).promise;
-  return canvas;
+  const image = Object.assign(new Image(), {
+    src: canvas.toDataURL(),
+    alt: '',
+    style: 'width: 100%; margin-bottom: 8px; cursor: zoom-in',
+    onclick: () => {
+      image.style.width = image.style.width === '100%' ? '250%' : '100%';
+    },
+  });
+  await image.decode();
+  return image;
 };
 
 const PdfView = ({ uri, page = 1, onLoad, onError, style }) => {
@@ -47,7 +57,7 @@ const PdfView = ({ uri, page = 1, onLoad, onError, style }) => {
   );
 
   useEffect(() => {
-    const pages = scroller.current.getInnerViewNode();
+    const pages = scroller.current;
     const opening = loadPdfJs().then(pdfJs => pdfJs.getDocument(uri));
     let isShown = true;
     const show = async () => {
@@ -56,10 +66,7 @@ const PdfView = ({ uri, page = 1, onLoad, onError, style }) => {
       for (let number = 1; number <= pdf.numPages && isShown; number += 1) {
         pages.append(await drawPage(await pdf.getPage(number)));
       }
-      scroller.current?.scrollTo({
-        y: pages.children[page - 1]?.offsetTop,
-        animated: false,
-      });
+      pages.scrollTo({ top: pages.children[page - 1]?.offsetTop });
     };
     show().catch(error => isShown && reportError(error));
     return () => {
@@ -69,7 +76,7 @@ const PdfView = ({ uri, page = 1, onLoad, onError, style }) => {
     };
   }, [uri, page]);
 
-  return <ScrollView ref={scroller} tabIndex={0} style={style} />;
+  return <View ref={scroller} style={[style, SCROLLS]} />;
 };
 
 export const pdfViewer = implementPdfViewer({ PdfView });

@@ -56,7 +56,13 @@ const Lines = ({ plot, runs }) => {
     .map(({ points, color, isDashed }) => ({
       color,
       strokeDashArray: isDashed ? [5, 5] : undefined,
-      data: points.map(({ x, y }) => ({ x, value: plot.bottom - y })),
+      // It sizes its canvas from the spacing, and prints `x` where a label is empty.
+      spacing: plot.right / points.length,
+      data: points.map(({ x, y }) => ({
+        x,
+        value: plot.bottom - y,
+        label: ' ',
+      })),
     }));
   return (
     dataSet.length > 0 && (

@@ -90,8 +90,8 @@ const stoppers = new Map();
 
 export const cancelAnalysis = id => stoppers.get(id)?.(AS_DRAFT);
 
-export const interruptAnalyses = () =>
-  stoppers.forEach(stop => stop(failure('interrupted')));
+/** Stops every upload and writes nothing more, as if the app had been closed. */
+export const interruptAnalyses = () => stoppers.forEach(stop => stop(null));
 
 /** Takes a report to `done` or `failed`, or back to `draft` if cancelled. Rejects only if that can't be saved. */
 export const analyseReport = (report, language) => async dispatch => {
@@ -115,7 +115,9 @@ export const analyseReport = (report, language) => async dispatch => {
       stopped,
       dispatch(send(report, language, upload.signal)),
     ]).finally(() => upload.abort());
-    await dispatch(changeReport(id, () => fields));
+    if (fields) {
+      await dispatch(changeReport(id, () => fields));
+    }
   } finally {
     clearTimeout(timer);
     stoppers.delete(id);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { describeMarker } from '@neven/domain/lab/lookup';
 import {
@@ -30,6 +30,9 @@ import StepBack from './components/StepBack';
 import { useMarkerText } from './markerText';
 import { useReport } from './useReports';
 
+// Leaves the result in view under the page, on a small phone too.
+const PAGE_SHARE = 0.3;
+
 // A decimal pad has no `<` and no minus. A capital would turn g/L into G/L.
 const AS_TYPED = {
   autoCapitalize: 'none',
@@ -43,6 +46,7 @@ const MarkerFormScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
   const text = useMarkerText();
   const dispatch = useDispatch();
+  const windowHeight = useWindowDimensions().height;
   const report = useReport(params.reportId);
   const [marker] = useState(
     () =>
@@ -104,7 +108,11 @@ const MarkerFormScreen = ({ navigation, route: { params } }) => {
         />
       }
     >
-      <PageViewer report={report} firstPage={marker.page} style={styles.page} />
+      <PageViewer
+        report={report}
+        firstPage={marker.page}
+        style={{ height: windowHeight * PAGE_SHARE }}
+      />
       <MarkerNameField form={form} />
       <View style={styles.pair}>
         <FormField
@@ -152,7 +160,6 @@ const MarkerFormScreen = ({ navigation, route: { params } }) => {
 };
 
 const styles = StyleSheet.create({
-  page: { height: 260 },
   pair: { ...layout.row, alignItems: 'flex-start' },
   units: { justifyContent: 'flex-end' },
 });

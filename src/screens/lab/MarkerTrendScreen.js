@@ -74,9 +74,11 @@ const MarkerTrendScreen = ({
           <ListRow
             key={reading.id}
             testID="reading"
-            title={text.resultWithUnit(reading)}
-            text={joined(
+            title={joined(
               format.date(reading.date),
+              text.resultWithUnit(reading),
+            )}
+            text={joined(
               text.range(reading) &&
                 t('lab.marker.range', { range: text.range(reading) }),
               !inUnit(reading, trend.unit) && t('lab.trend.leftOut'),

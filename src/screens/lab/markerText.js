@@ -6,6 +6,13 @@ import { createFormat } from '../../utils/format';
 const SIGNS = { '<=': '≤', '>=': '≥' };
 const CONVERTED_DIGITS = 4;
 
+/** `10^9/L` as `×10⁹/L`, which can't run into the number before it. */
+const unitOf = ({ unit }) =>
+  unit.replace(
+    /^10\^(\d+)/,
+    (_, power) => `×10${power.replace(/\d/g, digit => '⁰¹²³⁴⁵⁶⁷⁸⁹'[digit])}`,
+  );
+
 /** A marker's parts in words, with as many decimals as were printed or typed. */
 export const createMarkerText = weakMapMemoize(language => {
   const format = createFormat(language);
@@ -33,7 +40,9 @@ export const createMarkerText = weakMapMemoize(language => {
   return {
     figure,
     result,
-    resultWithUnit: marker => `${result(marker) || '?'} ${marker.unit}`.trim(),
+    resultWithUnit: marker =>
+      `${result(marker) || '?'} ${unitOf(marker)}`.trim(),
+    unit: unitOf,
     name: marker => describeMarker(marker.code, language)?.name ?? marker.name,
     explanation: marker =>
       describeMarker(marker.code, language)?.explanation ?? marker.explanation,

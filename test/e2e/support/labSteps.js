@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import { reportPdf } from '../../lab/reportPdf.js';
 import { openTab, press } from './steps.js';
 
 const SANDBOX_KEY = 'sandbox-store';
@@ -92,3 +93,20 @@ export const readSheet = async page => {
   await pdf.destroy();
   return pages;
 };
+
+export const haemoglobinRow = (value, changes) => ({
+  name: 'Хемоглобин',
+  value,
+  unit: 'g/L',
+  range: '120 - 160',
+  ...changes,
+});
+
+export const OTHER_ROWS = [
+  { name: 'Креатинин', value: '71', unit: 'umol/l', range: '44 - 97' },
+  { name: 'CRP', value: '<0,5', unit: 'mg/l', range: '<5,0' },
+];
+
+/** A lab's PDF with that haemoglobin and `OTHER_ROWS`. */
+export const bloodTest = (date, ...haemoglobin) =>
+  reportPdf({ date, rows: [haemoglobinRow(...haemoglobin), ...OTHER_ROWS] });

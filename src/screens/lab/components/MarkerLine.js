@@ -26,7 +26,7 @@ const MarkerLine = ({ marker, heading, figureKind = 'price' }) => {
           style={layout.shrink}
         >
           {text.result(marker) || '?'}{' '}
-          <Typography kind="detail">{marker.unit}</Typography>
+          <Typography kind="detail">{text.unit(marker)}</Typography>
         </Typography>
         <Typography kind="detail" style={layout.shrink}>
           {range ? t('lab.marker.range', { range }) : t('lab.marker.noRange')}

@@ -29,7 +29,7 @@ const TrendChart = ({ trend: { points, unit } }) => {
       t('lab.trend.band'),
     points.some(point => point.comparator) && t('lab.trend.bound'),
     points.some(point => point.isConverted) &&
-      t('lab.trend.converted', { unit }),
+      t('lab.trend.converted', { unit: text.unit({ unit }) }),
     points.length === 1 && t('lab.trend.onePoint'),
   ];
 

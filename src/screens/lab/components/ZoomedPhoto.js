@@ -24,7 +24,7 @@ const ZoomedPhoto = ({ uri, label }) => {
       onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
     >
       <ScrollView nestedScrollEnabled>
-        <ScrollView horizontal nestedScrollEnabled>
+        <ScrollView horizontal nestedScrollEnabled tabIndex={0}>
           <Image
             source={{ uri }}
             accessible

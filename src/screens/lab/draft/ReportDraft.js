@@ -76,7 +76,7 @@ const ReportDraft = ({ draft, actions }) => {
             navigation.navigate('ReportPages', { reportId: draft.id })
           }
         >
-          <View aria-hidden style={styles.pdf}>
+          <View style={styles.pdf}>
             <PdfView key={pdf.uri} {...pdf} style={layout.fill} />
           </View>
         </Touchable>
