@@ -113,8 +113,8 @@ test("Acceptance 11: the doctor's sheet is a PDF with markers, values, ranges an
 });
 
 test('60 markers break across pages between rows', async ({ page }) => {
-  const rows = Array.from({ length: 57 }, (_, at) => ({
-    name: `Рядък изследван фактор тип ${'БГДЖЗИЛП'[at % 8]}${'БГДЖЗИЛП'[Math.floor(at / 8)]}`,
+  const rows = Array.from({ length: 58 }, (_, at) => ({
+    name: `Рядък изследван фактор тип ${'БГДЖЗФЛП'[at % 8]}${'БГДЖЗФЛП'[Math.floor(at / 8)]}`,
     value: String(101 + at),
     unit: 'U/L',
     range: '10 - 900',
