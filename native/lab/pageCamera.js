@@ -2,12 +2,14 @@ import { useImperativeHandle } from 'react';
 import { Linking } from 'react-native';
 import {
   Camera,
+  useCameraDevice,
   usePhotoOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
 import { implementPageCamera } from '../../src/services/pageCamera';
 
 const Viewfinder = ({ ref, ...cameraProps }) => {
+  const device = useCameraDevice('back');
   const output = usePhotoOutput({
     containerFormat: 'jpeg',
     qualityPrioritization: 'quality',
@@ -23,13 +25,15 @@ const Viewfinder = ({ ref, ...cameraProps }) => {
     },
   }));
   return (
-    <Camera
-      device="back"
-      outputs={[output]}
-      resizeMode="contain"
-      enableNativeTapToFocusGesture
-      {...cameraProps}
-    />
+    device && (
+      <Camera
+        device={device}
+        outputs={[output]}
+        resizeMode="contain"
+        enableNativeTapToFocusGesture
+        {...cameraProps}
+      />
+    )
   );
 };
 

@@ -10,6 +10,7 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
+  useCameraDevice: () => ({}),
   usePhotoOutput: () => ({
     capturePhotoToFile: async () => ({ filePath: '/tmp/shot.jpg' }),
   }),
