@@ -6,6 +6,7 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import escapeHtml from 'lodash/escape';
+import once from 'lodash/once';
 import i18n from '../src/locales';
 import { implementReminders } from '../src/services/reminders';
 
@@ -28,6 +29,12 @@ export const createReminders = () => {
       reportTap(detail.notification);
     }
   };
+  const reportLaunchTap = once(async () => {
+    const launch = await notifee.getInitialNotification();
+    if (launch) {
+      reportTap(launch.notification);
+    }
+  });
   notifee.onForegroundEvent(onEvent);
   notifee.onBackgroundEvent(onEvent);
 
@@ -82,9 +89,7 @@ export const createReminders = () => {
       if (unheardTap) {
         reportTap(unheardTap);
       } else if (Platform.OS === 'android') {
-        notifee
-          .getInitialNotification()
-          .then(initial => initial && reportTap(initial.notification));
+        reportLaunchTap();
       }
       return () => {
         listener = null;

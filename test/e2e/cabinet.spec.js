@@ -142,3 +142,23 @@ test('a medicine is added from its page, and others with its substance then say 
     .click();
   await expect(shownText(page, 'Вкъщи имате същото вещество')).toBeVisible();
 });
+
+test('a save that fails says so and keeps the form', async ({ page }) => {
+  await fillItem(page, SYRUP);
+  const mend = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    };
+    return () => {
+      IDBObjectStore.prototype.put = put;
+    };
+  });
+  await press(page, 'Запази');
+  await expect(shownText(page, 'Не успяхме да запазим')).toBeVisible();
+  expect(await reminderTimes(page)).toEqual([]);
+
+  await mend.evaluate(run => run());
+  await press(page, 'Запази');
+  await expect(cabinetItem(page, SYRUP.label)).toHaveCount(1);
+});

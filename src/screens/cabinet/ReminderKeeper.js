@@ -15,6 +15,8 @@ const ReminderKeeper = () => {
   const navigation = useNavigation();
   const { reminders } = useServices();
   const { records } = useCollection(cabinetItems);
+  // Only edits count. Reconciling also rewrites items, and a failing scheduler would set it off for ever.
+  const edits = records.map(({ updatedAt }) => updatedAt).join();
   const { language } = useTranslation().i18n;
   const isInForeground = useSelector(selectIsInForeground);
   const today = useToday();
@@ -24,7 +26,7 @@ const ReminderKeeper = () => {
     if (isInForeground) {
       dispatch(reconcileReminders());
     }
-  }, [dispatch, isInForeground, language, records, today, zoneOffset]);
+  }, [dispatch, edits, isInForeground, language, today, zoneOffset]);
 
   useEffect(
     () =>

@@ -33,6 +33,10 @@ export const usePackScan = ({ startsOpen, fill, getLabel }) => {
       setStatus('unreadable');
       return;
     }
+    if (barcode.current && barcode.current !== code.barcode) {
+      // Nothing of the first pack may pass for the second's.
+      fill({ label: '', productId: null, substanceKey: null, expiry: '' });
+    }
     barcode.current = code.barcode;
     setStatus('searching');
     setPossibleExpiries(code.possibleExpiries);
