@@ -27,7 +27,7 @@ export const PRICE_COLUMNS = {
 const STOCK_WORDS = Object.entries({
   in_stock: /^(in[ _]stock|yes|true|да|има|налич(ен|на|но|ни)|в наличност)$/,
   low: /^(low|малко|ограничен[аои]?( наличност| количество)?)$/,
-  out: /^(out([ _]of[ _]stock)?|no|false|не|няма( наличност)?|изчерпан[аои]?)$/,
+  out: /^(out([ _]of[ _]stock)?|no|false|не|неналич(ен|на|но|ни)|няма( наличност)?|изчерпан[аои]?)$/,
   unknown: /^(unknown)?$/,
 });
 
@@ -77,7 +77,7 @@ export const readStock = text => {
   const packs = parseDecimal(text.replace(/\s/g, ''));
   if (packs !== null) {
     const someLevel = packs > MOST_PACKS_WHEN_LOW ? 'in_stock' : 'low';
-    return packs > 0 ? someLevel : 'out';
+    return packs >= 1 ? someLevel : 'out';
   }
   const folded = squeezeSpaces(foldText(text));
   const [level] = STOCK_WORDS.find(([, words]) => words.test(folded)) ?? [];

@@ -80,7 +80,7 @@ export const readPriceFile = async (
     source === 'state' ? remembering(isMedicineCategory) : () => true;
   const amountOf = remembering(parseAmountMinor);
   const stockOf = remembering(readStock);
-  const firstRowWithCode = remembering(() => ({}));
+  const firstRowWithCode = remembering(() => ({ listing: null, fields: null }));
   let lastShop = null;
   let rowCount = 0;
   let omitsStock = false;
@@ -88,7 +88,10 @@ export const readPriceFile = async (
   const enterListing = fields => {
     const product = readProduct(fields);
     const listing = listings.enter(`${product.code}\n${product.name}`, () => ({
-      ...detached(product),
+      code: detached(product.code),
+      name: detached(product.name),
+      barcode: '',
+      nationalNumber: '',
       offers: new OfferList(),
       rowCount: 0,
       lines: [],

@@ -18,7 +18,7 @@ export const parseLoosely = (text, options) =>
 
 const createDialect = (delimiter, width) => {
   const mark = `[${delimiter}]`;
-  const cell = `(?: *"[^"]*(?:""[^"]*)*"|(?! *")[^${delimiter}\\n]*)`;
+  const cell = `(?: *"[^"\\0]*(?:""[^"\\0]*)*"|(?! *")[^${delimiter}\\n\\0]*)`;
   const betweenQuotedCells = new RegExp(`" *${mark} *"`);
   const parser = initParser(
     inferSchema(`${Array(width).fill('x').join(delimiter)}\n`, {
@@ -28,25 +28,25 @@ const createDialect = (delimiter, width) => {
       header: () => [],
     }),
   );
+  // Shops' software quotes every cell, but does not escape the quotes inside them.
+  const splitQuoted = line => {
+    const cells = /^ *"(.*)" *$/.exec(line)?.[1].split(betweenQuotedCells);
+    return cells?.length === width ? cells : parseLoosely(line, { delimiter })[0];
+  };
   return {
     validRecord: new RegExp(`${cell}(?:${mark}${cell}){${width - 1}}\\n`, 'y'),
     parseValid: text => parser.stringArrs(text),
-    // Shops' software quotes every cell, but does not escape the quotes inside them.
     parseInvalid: line => {
-      const cells = line.includes('"')
-        ? /^ *"(.*)" *$/.exec(line)?.[1].split(betweenQuotedCells)
-        : line.split(delimiter);
-      return cells?.length === width || !line.includes('"')
-        ? cells
-        : (parseLoosely(line, { delimiter })[0] ?? null);
+      const cells = line.includes('"') ? splitQuoted(line) : line.split(delimiter);
+      const fault = cells ? null : 'a quotation mark is never closed';
+      return { cells: cells ?? [line], fault: line.includes('\0') ? 'the row holds binary data' : fault };
     },
   };
 };
 
 /**
- * Turns pieces of CSV text into lists of `{line, cells}`, where `cells` is null if a quote is never
- * closed. uDSV is ten times quicker than csv-parse but takes only valid CSV, so a line that is not
- * valid is read apart, and can't swallow the lines after it.
+ * Turns pieces of CSV text into lists of `{line, cells, fault}`. uDSV is far quicker than csv-parse
+ * but takes only valid CSV, so any other line is read apart, and can't swallow the lines after it.
  */
 export const csvRecords = async function* (pieces, delimiter, width) {
   const { validRecord, parseValid, parseInvalid } = createDialect(
@@ -63,7 +63,7 @@ export const csvRecords = async function* (pieces, delimiter, width) {
     let at = 0;
     const takeValid = () => {
       parseValid(text.slice(validFrom, at)).forEach((cells, index) =>
-        records.push({ line: validLines[index], cells }),
+        records.push({ line: validLines[index], cells, fault: null }),
       );
       validLines = [];
     };
@@ -85,7 +85,7 @@ export const csvRecords = async function* (pieces, delimiter, width) {
         at = end;
       } else if (isLast || text.length - at > LONGEST_RECORD) {
         takeValid();
-        records.push({ line, cells: parseInvalid(text.slice(at, lineEnd)) });
+        records.push({ line, ...parseInvalid(text.slice(at, lineEnd)) });
         line += 1;
         at = validFrom = lineEnd + 1;
       } else {

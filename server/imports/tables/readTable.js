@@ -17,19 +17,11 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MOST_LINES = 12_000_000;
 
 const hasText = cell => cell.trim() !== '';
-const hasNul = cell => cell.includes('\0');
 
-const faultOf = (cells, { width }) => {
-  if (!cells) {
-    return 'a quotation mark is never closed';
-  }
-  if (cells.some(hasNul)) {
-    return 'the row holds binary data';
-  }
-  return cells.length > width && cells.slice(width).some(hasText)
+const shiftOf = (cells, { width }) =>
+  cells.length > width && cells.slice(width).some(hasText)
     ? `the row has ${cells.length} columns, the header ${width}`
     : null;
-};
 
 const findCsvHeader = (opening, columns) =>
   DELIMITERS.flatMap(delimiter => {
@@ -80,12 +72,12 @@ const csvBatches = async function* (file, head, columns) {
     yield records
       .filter(
         ({ line, cells }) =>
-          line > header.info.lines && (!cells || cells.some(hasText)),
+          line > header.info.lines && cells.some(hasText),
       )
-      .map(({ line, cells }) => ({
+      .map(({ line, cells, fault }) => ({
         line,
-        fields: fieldsOf(cells ?? [], header),
-        fault: faultOf(cells, header),
+        fields: fieldsOf(cells, header),
+        fault: fault ?? shiftOf(cells, header),
       }));
   }
 };
@@ -101,7 +93,7 @@ const workbookRows = async (file, columns) => {
       ? {
           line: index + 1,
           fields: fieldsOf(cells, header),
-          fault: faultOf(cells.slice(0, header.width), header),
+          fault: null,
         }
       : [],
   );

@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { pricePointSchema } from '@neven/domain/records/priceHistory';
+import { ANALGIN_20, createSmallCatalogue, findPack, getJson, LINDEN, MINT } from '../../test/support/catalogue.js';
+import { eventually } from '../../test/support/eventually.js';
+import { recordDailyPrices } from './dailyPrices.js';
+import { readMaxAgeMs } from './maxAge.js';
+
+const noonOf = date => new Date(`${date}T10:00Z`);
+
+test("a pack's history has 90 days, without those on which no price came", async t => {
+  const { db, importRows, startApp } = await createSmallCatalogue(t);
+  const record = date => recordDailyPrices(db, noonOf(date), readMaxAgeMs({}));
+  const sell = (company, date, offers) =>
+    importRows(
+      company,
+      offers.map((offer, shop) => ({ name: ANALGIN_20, shop, ...offer })),
+      noonOf(date),
+    );
+  for (const date of ['2026-03-03', '2026-03-04']) {
+    await sell(LINDEN, date, [{ price: 1.8 }]);
+    await record(date);
+  }
+  await sell(MINT, '2026-05-29', [{ price: 2.2 }]);
+  await sell(LINDEN, '2026-05-29', [{ price: 2 }, { price: 2.6 }, { price: 1, stock: 'out' }, { price: 0.1 }]);
+  await record('2026-05-29');
+  await record('2026-05-30');
+  await sell(LINDEN, '2026-06-01', [{ price: 1.9 }, { price: 2 }, { price: 2.1 }]);
+  await record('2026-05-29');
+
+  const app = await startApp({ clock: { now: () => noonOf('2026-06-01').getTime() } });
+  const { pack } = await findPack(app, 'аналгин', 20);
+  const history = await getJson(app, `/packs/${pack.id}/history`);
+  assert.deepEqual(pricePointSchema.strict().array().parse(history), [
+    { date: '2026-03-04', lowestMinor: 180, medianMinor: 180 },
+    { date: '2026-05-29', lowestMinor: 200, medianMinor: 220 },
+    { date: '2026-06-01', lowestMinor: 190, medianMinor: 205 },
+  ]);
+  assert.equal((await app.inject('/packs/none/history')).statusCode, 404);
+
+  await app.jobs.runSoon('daily-prices');
+  await eventually(async () => {
+    const { rows } = await db.query("SELECT pharmacy_count FROM daily_prices WHERE day = '2026-06-01'");
+    assert.deepEqual(rows, [{ pharmacy_count: 4 }]);
+  });
+});
