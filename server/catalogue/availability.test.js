@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ANALGIN_20, createSmallCatalogue, findPack, LINDEN, MINT } from '../../test/support/catalogue.js';
+import {
+  ANALGIN_20,
+  createSmallCatalogue,
+  findPack,
+  LINDEN,
+  MINT,
+} from '../../test/support/catalogue.js';
 import { eventually } from '../../test/support/eventually.js';
 import { joinFeed, minutesAgo } from '../../test/support/feed.js';
 import { announceChange } from '../database/changes.js';
@@ -13,15 +19,29 @@ test("another server's prices and counts follow", async t => {
   const sell = (company, prices, others = []) =>
     importRows(
       company,
-      [...prices.map((price, at) => ({ name: ANALGIN_20, price, shop: `ул. Рила ${at + 1}` })), ...others],
+      [
+        ...prices.map((price, at) => ({
+          name: ANALGIN_20,
+          price,
+          shop: `ул. Рила ${at + 1}`,
+        })),
+        ...others,
+      ],
       minutesAgo(60),
     );
   const shows = ({ prices, lowest = prices[0], pharmacies }) =>
     eventually(async () => {
-      const { product, pack, offers } = await findPack(reader, 'аналгин таблетки', 20);
+      const { product, pack, offers } = await findPack(
+        reader,
+        'аналгин таблетки',
+        20,
+      );
       assert.deepEqual(offers.map(offer => offer.priceMinor).sort(), prices);
       for (const record of [product, pack]) {
-        assert.deepEqual([record.lowestPriceMinor, record.pharmacyCount], [lowest, pharmacies]);
+        assert.deepEqual(
+          [record.lowestPriceMinor, record.pharmacyCount],
+          [lowest, pharmacies],
+        );
       }
     });
 
@@ -31,10 +51,13 @@ test("another server's prices and counts follow", async t => {
     await shows({ prices: [20], pharmacies: 1 });
   });
 
-  await t.test("a file that makes an outlier of another company's price", async () => {
-    await sell(MINT, [2.2, 2.3]);
-    await shows({ prices: [220, 230], pharmacies: 2 });
-  });
+  await t.test(
+    "a file that makes an outlier of another company's price",
+    async () => {
+      await sell(MINT, [2.2, 2.3]);
+      await shows({ prices: [220, 230], pharmacies: 2 });
+    },
+  );
 
   await t.test('changes to price and stock', async () => {
     await feed.sendChanges([{ code: ANALGIN_20, price: 2 }], minutesAgo(50));

@@ -86,10 +86,17 @@ test("a chain's changes", async t => {
           }
           await assertServed(['180 out']);
         }),
-        25,
+        12,
       );
     },
   );
+
+  await t.test('follow a file of the same second', async () => {
+    await sendFile([analgin], 60);
+    await send([{ price: 2 }], 60);
+    await sendFile([analgin], 60);
+    await assertServed(['200 unknown']);
+  });
 
   await t.test('let the last line of a message win a tie', async () => {
     await sendFile([analgin], 60);

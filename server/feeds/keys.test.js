@@ -7,7 +7,8 @@ import { createKey, findChain, rotateKey } from './keys.js';
 test('the operator creates, lists, rotates and revokes a key, of which only a hash is kept', async t => {
   const { db, url, drop } = await createTestDatabase();
   t.after(drop);
-  const keys = async (...args) => (await runCatalogue(url, 'keys', ...args)).stdout.trim();
+  const keys = async (...args) =>
+    (await runCatalogue(url, 'keys', ...args)).stdout.trim();
   const chain = { name: 'Липа', eiks: ['111111111', '222222222'] };
 
   const first = await keys('create', 'Липа', '111111111,222222222');
@@ -23,7 +24,10 @@ test('the operator creates, lists, rotates and revokes a key, of which only a ha
   }
 
   const second = await keys('rotate', 'Липа');
-  assert.deepEqual([await findChain(db, first), await findChain(db, second)], [undefined, chain]);
+  assert.deepEqual(
+    [await findChain(db, first), await findChain(db, second)],
+    [undefined, chain],
+  );
 
   await keys('revoke', 'Липа');
   assert.equal(await findChain(db, second), undefined);

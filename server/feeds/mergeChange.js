@@ -6,8 +6,10 @@ import { RowFault } from '../imports/report.js';
  * `fed` and `state` are the two sources' offers, and `filedAt` the time of the feed's last full file.
  */
 export const mergeChange = ({ fed, state, filedAt }, change) => {
-  const { at, priceMinor, stock } = change;
-  if (!fed && filedAt >= at) {
+  const { priceMinor, stock } = change;
+  // On a clock that counts seconds, a change just after the export bears the file's own time.
+  const at = change.at - filedAt === 0 ? new Date(+filedAt + 1) : change.at;
+  if (!fed && filedAt > at) {
     return null;
   }
   // Within one message, a later line may overrule an earlier one of the same time.

@@ -61,7 +61,7 @@ const keepKnownStock = (client, file, previous) =>
 
 /** Keeps what a new file can't overrule: changes that are newer than it, and stock of which it says nothing. */
 export const carryOver = async (client, file, previous) => {
-  if (previous.changed_at > file.priced_at) {
+  if (previous.changed_at >= file.priced_at) {
     await keepNewerChanges(client, file, previous);
   }
   if (file.omits_stock) {

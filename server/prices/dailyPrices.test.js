@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { pricePointSchema } from '@neven/domain/records/priceHistory';
-import { ANALGIN_20, createSmallCatalogue, findPack, getJson, LINDEN, MINT } from '../../test/support/catalogue.js';
+import {
+  ANALGIN_20,
+  createSmallCatalogue,
+  findPack,
+  getJson,
+  LINDEN,
+  MINT,
+} from '../../test/support/catalogue.js';
 import { eventually } from '../../test/support/eventually.js';
 import { recordDailyPrices } from './dailyPrices.js';
 import { readMaxAgeMs } from './maxAge.js';
@@ -22,13 +29,24 @@ test("a pack's history has 90 days, without those on which no price came", async
     await record(date);
   }
   await sell(MINT, '2026-05-29', [{ price: 2.2 }]);
-  await sell(LINDEN, '2026-05-29', [{ price: 2 }, { price: 2.6 }, { price: 1, stock: 'out' }, { price: 0.1 }]);
+  await sell(LINDEN, '2026-05-29', [
+    { price: 2 },
+    { price: 2.6 },
+    { price: 1, stock: 'out' },
+    { price: 0.1 },
+  ]);
   await record('2026-05-29');
   await record('2026-05-30');
-  await sell(LINDEN, '2026-06-01', [{ price: 1.9 }, { price: 2 }, { price: 2.1 }]);
+  await sell(LINDEN, '2026-06-01', [
+    { price: 1.9 },
+    { price: 2 },
+    { price: 2.1, stock: 9 },
+  ]);
   await record('2026-05-29');
 
-  const app = await startApp({ clock: { now: () => noonOf('2026-06-01').getTime() } });
+  const app = await startApp({
+    clock: { now: () => noonOf('2026-06-01').getTime() },
+  });
   const { pack } = await findPack(app, 'аналгин', 20);
   const history = await getJson(app, `/packs/${pack.id}/history`);
   assert.deepEqual(pricePointSchema.strict().array().parse(history), [
@@ -40,7 +58,9 @@ test("a pack's history has 90 days, without those on which no price came", async
 
   await app.jobs.runSoon('daily-prices');
   await eventually(async () => {
-    const { rows } = await db.query("SELECT pharmacy_count FROM daily_prices WHERE day = '2026-06-01'");
+    const { rows } = await db.query(
+      "SELECT pharmacy_count FROM daily_prices WHERE day = '2026-06-01'",
+    );
     assert.deepEqual(rows, [{ pharmacy_count: 4 }]);
   });
 });

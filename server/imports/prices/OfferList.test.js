@@ -22,14 +22,21 @@ test('offers come back as they went in, by shop', () => {
   );
   holds(
     fc.property(fc.uniqueArray(offer, { selector: ([shop]) => shop }), offers =>
-      assert.deepEqual(keptOf([...offers, ...offers]), offers.sort(([a], [b]) => a - b)),
+      assert.deepEqual(
+        keptOf([...offers, ...offers]),
+        offers.sort(([a], [b]) => a - b),
+      ),
     ),
   );
 });
 
 test("of a shop's rows for one product, the dearest that can be had is kept", () => {
   assert.deepEqual(
-    keptOf([[0, 300, 'out'], [0, 250, 'low'], [0, 200, 'in_stock']]),
+    keptOf([
+      [0, 300, 'out'],
+      [0, 250, 'low'],
+      [0, 200, 'in_stock'],
+    ]),
     [[0, 250, 'low']],
   );
 });

@@ -6,9 +6,18 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { sofiaDate } from '@neven/domain/sofiaTime';
-import { ANALGIN_20, createSmallCatalogue, LINDEN, MINT } from '../../../test/support/catalogue.js';
+import {
+  ANALGIN_20,
+  createSmallCatalogue,
+  LINDEN,
+  MINT,
+} from '../../../test/support/catalogue.js';
 import { runCatalogue } from '../../../test/support/commands.js';
-import { minutesAgo, PANADOL_12, priceBytes } from '../../../test/support/feed.js';
+import {
+  minutesAgo,
+  PANADOL_12,
+  priceBytes,
+} from '../../../test/support/feed.js';
 import { eventually } from '../../../test/support/eventually.js';
 import { claimingSize, zipOf } from '../../../test/support/zip.js';
 import { inTransaction, lock } from '../../database/transaction.js';
@@ -37,61 +46,76 @@ test('the catalogue stays whole', async t => {
     ).rows;
   await importRows(LINDEN, allAt('2.00'), EARLIER);
 
-  await t.test('when an import is killed after it has written its offers', async () => {
-    await writeFile(join(folder, FILE_NAME), await priceBytes(allAt('1.50')));
-    // An import takes this lock last, so holding it stops the import just short of its end.
-    await inTransaction(db, async client => {
-      await lock(client, 'price-bounds');
-      const child = spawn(
-        process.execPath,
-        [join(import.meta.dirname, '../../bin/catalogue.js'), ...importPrices, folder],
-        { env: { ...process.env, DATABASE_URL: url }, stdio: 'ignore' },
-      );
-      await eventually(async () => {
-        const { rowCount } = await db.query(
-          "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'",
+  await t.test(
+    'when an import is killed after it has written its offers',
+    async () => {
+      await writeFile(join(folder, FILE_NAME), await priceBytes(allAt('1.50')));
+      // An import takes this lock last, so holding it stops the import just short of its end.
+      await inTransaction(db, async client => {
+        await lock(client, 'price-bounds');
+        const child = spawn(
+          process.execPath,
+          [
+            join(import.meta.dirname, '../../bin/catalogue.js'),
+            ...importPrices,
+            folder,
+          ],
+          { env: { ...process.env, DATABASE_URL: url }, stdio: 'ignore' },
         );
-        assert.equal(rowCount, 1);
+        await eventually(async () => {
+          const { rowCount } = await db.query(
+            "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'",
+          );
+          assert.equal(rowCount, 1);
+        });
+        child.kill('SIGKILL');
+        await once(child, 'exit');
       });
-      child.kill('SIGKILL');
-      await once(child, 'exit');
-    });
-    await inTransaction(db, client => lock(client, `prices:${LINDEN.eik}`));
-    assert.deepEqual(await served(), [{ price_minor: 200, count: 100 }]);
-  });
+      await inTransaction(db, client => lock(client, `prices:${LINDEN.eik}`));
+      assert.deepEqual(await served(), [{ price_minor: 200, count: 100 }]);
+    },
+  );
 
   await t.test('for a reader, while imports run at once', async () => {
     let isDone = false;
     const imports = Promise.all(
       ['2.10', '2.20', '2.30'].flatMap(price =>
-        [LINDEN, MINT].map(company => importRows(company, allAt(price), EARLIER)),
+        [LINDEN, MINT].map(company =>
+          importRows(company, allAt(price), EARLIER),
+        ),
       ),
     ).finally(() => (isDone = true));
     do {
-      assert.deepEqual((await served()).map(({ count }) => count), [100]);
+      assert.deepEqual(
+        (await served()).map(({ count }) => count),
+        [100],
+      );
     } while (!isDone);
     await imports;
     assert.equal((await db.query('SELECT FROM offers')).rowCount, 200);
   });
 
-  await t.test('when a ZIP is too large, lies about its size or is cut short', async () => {
-    const before = await served();
-    const zip = await zipOf({ [FILE_NAME]: await priceBytes(allAt('1.50')) });
-    const run = async bytes => {
-      await writeFile(join(folder, 'prices.zip'), bytes);
-      return runCatalogue(url, ...importPrices, join(folder, 'prices.zip'));
-    };
-    for (const [bytes, message] of [
-      [claimingSize(zip, 3 * 2 ** 30), /unpacks to over 2048 MB/],
-      [claimingSize(zip, 1000), /too many bytes/],
-      [zip.subarray(0, 200), /not a readable ZIP/],
-    ]) {
-      const { status, stderr } = await run(bytes);
-      assert.equal(status, 1);
-      assert.match(stderr, message);
-    }
-    assert.deepEqual(await served(), before);
-    assert.equal((await run(zip)).status, 0);
-    assert.deepEqual(await served(), [{ price_minor: 150, count: 100 }]);
-  });
+  await t.test(
+    'when a ZIP is too large, lies about its size or is cut short',
+    async () => {
+      const before = await served();
+      const zip = await zipOf({ [FILE_NAME]: await priceBytes(allAt('1.50')) });
+      const run = async bytes => {
+        await writeFile(join(folder, 'prices.zip'), bytes);
+        return runCatalogue(url, ...importPrices, join(folder, 'prices.zip'));
+      };
+      for (const [bytes, message] of [
+        [claimingSize(zip, 3 * 2 ** 30), /unpacks to over 2048 MB/],
+        [claimingSize(zip, 1000), /too many bytes/],
+        [zip.subarray(0, 200), /not a readable ZIP/],
+      ]) {
+        const { status, stderr } = await run(bytes);
+        assert.equal(status, 1);
+        assert.match(stderr, message);
+      }
+      assert.deepEqual(await served(), before);
+      assert.equal((await run(zip)).status, 0);
+      assert.deepEqual(await served(), [{ price_minor: 150, count: 100 }]);
+    },
+  );
 });

@@ -3,7 +3,10 @@ import { test } from 'node:test';
 import { companyOfFile, readPrice, readStock } from './priceRows.js';
 
 test("a file's name gives its brand and company", () => {
-  for (const name of ['Липа (ЛИПА ЕООД)_123456789.csv', 'Липа_123456789 (1).xlsx']) {
+  for (const name of [
+    'Липа (ЛИПА ЕООД)_123456789.csv',
+    'Липа_123456789 (1).xlsx',
+  ]) {
     assert.deepEqual(companyOfFile(name), { brand: 'Липа', eik: '123456789' });
   }
   assert.throws(() => companyOfFile('prices.csv'), { code: 'unknown_company' });
@@ -11,7 +14,9 @@ test("a file's name gives its brand and company", () => {
 
 test('a promotion counts only above zero and below the price', () => {
   assert.deepEqual(
-    ['', '0', '5.9399999999999995', '7.46', '9'].map(promotion => readPrice({ price: '7,46', promotion })),
+    ['', '0', '5.9399999999999995', '7.46', '9'].map(promotion =>
+      readPrice({ price: '7,46', promotion }),
+    ),
     [746, 746, 594, 746, 746],
   );
   for (const price of ['', '0', '-1', '2 лв']) {
@@ -23,7 +28,16 @@ test('stock is a word in either language, or a number of packs', () => {
   const spellings = {
     in_stock: ['in_stock', 'Да', 'НАЛИЧЕН', '4', '12,000', '1 200'],
     low: ['low', 'Ограничено количество', '1', '3'],
-    out: ['out', 'Out of stock', 'не', 'Изчерпано', 'неналичен', '0', '0,5', '-2'],
+    out: [
+      'out',
+      'Out of stock',
+      'не',
+      'Изчерпано',
+      'неналичен',
+      '0',
+      '0,5',
+      '-2',
+    ],
     unknown: [''],
   };
   for (const [level, texts] of Object.entries(spellings)) {

@@ -31,15 +31,22 @@ const createDialect = (delimiter, width) => {
   // Shops' software quotes every cell, but does not escape the quotes inside them.
   const splitQuoted = line => {
     const cells = /^ *"(.*)" *$/.exec(line)?.[1].split(betweenQuotedCells);
-    return cells?.length === width ? cells : parseLoosely(line, { delimiter })[0];
+    return cells?.length === width
+      ? cells
+      : parseLoosely(line, { delimiter })[0];
   };
   return {
     validRecord: new RegExp(`${cell}(?:${mark}${cell}){${width - 1}}\\n`, 'y'),
     parseValid: text => parser.stringArrs(text),
     parseInvalid: line => {
-      const cells = line.includes('"') ? splitQuoted(line) : line.split(delimiter);
+      const cells = line.includes('"')
+        ? splitQuoted(line)
+        : line.split(delimiter);
       const fault = cells ? null : 'a quotation mark is never closed';
-      return { cells: cells ?? [line], fault: line.includes('\0') ? 'the row holds binary data' : fault };
+      return {
+        cells: cells ?? [line],
+        fault: line.includes('\0') ? 'the row holds binary data' : fault,
+      };
     },
   };
 };

@@ -71,8 +71,7 @@ const csvBatches = async function* (file, head, columns) {
     }
     yield records
       .filter(
-        ({ line, cells }) =>
-          line > header.info.lines && cells.some(hasText),
+        ({ line, cells }) => line > header.info.lines && cells.some(hasText),
       )
       .map(({ line, cells, fault }) => ({
         line,

@@ -33,7 +33,10 @@ const inPieces = (text, size) => ({
 });
 
 test('valid CSV gives its cells and lines, however it is written and cut', () => {
-  const cell = fc.string({ unit: fc.constantFrom(...'аб1 ",;|\t\n\\'), maxLength: 6 });
+  const cell = fc.string({
+    unit: fc.constantFrom(...'аб1 ",;|\t\n\\'),
+    maxLength: 6,
+  });
   return holds(
     fc.asyncProperty(
       fc.array(fc.tuple(cell, cell, cell)),
@@ -46,7 +49,10 @@ test('valid CSV gives its cells and lines, however it is written and cut', () =>
       }),
       fc.integer({ min: 1, max: 40 }),
       async (rows, options, size) => {
-        const text = stringify([HEADER, ...rows], { ...options, quoted_match: '\n' });
+        const text = stringify([HEADER, ...rows], {
+          ...options,
+          quoted_match: '\n',
+        });
         let next = 2;
         const expected = rows.flatMap(cells => {
           const line = next;
@@ -55,7 +61,11 @@ test('valid CSV gives its cells and lines, however it is written and cut', () =>
           return trimmed.some(Boolean) ? [[line, null, ...trimmed]] : [];
         });
         assert.deepEqual(
-          (await rowsOf(inPieces(text, size))).map(row => [row.line, row.fault, ...cellsOf(row)]),
+          (await rowsOf(inPieces(text, size))).map(row => [
+            row.line,
+            row.fault,
+            ...cellsOf(row),
+          ]),
           expected,
         );
       },
@@ -94,12 +104,22 @@ test('a shifted, binary or cut row has a fault', async () => {
   const rows = await readLines('а,б,2,50', 'а,\0,1', 'а,б,1,,', '"а","б","12');
   assert.deepEqual(
     rows.map(({ fault }) => fault),
-    ['the row has 4 columns, the header 3', 'the row holds binary data', null, 'a quotation mark is never closed'],
+    [
+      'the row has 4 columns, the header 3',
+      'the row holds binary data',
+      null,
+      'a quotation mark is never closed',
+    ],
   );
 });
 
 test('a title, another order of columns and any usual encoding change nothing', async () => {
-  const table = [['Цени на аптеките'], [], ['ЦЕНА', ' име ', 'Обект'], [2.5, 'Аналгин', 'Липа']];
+  const table = [
+    ['Цени на аптеките'],
+    [],
+    ['ЦЕНА', ' име ', 'Обект'],
+    [2.5, 'Аналгин', 'Липа'],
+  ];
   const text = table.map(row => row.join(';')).join('\r\n');
   for (const file of [
     fileOf('a.csv', iconv.encode(text, 'windows-1251')),
@@ -107,13 +127,19 @@ test('a title, another order of columns and any usual encoding change nothing', 
     await workbookFile('a.xlsx', table),
   ]) {
     assert.deepEqual(await rowsOf(file), [
-      { line: 4, fault: null, fields: { shop: 'Липа', name: 'Аналгин', price: '2.5' } },
+      {
+        line: 4,
+        fault: null,
+        fields: { shop: 'Липа', name: 'Аналгин', price: '2.5' },
+      },
     ]);
   }
 });
 
 test('a file that is no such table is refused with the cause', async () => {
-  const workbook = await buffer(await (await workbookFile('a', [HEADER])).open());
+  const workbook = await buffer(
+    await (await workbookFile('a', [HEADER])).open(),
+  );
   for (const [content, message] of [
     ['', /empty/],
     ['Обект,Цена\nа,1', /No column is headed "Име"/],

@@ -9,7 +9,9 @@ import { MEGABYTE, openZip } from './zip.js';
 const MOST_BYTES = 128 * MEGABYTE;
 
 const textOf = cell =>
-  cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '').replaceAll('\0', '');
+  cell instanceof Date
+    ? cell.toISOString().slice(0, 10)
+    : String(cell ?? '').replaceAll('\0', '');
 
 const checkUnpackedSize = async bytes => {
   for (const entry of (await openZip(bytes, MOST_BYTES)).entries) {
