@@ -3,6 +3,7 @@ import { createBackupFiles } from './backupFiles';
 import { createCrashes } from './crashes';
 import { createLabServices } from './lab';
 import { createLocation } from './location';
+import { createMap } from './map';
 import { createNetwork } from './network';
 import { createReminders } from './reminders';
 import { createScanner } from './scanner';
@@ -14,6 +15,7 @@ export const createPhoneServices = settings => ({
   keyValueStore: createAsyncStorage('neven'),
   network: createNetwork(settings.API_URL),
   location: createLocation(),
+  map: createMap(settings.YANDEX_MAPKIT_KEY),
   reminders: createReminders(),
   scanner: createScanner(),
   backupFiles: createBackupFiles(),

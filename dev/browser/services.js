@@ -3,6 +3,7 @@ import { createBackupFiles } from './backupFiles';
 import { createCrashes } from './crashes';
 import { createLabServices } from './lab';
 import { createLocation } from './location';
+import { createMap } from './map';
 import { createNetwork } from './network';
 import { createReminders } from './reminders';
 import { createScanner } from './scanner';
@@ -16,6 +17,7 @@ export const createBrowserServices = () => ({
   keyValueStore: createAsyncStorage('neven'),
   network: createNetwork(),
   location: createLocation(),
+  map: createMap(),
   reminders: createReminders(),
   scanner: createScanner(),
   backupFiles: createBackupFiles(),

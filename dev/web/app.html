@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Невен</title>
     <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/leaflet.css" />
     <style>
       @font-face {
         font-family: Lato-Regular;

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { createServer } from 'node:http';
 import { extname, resolve } from 'node:path';
+import { sendBorders } from './borders.js';
 import { framePage } from './framePage.js';
 import { sendPrintedPdf } from './printPdf.js';
 
@@ -21,6 +22,8 @@ export const sendFile = path => (request, response) =>
 
 const FILES = {
   '/app': sendFile('app.html'),
+  '/borders.json': sendBorders,
+  '/leaflet.css': sendFile('../../node_modules/leaflet/dist/leaflet.css'),
   '/frame.css': sendFile('frame.css'),
   '/pdf.mjs': sendFile(
     '../../node_modules/pdfjs-dist/legacy/build/pdf.min.mjs',

@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getAllPharmacies } from '../api/pharmacies';
 import { useAnswer } from './useAnswer';
 
-export const REFRESH_AFTER_SECONDS = 60 * 60;
+const REFRESH_AFTER_SECONDS = 60 * 60;
 
 const indexById = weakMapMemoize(
   (pharmacies = []) =>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
-import { layout } from '../../styles/layout';
+import { layout, space } from '../../styles/layout';
 import { formatPhone } from '../../utils/formatPhone';
 import ActionButton from '../ActionButton';
 import { showToast } from '../ToastHost';
@@ -45,7 +45,7 @@ const PharmacyActions = ({ pharmacy }) => {
 };
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, minWidth: '45%' },
+  action: { flexGrow: 1, minWidth: '45%', paddingHorizontal: space.xs },
 });
 
 export default PharmacyActions;

@@ -1,4 +1,5 @@
 export const screens = {
   Map: () => require('./MapScreen').default,
+  PharmacyFinder: () => require('./PharmacyFinderScreen').default,
   PharmacyDetail: () => require('./PharmacyDetailScreen').default,
 };

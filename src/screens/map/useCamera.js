@@ -1,0 +1,47 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { cameraShowing, createProjection } from './markers/viewport';
+
+const TOWN_ZOOM = 12;
+const WALKING_ZOOM = 16;
+// The origin stands above the centre, in the middle of what the chips and the card leave clear.
+const RAISED_POINTS = 70;
+const CLEAR_POINTS = 140;
+
+/** The camera shows `origin` and the nearest open pharmacy until the user moves it, and again after `follow()`. */
+export const useCamera = (origin, isUser, nearest) => {
+  const viewRef = useRef(null);
+  const [chosen, setChosen] = useState(null);
+  const { lat, lng } = origin;
+  const { zoom } = cameraShowing(
+    { lat, lng, zoom: isUser ? WALKING_ZOOM : TOWN_ZOOM },
+    nearest ?? origin,
+    CLEAR_POINTS,
+  );
+  const following = useMemo(
+    () => ({
+      ...createProjection({ lat, lng, zoom }).positionOf({
+        x: 0,
+        y: RAISED_POINTS,
+      }),
+      zoom,
+    }),
+    [lat, lng, zoom],
+  );
+
+  useEffect(() => {
+    if (!chosen) {
+      viewRef.current?.moveTo(following);
+    }
+  }, [chosen, following]);
+
+  return {
+    viewRef,
+    camera: chosen ?? following,
+    onGesture: setChosen,
+    follow: useCallback(() => setChosen(null), []),
+    moveTo: camera => {
+      setChosen(camera);
+      viewRef.current.moveTo(camera);
+    },
+  };
+};
