@@ -25,7 +25,7 @@ export const createWordIndex = products => {
       addTo(postingsByTerm, term, position * FIELD_COUNT + field),
     ),
   );
-  const { postings, reach } = createTrie(postingsByTerm);
+  const { postings, find } = createTrie(postingsByTerm);
 
   return (word, mostTypos) => {
     const scores = Buffer.allocUnsafe(products.length).fill(NOT_FOUND);
@@ -43,12 +43,12 @@ export const createWordIndex = products => {
     };
     const editLimit = Math.min(mostTypos, typosAllowedIn(word));
     for (const reading of word.readings) {
-      for (const [{ start, ownEnd, end }, edits] of reach(reading, editLimit)) {
+      find(reading, editLimit, (edits, start, ownEnd, end) => {
         note(start, ownEnd, edits * TYPO);
         if (mayBeUnfinished(word, reading, edits)) {
           note(ownEnd, end, edits * TYPO + UNFINISHED);
         }
-      }
+      });
     }
     return { scores, positions };
   };
