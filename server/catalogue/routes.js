@@ -9,7 +9,7 @@ import {
 } from '@neven/domain/records/priceHistory';
 import { z } from 'zod';
 import { createMirror } from '../database/mirror.js';
-import { sendPrepared } from '../http/prepared.js';
+import { sendPrepared, sendSmallJson } from '../http/prepared.js';
 import { answers, idParams } from '../http/schemas.js';
 import { loadHistory } from '../prices/dailyPrices.js';
 import { readMaxAgeMs } from '../prices/maxAge.js';
@@ -72,6 +72,7 @@ export const catalogueRoutes = async (app, { db, clock, env }) => {
   app.get(
     '/products',
     {
+      compress: false,
       schema: {
         tags,
         summary: 'Search by brand or substance, in either script',
@@ -79,7 +80,7 @@ export const catalogueRoutes = async (app, { db, clock, env }) => {
         response: productList,
       },
     },
-    async ({ query: { q, otc, atc, limit } }) => {
+    async ({ query: { q, otc, atc, limit } }, reply) => {
       const byId = await currentAvailability();
       const reachOf = ({ id }) =>
         byId.has(id) ? byId.get(id).pharmacyCount + 1 : 0;
@@ -93,7 +94,10 @@ export const catalogueRoutes = async (app, { db, clock, env }) => {
       });
       // What a filter hid is not missing from the catalogue.
       app.searchCounts.count(q, products.length === 0 && !otc && !atc);
-      return recordsOf(products);
+      return sendSmallJson(
+        reply,
+        products.map(product => productRecord(product, byId)),
+      );
     },
   );
 

@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
@@ -8,6 +7,7 @@ import {
   jsonSchemaTransform,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { z } from 'zod';
 import { positiveInteger, readSettings } from '../settings.js';
 import { sendError, sendNotFound } from './errors.js';
@@ -36,7 +36,11 @@ export const createHttpServer = async ({ env, logStream }) => {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(sendNotFound);
 
-  await app.register(helmet);
+  // Made once: @fastify/helmet would build it again for every request.
+  const secure = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, done),
+  );
   await app.register(rateLimit, {
     max: settings.RATE_LIMIT_PER_MINUTE,
     timeWindow: 60000,

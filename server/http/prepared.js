@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
+
+const tagOf = plain => `W/"${hash('sha1', plain, 'base64url')}"`;
 
 /** An answer that is serialised, compressed and tagged once, for many requests. */
 export const prepareJson = async value => {
@@ -8,7 +10,7 @@ export const prepareJson = async value => {
   return {
     plain,
     gzipped: await promisify(gzip)(plain),
-    etag: `W/"${hash('sha1', plain, 'base64url')}"`,
+    etag: tagOf(plain),
   };
 };
 
@@ -22,4 +24,16 @@ export const sendPrepared = (reply, prepared) => {
   )
     ? reply.header('content-encoding', 'gzip').send(prepared.gzipped)
     : reply.send(prepared.plain);
+};
+
+/** For a few kilobytes, which compress in less time than it takes to set up a stream. */
+export const sendSmallJson = (reply, value) => {
+  const plain = Buffer.from(JSON.stringify(value));
+  return sendPrepared(reply, {
+    plain,
+    etag: tagOf(plain),
+    get gzipped() {
+      return gzipSync(plain);
+    },
+  });
 };
