@@ -59,13 +59,18 @@ export const createTrie = postingsByTerm => {
       return;
     }
     const after = at + 1 < word.length ? word.charCodeAt(at + 1) : NONE;
-    for (let child = firstChildren[node]; child < firstChildren[node + 1]; child += 1) {
+    for (
+      let child = firstChildren[node];
+      child < firstChildren[node + 1];
+      child += 1
+    ) {
       // A letter that was left out, one that was mistyped, and two that were swapped.
       walk(word, at, child, editsLeft - 1, reached);
       if (!isOver && child !== next) {
         walk(word, at + 1, child, editsLeft - 1, reached);
       }
-      const swapped = letters[child] === after ? childOf(child, word.charCodeAt(at)) : NONE;
+      const swapped =
+        letters[child] === after ? childOf(child, word.charCodeAt(at)) : NONE;
       if (swapped !== NONE) {
         walk(word, at + 2, swapped, editsLeft - 1, reached);
       }
