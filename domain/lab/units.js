@@ -87,13 +87,14 @@ const BULGARIAN_PARTS = {
 const BULGARIAN_PART = new RegExp(Object.keys(BULGARIAN_PARTS).join('|'), 'g');
 
 const RESPELLINGS = [
-  [/^[xх×*·.]?10[\^*e]?(3|6|9|12)\//, '10^$1/'],
+  [/^[xх×*·.]?10[\^~*e]?(3|6|9|12)\//, '10^$1/'],
   [/(^|\/)(?:u|mc|mk|micro)(?=mol|g\/|i?u\/|l$|kat)/, '$1µ'],
   [/\/mm3$/, '/µl'],
   [/^(10\^3|k)\/µl$|^\/nl$|^giga\/l$/, '10^9/l'],
   [/^(10\^6|m)\/µl$|^\/pl$|^t(era)?\/l$/, '10^12/l'],
   [/^(cells?|бр\.?)\//, '/'],
   [/ui\//, 'iu/'],
+  [/g%$/, 'g/dl'],
   [/^µi?u\/ml$|^mu\/l$/, 'miu/l'],
   [/^mm\/1?h(r|our)?$/, 'mm/h'],
   [/^sec(onds?)?$/, 's'],

@@ -1,12 +1,13 @@
 import { constants, getPriority, setPriority } from 'node:os';
-import { checkImage } from './pages/image.js';
-import { readPdfText } from './pages/pdf.js';
+import { checkImage, decodeImage } from './pages/image.js';
+import { readPdfText, renderPdfPage } from './pages/pdf.js';
 import { serveTasks } from './pool.js';
-import { refuse } from './refusals.js';
 import { readReport } from './report/readReport.js';
 
 // Searches come first. Only root may raise a priority, so one that is lower already stays.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+
+let engines;
 
 serveTasks({
   /** Each page's words, or null for a page that has to be scanned. */
@@ -20,8 +21,13 @@ serveTasks({
     return files.map(() => null);
   },
 
-  scan: async ({ page }) => {
-    throw refuse('page_unreadable', page);
+  scan: async ({ kind, file, page }) => {
+    // A process that only opens files never loads the engines.
+    const { scanPage, startEngines } = await import('./ocr/scanPage.js');
+    const isPhoto = kind !== 'pdf';
+    const image = await (isPhoto ? decodeImage : renderPdfPage)(file, page);
+    engines ??= await startEngines();
+    return { ...(await scanPage(image, engines)), isScanned: true, isPhoto };
   },
 
   read: ({ pages, ...options }) => readReport(pages, options),

@@ -10,6 +10,7 @@ const CONDITIONS = {
     fill: 1,
     degrees: 1.5,
     tilt: 0,
+    sag: 0,
     shadow: 0,
     blur: 0.6,
     noise: 6,
@@ -20,6 +21,7 @@ const CONDITIONS = {
     fill: 0.88,
     degrees: 5,
     tilt: 0.12,
+    sag: 12,
     shadow: 0.45,
     blur: 0.7,
     noise: 7,
@@ -30,11 +32,24 @@ const CONDITIONS = {
     fill: 0.74,
     degrees: 10,
     tilt: 0.25,
+    sag: 20,
     shadow: 0.6,
     blur: 1.15,
     noise: 12,
     quality: 55,
   },
+};
+
+/** Paper that does not lie flat: each column of pixels slides down by up to `sag`. */
+const bend = ({ data, width, height }, sag, phase) => {
+  const drops = Array.from({ length: width }, (_, x) =>
+    Math.round(sag * Math.sin(phase + (4 * x) / width)),
+  );
+  return {
+    data: data.map((_, i) => data[i - drops[i % width] * width] ?? 255),
+    width,
+    height,
+  };
 };
 
 /** A sheet as a scanner or a phone sees it: turned, tilted, shaded, blurred and noisy. Gives a JPEG. */
@@ -50,7 +65,7 @@ export const capture = async (
   const sides = [Math.round(look.side * aspect), look.side];
   const [width, height] = sheet.width > sheet.height ? sides.reverse() : sides;
 
-  const paper = await toPixels(sheet, 200);
+  const paper = bend(await toPixels(sheet, 200), upTo(look.sag), upTo(Math.PI));
   const scale = Math.max(paper.width, paper.height) / (look.side * look.fill);
   const angle = (upTo(look.degrees) * Math.PI) / 180;
   const [cos, sin] = [Math.cos(angle) * scale, Math.sin(angle) * scale];

@@ -60,6 +60,8 @@ export const toPixels = (sheet, dpi) => {
   context.scale(scale, scale);
   draw(context, sheet);
   return toGrey(
-    sharp(canvas.data(), { raw: { width, height, channels: 4 } }).removeAlpha(),
+    sharp(context.getImageData(0, 0, width, height).data, {
+      raw: { width, height, channels: 4 },
+    }).removeAlpha(),
   );
 };

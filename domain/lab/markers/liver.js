@@ -175,7 +175,7 @@ export default {
     en: 'The protein that carries most of the copper in blood. It is made in the liver.',
   },
   alpha1_antitrypsin: {
-    names: 'Алфа-1 антитрипсин; Alpha-1 antitrypsin; AAT; Alpha 1 антитрипсин',
+    names: 'Алфа-1 антитрипсин; Alpha-1 antitrypsin; Alpha 1 антитрипсин',
     units: { 'g/L': 1 },
     plausible: [0, 8],
     bg: 'Белтък, който пази тъканите от собствените им ензими. Особено важен е за белите дробове.',

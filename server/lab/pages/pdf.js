@@ -101,7 +101,7 @@ export const renderPdfPage = (file, number) =>
     const canvas = createCanvas(width, height);
     await page.render({ canvas, viewport }).promise;
     return toGrey(
-      sharp(canvas.data(), {
+      sharp(canvas.getContext('2d').getImageData(0, 0, width, height).data, {
         raw: { width, height, channels: 4 },
       }).removeAlpha(),
     );

@@ -6,6 +6,7 @@ import { labelsRange } from './ranges.js';
 const isOutside = flag => flag === 'low' || flag === 'high';
 
 const engineDoubts = ({ row }) =>
+  row.isAskew ||
   [row.value, row.low, row.high, ...row.range].some(piece => piece?.isDoubted);
 
 const rowIsAmbiguous = ({ row, known }) =>
@@ -13,7 +14,7 @@ const rowIsAmbiguous = ({ row, known }) =>
 
 const flagDisagrees = ({ row, measured, printsFlags }) => {
   const flag = flagOf(measured);
-  const printed = row.flag.map(({ text }) => readFlag(text));
+  const printed = row.flag.flatMap(({ text }) => readFlag(text) ?? []);
   if (flag === 'unknown') {
     return false;
   }
@@ -35,11 +36,12 @@ const rangeIsBackwards = ({ measured: { refLow, refHigh } }) =>
   refLow !== null && refHigh !== null && refLow > refHigh;
 
 /** What a lost decimal point leaves behind: `059`, or `54` beside `3.3 - 6.1`. */
-const pointMayBeLost = ({ row, measured }) => {
-  const { value, refHigh, decimals } = measured;
+const pointMayBeLost = ({ row, known, measured }) => {
+  const { value, unit, refHigh, decimals } = measured;
   const texts = [row.value, ...row.range].map(piece => piece?.text ?? '');
   return (
     texts.some(text => /(?<![\d.,])0\d/.test(text)) ||
+    (known && refHigh !== null && !isPlausible(known.marker, refHigh, unit)) ||
     (row.flag.length === 0 &&
       decimals.value === 0 &&
       decimals.refHigh > 0 &&

@@ -120,14 +120,27 @@ export const findColumns = (lines, header) => {
   const main = best(texts, names);
   return [
     ...figures,
+    ...stack(pieces.filter(({ kind }) => kind === 'flag'))
+      .filter(column => column.pieces.length > 1)
+      .map(column => ({ ...column, role: 'flag' })),
     ...units.map(column => ({ ...column, role: 'unit' })),
-    ...texts.map(column => ({
-      ...column,
-      role:
-        column === main || names(column) * 2 > column.pieces.length
-          ? 'name'
-          : 'other',
-    })),
+    ...texts.flatMap(column => {
+      if (
+        column === main ||
+        names(column) * 2 > Math.max(column.pieces.length, 3)
+      ) {
+        return { ...column, role: 'name' };
+      }
+      const isShared = [...figures, ...units].some(
+        other => other.pieces.length > 1 && overlap(other, column) > 0,
+      );
+      return isShared
+        ? []
+        : {
+            ...column,
+            role: titleOver(column, header) === 'unit' ? 'unit' : 'other',
+          };
+    }),
   ];
 };
 

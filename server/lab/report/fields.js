@@ -41,6 +41,34 @@ const roleOf = (piece, column, columns) => {
   return column?.role ?? 'stray';
 };
 
+const isMisreadFlag = (piece, columns) =>
+  piece.text.length === 1 &&
+  piece.kind !== 'flag' &&
+  columnOf({ ...piece, kind: 'text' }, columns)?.role === 'flag';
+
+/** The end of a name can look like more: a word after a wide space, or the 3 of `Омега 3` in a row left empty. */
+const continuesName = (piece, before, { pieces, size }, columns) => {
+  if (before?.role !== 'name') {
+    return false;
+  }
+  if (!piece.isInline) {
+    return (
+      piece.role === 'other' &&
+      !(piece.column?.pieces.length > 3) &&
+      -overlap(before, piece) < 2 * size
+    );
+  }
+  const values = columns.filter(({ role }) => role === 'value');
+  return (
+    pieces.some(
+      ({ isInline, kind }) =>
+        !isInline && ['unit', 'range', 'bound'].includes(kind),
+    ) &&
+    values.length > 0 &&
+    values.every(column => overlap(column, piece) < -size)
+  );
+};
+
 const surest = values =>
   best(
     values,
@@ -55,7 +83,14 @@ const surest = values =>
 export const fieldsOf = (line, columns) => {
   const pieces = line.pieces.map(piece => {
     const column = piece.isInline ? undefined : columnOf(piece, columns);
-    return { ...piece, column, role: roleOf(piece, column, columns) };
+    return isMisreadFlag(piece, columns)
+      ? { ...piece, text: '*', role: 'flag' }
+      : { ...piece, column, role: roleOf(piece, column, columns) };
+  });
+  pieces.forEach((piece, i) => {
+    if (continuesName(piece, pieces[i - 1], line, columns)) {
+      piece.role = 'name';
+    }
   });
   const all = role => pieces.filter(piece => piece.role === role);
   const value = surest(all('value'));
@@ -67,7 +102,9 @@ export const fieldsOf = (line, columns) => {
     value,
     hasRivalValue:
       !value?.column?.isTitled && spare.some(({ kind }) => kind === 'number'),
-    unit: all('unit'),
+    unit: all('unit').sort(
+      (a, b) => (b.column?.pieces.length ?? 0) - (a.column?.pieces.length ?? 0),
+    ),
     range: [...all('range'), ...[...spare, ...all('stray')].filter(isLimit)],
     low: all('low')[0],
     high: all('high')[0],

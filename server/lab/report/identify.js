@@ -1,19 +1,19 @@
 import { usualUnitsIn } from '@neven/domain/lab/convert';
-import { UNITS, readUnit } from '@neven/domain/lab/units';
-import { distance } from 'fastest-levenshtein';
+import { readUnit } from '@neven/domain/lab/units';
+
 import { matchName } from './names.js';
-import { shapeOfUnit } from './unitShapes.js';
+import { nearestUnits } from './unitShapes.js';
 
 const CASE_TWINS = { 'g/L': '10^9/L', '10^9/L': 'g/L' };
 
 export const usualUnitOf = marker => Object.keys(marker.units)[0];
 
 /** Whether a lab could report this value. Without a unit, any of the marker's will do. */
-export const isPlausible = (marker, value, unit, slack = 1) => {
+export const isPlausible = (marker, value, unit) => {
   const [least, most] = marker.plausible;
   const size = usualUnitsIn(marker.code, unit);
   return (size ? [size] : Object.values(marker.units)).some(
-    factor => value * factor >= least && value * factor <= most * slack,
+    factor => value * factor >= least && value * factor <= most,
   );
 };
 
@@ -23,16 +23,20 @@ const fittingUnit = (marker, unit) =>
     candidate => candidate && usualUnitsIn(marker.code, candidate),
   );
 
-/** The marker's unit that a scanned one misses by a stroke, if there is only one or it is the usual one. */
+/** The marker's unit that a misread one is nearest to. None when units of different sizes are as near. */
 const nearUnit = (marker, printed, value) => {
-  const near = [...UNITS.keys()].filter(
+  const near = nearestUnits(
+    printed,
     unit =>
-      readUnit(unit) === unit &&
       usualUnitsIn(marker.code, unit) &&
-      distance(shapeOfUnit(unit), shapeOfUnit(printed)) <= 1 &&
       (value === null || isPlausible(marker, value, unit)),
   );
-  return near.length === 1 ? near[0] : near.find(unit => unit in marker.units);
+  const sizes = new Set(
+    near.map(unit => usualUnitsIn(marker.code, unit).toPrecision(6)),
+  );
+  return sizes.size === 1
+    ? (near.find(unit => unit in marker.units) ?? near[0])
+    : undefined;
 };
 
 const unitFor = (marker, { unit: printed, value, isScanned }) => {
@@ -42,7 +46,11 @@ const unitFor = (marker, { unit: printed, value, isScanned }) => {
     unit?.startsWith('p') &&
     value !== null &&
     !isPlausible(marker, value, unit);
-  return isScanned && printed && (!unit || mayBeMicro)
+  const mayBeMisread =
+    printed &&
+    printed !== '%' &&
+    (!readUnit(printed) || /^p.+\//.test(printed));
+  return isScanned && ((!unit && mayBeMisread) || mayBeMicro)
     ? (nearUnit(marker, printed, value) ?? unit)
     : unit;
 };
@@ -56,9 +64,11 @@ const narrowed = (markers, test) =>
  */
 export const identify = row => {
   const { name, value, isScanned } = row;
-  const among = fits => matchName(name, { isScanned, fits }).markers;
-  const fitting = row.unit ? among(marker => unitFor(marker, row)) : [];
-  let markers = fitting.length > 0 || readUnit(row.unit) ? fitting : among();
+  const among = fits => matchName(name, { isScanned, fits });
+  const fitting = among(marker => row.unit && unitFor(marker, row));
+  const match =
+    fitting.markers.length > 0 || readUnit(row.unit) ? fitting : among();
+  let { markers } = match;
   if (/%|процент/i.test(name)) {
     markers = narrowed(markers, marker => usualUnitOf(marker) === '%');
   } else if (/#|брой|абс|abs|count/i.test(name)) {
@@ -67,8 +77,14 @@ export const identify = row => {
   markers = narrowed(markers, marker =>
     isPlausible(marker, value, unitFor(marker, row)),
   );
+  // Latin `TP` is total protein, and Cyrillic `Тр` platelets.
+  markers = narrowed(markers, ({ names }) => names.includes(name));
   const [marker] = markers;
   return marker
-    ? { marker, unit: unitFor(marker, row), isAmbiguous: markers.length > 1 }
+    ? {
+        marker,
+        unit: unitFor(marker, row),
+        isAmbiguous: markers.length > 1 || match.mayBeRelative,
+      }
     : null;
 };

@@ -45,6 +45,7 @@ const tidy = text =>
   text
     .replace(/[^№µ²]+/g, part => part.normalize('NFKC'))
     .replace(/[‐-―−\u00ad]/g, '-')
+    .replace(/(?<=\d)(?=10[\^~*]\d+\/)/, ' ')
     .replace(/≤|=</g, '<=')
     .replace(/≥|=>/g, '>=')
     .replace(/\.{4,}|(\. ){3,}|[_=-]{3,}|[|\u2500-\u257f\p{Cc}]/gu, blank);

@@ -63,10 +63,23 @@ export const entriesWith = words =>
 
 const allowedSlips = (word, isScanned) => {
   if (isScanned) {
-    return [5, 9, 16].filter(length => word.length >= length).length;
+    return [4, 9, 16].filter(length => word.length >= length).length;
   }
   return word.length >= 8 ? 1 : 0;
 };
+
+/** An engine may drop the space between two words, or read a slash as a letter. */
+const gluedWordsIn = word =>
+  SPACED_WORDS.filter(
+    first => first.length >= 3 && word.startsWith(first),
+  ).flatMap(first =>
+    [word.slice(first.length), word.slice(first.length + 1)]
+      .filter(
+        second =>
+          second.length >= 2 && (WORDS.has(second) || FILLERS.has(second)),
+      )
+      .flatMap(second => [first, second]),
+  );
 
 /** The known words that a token may stand for: itself, what it shortens, or the nearest to a slip. */
 export const meaningsOf = ({ word, isShortened }, isScanned) => {
@@ -76,6 +89,9 @@ export const meaningsOf = ({ word, isShortened }, isScanned) => {
       : [];
   if (WORDS.has(word) || longer.length > 0) {
     return [word, ...longer];
+  }
+  if (isScanned && WORDS.has(word.replace(/^l/, 'i'))) {
+    return [word.replace(/^l/, 'i')];
   }
   for (let slips = 1; slips <= allowedSlips(word, isScanned); slips++) {
     const near = [...WORDS].filter(
@@ -89,5 +105,5 @@ export const meaningsOf = ({ word, isShortened }, isScanned) => {
       return near;
     }
   }
-  return [];
+  return isScanned ? gluedWordsIn(word) : [];
 };

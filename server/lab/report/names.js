@@ -37,6 +37,15 @@ const placesOf = (tokens, isScanned) => {
       const joined = parts.map(({ word }) => word).join('');
       if (isMarkerWord(joined)) {
         add(joined, parts);
+      } else if (
+        isScanned &&
+        parts.length === 2 &&
+        meanings.length === 0 &&
+        /^\D{7,}$/.test(joined)
+      ) {
+        meaningsOf({ word: joined }, isScanned).forEach(word =>
+          add(word, parts),
+        );
       }
     }
   });
@@ -52,7 +61,7 @@ const isFiller = (token, tokens) =>
     (token === tokens[0] ||
       tokens.filter(({ segment }) => segment === token.segment).length === 1));
 
-const compare = ({ marker, spellings, words }, tokens, places) => {
+const compare = ({ marker, spellings, words }, tokens, places, isScanned) => {
   const spelt = new Set(
     spellings
       .filter(spelling => spelling.every(word => places.has(word)))
@@ -72,6 +81,9 @@ const compare = ({ marker, spellings, words }, tokens, places) => {
     isPossible:
       spelt.size > 0 &&
       (leftOver.length === 0 ||
+        (isScanned &&
+          lengthOf(spelt) >= 7 &&
+          /^(\d|\D\D?)$/.test(leftOver.map(({ word }) => word).join(''))) ||
         (lengthOf(inWholeSegments) >= 3 &&
           !leftOver.some(({ word }) => modifies(word)))),
   };
@@ -85,8 +97,9 @@ export const matchName = (name, { isScanned, fits = () => true } = {}) => {
   const tokens = tokensOf(name);
   const places =
     tokens.length > LONGEST_NAME ? new Map() : placesOf(tokens, isScanned);
-  const found = entriesWith([...places.keys()])
-    .map(entry => compare(entry, tokens, places))
+  const entries = entriesWith([...places.keys()]);
+  const found = entries
+    .map(entry => compare(entry, tokens, places, isScanned))
     .filter(({ isPossible, marker }) => isPossible && fits(marker))
     .map(match => ({
       ...match,
@@ -94,8 +107,10 @@ export const matchName = (name, { isScanned, fits = () => true } = {}) => {
     }))
     .sort((a, b) => b.score - a.score);
   const [first] = found;
-  const isDisputed = found.some(({ spelt }) =>
-    first.leftOver.some(token => spelt.has(token)),
+  const isDisputed = found.some(
+    ({ spelt }) =>
+      3 * lengthOf(first.leftOver.filter(token => spelt.has(token))) >
+      lengthOf(first.spelt),
   );
   if (!first || isDisputed) {
     return { markers: [], unexplained: lengthOf(tokens) };
@@ -105,6 +120,17 @@ export const matchName = (name, { isScanned, fits = () => true } = {}) => {
       .filter(({ score }) => score === first.score)
       .map(({ marker }) => marker),
     unexplained: lengthOf(first.leftOver),
+    // `Bilirubin, drct` may be any bilirubin.
+    mayBeRelative:
+      first.leftOver.length > 0 &&
+      entries.some(
+        ({ marker, words }) =>
+          marker !== first.marker &&
+          fits(marker) &&
+          [...first.spelt].every(
+            ({ word }) => words.has(word) || FILLERS.has(word),
+          ),
+      ),
   };
 };
 

@@ -59,6 +59,12 @@ const rangeWithUnit = words => {
     : [pieceOf('range', words)];
 };
 
+/** After a result, a short word or one with a slash is a unit, though we may not know it. */
+const withStrangeUnit = ([word, ...others]) => {
+  const rest = /^\p{L}{1,4}$|\//u.test(word.text) && measuresOf(others);
+  return rest ? [pieceOf('unit', [word]), ...rest] : null;
+};
+
 /** Words that are nothing but results, flags, units and ranges, as those pieces. Otherwise null. */
 const measuresOf = words => {
   if (words.length === 0) {
@@ -68,7 +74,11 @@ const measuresOf = words => {
     const head = words.slice(0, n);
     const kind = Object.keys(KINDS).find(key => KINDS[key](textOf(head)));
     if (kind) {
-      const rest = measuresOf(words.slice(n));
+      const rest =
+        measuresOf(words.slice(n)) ??
+        (kind === 'number' || (kind === 'bound' && !labelsRange(textOf(words)))
+          ? withStrangeUnit(words.slice(n))
+          : null);
       const continuesRange =
         ['bound', 'range'].includes(kind) &&
         ['range', 'word'].includes(rest?.[0]?.kind) &&
@@ -120,7 +130,12 @@ export const splitPhrase = phrase => {
     const measures = i > 0 && measuresOf(words.slice(i));
     const first = measures && measures.find(({ kind }) => kind !== 'flag');
     return first && isValue(first) && /\p{L}/u.test(textOf(words.slice(0, i)))
-      ? [[textPiece(words.slice(0, i)), ...measures]]
+      ? [
+          [textPiece(words.slice(0, i)), ...measures].map(piece => ({
+            ...piece,
+            isInline: true,
+          })),
+        ]
       : [];
   });
   const hasOneNumber = pieces =>
@@ -163,7 +178,5 @@ export const piecesOf = line => {
   if (!split || (split.length === 2 && pieces[1]?.kind === 'bound')) {
     return pieces;
   }
-  return pieces.flatMap(piece =>
-    piece === phrase ? split.map(part => ({ ...part, isInline: true })) : piece,
-  );
+  return pieces.flatMap(piece => (piece === phrase ? split : piece));
 };

@@ -1,3 +1,4 @@
+import { readUnit } from '@neven/domain/lab/units';
 import { UNKNOWN_CODE } from '@neven/domain/records/analysis';
 import { refuse } from '../refusals.js';
 import { findTestDate } from './dates.js';
@@ -8,6 +9,7 @@ import { withoutRepeats } from './repeats.js';
 import { nextSection, sectionOf } from './sections.js';
 import { describeLine, rowsOfPages } from './tables.js';
 import { toMarker } from './toMarker.js';
+import { withSpeltUnit } from './unitShapes.js';
 import { isPaperwork } from './vocabulary.js';
 
 const MOST_DOUBTED_SHARE = 0.5;
@@ -46,7 +48,7 @@ const isTestRow = (row, marker, isPersonal) => {
   const signs = [
     row.isListed,
     row.value.kind !== 'text',
-    row.unit.some(({ kind }) => kind === 'unit'),
+    row.unit.some(({ text }) => readUnit(text)),
     row.range.some(({ kind }) => kind !== 'text'),
     namesMarker(name),
   ].filter(Boolean);
@@ -97,7 +99,9 @@ const checkPages = (pages, markers, lines) => {
 
 /** `{testDate, markers}` from pages of placed words, whether a PDF held them or an engine read them. */
 export const readReport = (pages, { language, today }) => {
-  const lines = pages.map(({ words }) => linesOf(words).map(describeLine));
+  const lines = pages.map(({ words, isScanned }) =>
+    linesOf(isScanned ? words.map(withSpeltUnit) : words).map(describeLine),
+  );
   const rows = resultRows(pages, lines);
   const isPersonal = createPersonalTest(lines.flat());
   const report = {

@@ -1,10 +1,58 @@
 import { toLatinTwins } from '@neven/domain/lab/twins';
+import { UNITS, readUnit } from '@neven/domain/lab/units';
+import { distance } from 'fastest-levenshtein';
+import { isMarkerWord, keyWordsOf } from './nameIndex.js';
 
 /** A unit with the characters that an engine confuses made alike: `mmo1/I` has the shape of `mmol/L`. */
 export const shapeOfUnit = text =>
   toLatinTwins(text.toLowerCase())
-    .replace(/[\s^*°'"×.,]|^x/g, '')
+    .replace(/[\s^~*°'"×.,]|^x/g, '')
+    .replace(/\/[tn]?$/, '/l')
     .replace(/[1i|!\]/]/g, 'l')
     .replace(/0/g, 'o')
     .replace(/²/g, '2')
     .replace(/[µμ]/g, 'u');
+
+const SHAPES = [
+  'G/L',
+  'T/L',
+  '10^3/µL',
+  '10^6/µL',
+  'mm/hr',
+  'sec',
+  ...UNITS.keys(),
+].map(spelling => [shapeOfUnit(spelling), readUnit(spelling)]);
+const BY_SHAPE = new Map(SHAPES);
+
+// The thin strokes of `l/l` melt into one another, or into one letter.
+const withoutStrokes = shape => shape.replace(/[lnwvuaилмп]+$/, '');
+
+/** Those of the accepted units that a misread word is nearest to. */
+export const nearestUnits = (text, accepts) => {
+  const read = shapeOfUnit(text);
+  const near = SHAPES.filter(([, unit]) => accepts(unit))
+    .map(([shape, unit]) => ({
+      unit,
+      slips:
+        distance(shape, read) +
+        distance(withoutStrokes(shape), withoutStrokes(read)),
+    }))
+    .filter(({ slips }) => slips <= 3);
+  const fewest = Math.min(...near.map(({ slips }) => slips));
+  return near.filter(({ slips }) => slips === fewest).map(({ unit }) => unit);
+};
+
+/** The unit that a scanned word stands for, or null. Digits alone are always a number. */
+export const readScannedUnit = text =>
+  readUnit(text.replace(/^G\/[1I]$/, 'G/L')) ??
+  ((/[\p{L}/]/u.test(text) && BY_SHAPE.get(shapeOfUnit(text))) || null);
+
+/** A scanned word, spelt as a unit if it is one but for a confused stroke. */
+export const withSpeltUnit = word => {
+  const [, text, end] = /^(.*?)([;,]?)$/.exec(word.text);
+  const unit =
+    text.includes('/') || !isMarkerWord(keyWordsOf(text).join(''))
+      ? !readUnit(text) && readScannedUnit(text)
+      : null;
+  return unit ? { ...word, text: unit + end } : word;
+};

@@ -84,6 +84,11 @@ const merge = group => {
   return {
     ...main,
     name: isSpoilt ? main.name : all('name'),
+    // Two lines that half cover each other are a bent row, which may have met the wrong name.
+    isAskew:
+      group.length === 2 &&
+      main.name.length === 0 &&
+      gapBetween(...group) < OVERLAID,
     unit: all('unit'),
     range: all('range'),
     flag: all('flag'),

@@ -1,0 +1,86 @@
+import { best, overlap, runsOf } from '../numbers.js';
+import { widthOf } from './blobs.js';
+import { SURE, readTokens, spacedLike } from './characters.js';
+import { stripOf } from './layout.js';
+import { asReportWord, isReportWord, mayBeCyrillic } from './lexicon.js';
+
+const isBulgarian = (word, rivals) => {
+  const letters = word.text.match(/[а-яѝ№]+/gi);
+  if (!letters || /\d/.test(word.text)) {
+    return false;
+  }
+  return (
+    letters.some(isReportWord) ||
+    (!rivals.some(
+      ({ text, confidence }) =>
+        /^[\d.,()<>-]+$/.test(text) && confidence > SURE,
+    ) &&
+      word.confidence >
+        Math.min(
+          0.85,
+          ...rivals.map(
+            ({ text, confidence }) =>
+              confidence / (mayBeCyrillic(text) ? 2 : 1),
+          ),
+        ))
+  );
+};
+
+/** The gap in the ink between two of Tesseract's words. */
+const gapBetween = (before, after, { gaps, size }) => {
+  const between = { x0: Math.min(before.x1, after.x0), x1: after.x0 };
+  return (
+    best(
+      gaps.filter(gap => overlap(gap, between) > -0.3 * size),
+      widthOf,
+    ) ?? between
+  );
+};
+
+const readWords = async ({ page, phrase, tesseract }, span, tokens) => {
+  const strip = stripOf(
+    page,
+    { ...phrase, ...span },
+    { margin: 4, stretch: 0.9 },
+  );
+  return (await tesseract.read(strip)).map(read => {
+    const place = { x0: strip.toPage(read.x0), x1: strip.toPage(read.x1) };
+    const rivals = tokens.filter(
+      token => overlap(token, place) > widthOf(token) / 2,
+    );
+    // Tesseract sees a stop in many a blank margin.
+    const hasStop = tokens.some(
+      token => overlap(token, place) > 0 && /[.,:;]/.test(token.text),
+    );
+    const text = asReportWord(
+      read.text.replace(hasStop ? /[!/]+$/ : /(?<=.)[-.,:;!/]+$/, ''),
+    );
+    const word = { ...read, ...place, text };
+    return { ...word, isBulgarian: isBulgarian(word, rivals) };
+  });
+};
+
+/** Tesseract's reading of tokens that may be Cyrillic, or null if none is. The rest among them goes back to Paddle, alone. */
+export const readAsBulgarian = async (context, tokens) => {
+  const span = { x0: tokens[0].x0, x1: tokens.at(-1).x1 };
+  const words = await readWords(context, span, tokens);
+  if (!words.some(word => word.isBulgarian)) {
+    return null;
+  }
+  const runs = runsOf(
+    words,
+    (run, word) => !word.isBulgarian && !run[0].isBulgarian,
+  );
+  const cuts = runs
+    .slice(1)
+    .map((run, i) => gapBetween(runs[i].at(-1), run[0], context.phrase));
+  const result = [];
+  for (const [i, [word]] of runs.entries()) {
+    const part = { x0: cuts[i - 1]?.x1 ?? span.x0, x1: cuts[i]?.x0 ?? span.x1 };
+    const read = word.isBulgarian
+      ? [{ ...word, ...part }]
+      : await readTokens(context, part);
+    result.push(...spacedLike({ isSpaced: true }, read));
+  }
+  return spacedLike(tokens[0], result);
+};

@@ -1,0 +1,166 @@
+import { best, runsOf } from '../numbers.js';
+import { widthOf } from './blobs.js';
+import { stripOf } from './layout.js';
+import { withSkippedInk } from './signs.js';
+
+export const SURE = 0.9;
+const POSSIBLE_POINT = 0.005;
+
+// In type sizes. Digits stand far apart in some fonts, so it takes more to part them.
+const SPACE = 0.24;
+const SPACE_IN_NUMBER = 0.5;
+const ROOM_OF_ONE = 0.1;
+const LONGEST_STRIP = 16;
+const SIGN_REACH = 0.25;
+
+const SIGN = /[/()]/;
+
+export const spell = characters => characters.map(({ text }) => text).join('');
+
+const isDigit = character => /\d/.test(character?.text);
+
+/** Whether the engine hesitated over a digit, a point or a comparator, or saw a trace of a point that it left out. */
+const doubts = characters =>
+  characters.some((character, i) => {
+    const followsDigit = isDigit(characters[i - 1]);
+    const isPoint =
+      /[.,]/.test(character.text) && followsDigit && isDigit(characters[i + 1]);
+    return (
+      ((isPoint || /[\d<>≤≥]/.test(character.text)) &&
+        character.confidence < SURE) ||
+      (isDigit(character) &&
+        followsDigit &&
+        character.separator > POSSIBLE_POINT)
+    );
+  });
+
+/** Paddle drops letters from a long line, so it is read in parts. */
+const partsOf = (span, { gaps, size }) => {
+  const quarter = widthOf(span) / 4;
+  const cut =
+    widthOf(span) > LONGEST_STRIP * size &&
+    best(
+      gaps.filter(({ x0 }) => x0 > span.x0 + quarter && x0 < span.x1 - quarter),
+      widthOf,
+    );
+  return cut
+    ? [
+        { x0: span.x0, x1: cut.x0 },
+        { x0: cut.x1, x1: span.x1 },
+      ].flatMap(part => partsOf(part, { gaps, size }))
+    : [span];
+};
+
+const inkedWordsOf = (span, { gaps, size, letterGap }) => {
+  const spaces = gaps.filter(
+    gap =>
+      gap.x0 > span.x0 &&
+      gap.x1 < span.x1 &&
+      widthOf(gap) - letterGap > SPACE * size,
+  );
+  return [{ x1: span.x0 }, ...spaces].map(({ x1 }, i) => ({
+    x0: x1,
+    x1: spaces[i]?.x0 ?? span.x1,
+  }));
+};
+
+const isSpaceBefore = (
+  { text, gap, isSpaced },
+  before,
+  { size, letterGap },
+) => {
+  const pair = before.text + text;
+  const room = gap ? (widthOf(gap) - letterGap) / size : 0;
+  if (/^(\d[.,]|\.\d)$/.test(pair)) {
+    return room > SPACE_IN_NUMBER;
+  }
+  if (/^[\d,]\d$/.test(pair)) {
+    return (
+      room >
+      SPACE + (isSpaced ? 0 : ROOM_OF_ONE * (pair.split(/[1,]/).length - 0.6))
+    );
+  }
+  return room > (isSpaced ? SPACE / 2 : SPACE);
+};
+
+/**
+ * What Paddle reads in a span of a phrase, as tokens: words, numbers and the signs between them.
+ * It drops many spaces, so the gaps in the ink decide too.
+ */
+export const readTokens = async ({ page, phrase, paddle }, span, look) => {
+  const read = [];
+  for (const part of partsOf(span, phrase)) {
+    const strip = stripOf(page, { ...phrase, x0: part.x0, x1: part.x1 }, look);
+    read.push(
+      ...(await paddle.read(strip)).map(own => ({
+        ...own,
+        x: strip.toPage(own.x),
+      })),
+    );
+  }
+  const characters = withSkippedInk(
+    read
+      .map((character, i) => ({
+        ...character,
+        isSpaced: read[i - 1]?.text === ' ',
+      }))
+      .filter(({ text }) => text !== ' '),
+    inkedWordsOf(span, phrase),
+    phrase,
+  );
+  for (const gap of phrase.gaps.filter(
+    ({ x0, x1 }) => x1 > characters[0]?.x && x0 < characters.at(-1).x,
+  )) {
+    const middle = (gap.x0 + gap.x1) / 2;
+    const next = best(characters.slice(1), ({ x }, i) =>
+      Math.min(middle - characters[i].x, x - middle),
+    );
+    if (next && !(next.gap && widthOf(next.gap) > widthOf(gap))) {
+      next.gap = gap;
+    }
+  }
+  characters.forEach((character, i) => {
+    character.isSpaced =
+      i > 0 && isSpaceBefore(character, characters[i - 1], phrase);
+  });
+  const runs = runsOf(
+    characters,
+    (run, { text, isSpaced }) =>
+      !isSpaced && !/[/()<>≤≥%#:;-]/.test(run.at(-1).text + text),
+  );
+  const edgeBefore = (i, side) => {
+    const [before, after] = [runs[i - 1].at(-1), runs[i][0]];
+    const edge = after.gap?.[side] ?? (before.x + after.x) / 2;
+    // Letters that were dropped beside a sign belong to the word.
+    if (after.isSpaced || SIGN.test(before.text) === SIGN.test(after.text)) {
+      return edge;
+    }
+    const reach = SIGN_REACH * phrase.size;
+    return SIGN.test(after.text)
+      ? Math.max(edge, after.x - reach)
+      : Math.min(edge, before.x + reach);
+  };
+  const tokens = runs.map((run, i) => ({
+    text: spell(run),
+    x0: i === 0 ? span.x0 : edgeBefore(i, 'x1'),
+    x1: i === runs.length - 1 ? span.x1 : edgeBefore(i + 1, 'x0'),
+    isSpaced: run[0].isSpaced,
+    confidence: Math.min(...run.map(({ confidence }) => confidence)),
+    isDoubted: doubts(run),
+  }));
+  return tokens.map(token => {
+    const glyphs =
+      phrase.gaps.filter(({ x0, x1 }) => x0 > token.x0 && x1 < token.x1)
+        .length + 1;
+    const hasSpareInk = glyphs > token.text.length && !/[%"]/.test(token.text);
+    return {
+      ...token,
+      hasSpareInk,
+      isDoubted: token.isDoubted || (hasSpareInk && /\d/.test(token.text)),
+    };
+  });
+};
+
+/** Tokens that take another's place, with the space before it. */
+export const spacedLike = ({ isSpaced }, tokens) =>
+  tokens.map((token, i) => (i === 0 ? { ...token, isSpaced } : token));

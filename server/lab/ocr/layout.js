@@ -1,0 +1,92 @@
+import { median } from '../numbers.js';
+import { readArrow, standsAlone } from './arrows.js';
+import { blobsOf, boundsOf, heightOf, pointsOf, widthOf } from './blobs.js';
+
+import { STRIP_HEIGHT } from './paddle.js';
+import { gapsOf, phrasesOf, typeSizeOf } from './phrases.js';
+import { warp } from './warp.js';
+
+const SMALLEST_GLYPH = 6;
+
+/** The last row of pixels that is still well inked, which leaves out descenders. */
+const baselineOf = phrase => {
+  const rows = new Uint32Array(heightOf(phrase));
+  phrase.glyphs.forEach(({ points }) =>
+    points.forEach(([, y]) => rows[y - phrase.y0]++),
+  );
+  const usual = median(rows);
+  return phrase.y0 + rows.findLastIndex(count => count >= 0.6 * usual) + 1;
+};
+
+/** A whitened page's type size, its phrases, and its arrows. */
+export const findLayout = ({ ink, width }) => {
+  const glyphs = blobsOf({ data: ink.slice(), width })
+    .filter(({ length }) => length >= SMALLEST_GLYPH)
+    .map(pixels => pointsOf(pixels, width))
+    .map(points => ({ ...boundsOf(points), points }));
+  const size = typeSizeOf(glyphs);
+  const signs = glyphs
+    .map(glyph => readArrow(glyph, size))
+    .map((sign, i) => sign && standsAlone(glyphs[i], glyphs, size) && sign);
+  const phrases = phrasesOf(
+    glyphs.filter((_, i) => !signs[i]),
+    size,
+  ).map(phrase => ({
+    ...phrase,
+    gaps: gapsOf(phrase),
+    baseline: baselineOf(phrase),
+  }));
+  // A typewriter's letters stand apart.
+  const letterGap =
+    Math.max(
+      0,
+      median(phrases.flatMap(({ gaps }) => gaps.map(widthOf))) - 0.1 * size,
+    ) || 0;
+
+  return {
+    size,
+    arrows: glyphs.flatMap(({ x0, x1, y0, y1 }, i) =>
+      signs[i]
+        ? { text: signs[i], x0, x1, y0, y1, y: (y0 + y1) / 2, size }
+        : [],
+    ),
+    phrases: phrases.map(phrase => ({
+      ...phrase,
+      size,
+      letterGap,
+      y: phrase.baseline - 0.35 * size,
+    })),
+  };
+};
+
+/** A phrase alone on a white strip, as the engines take it. `toPage` turns a strip's x into the page's. */
+export const stripOf = (
+  page,
+  phrase,
+  { stretch = 1.1, zoom = 1, margin = 10 } = {},
+) => {
+  const down = Math.max(phrase.size / 31, heightOf(phrase) / 40) / zoom;
+  const across = down / stretch;
+  const width = Math.ceil(Math.max(widthOf(phrase), 1) / across) + 2 * margin;
+  const left = phrase.x0 - margin * across;
+  const top = (phrase.y0 + phrase.y1 - STRIP_HEIGHT * down) / 2;
+  const strip = warp(page, [across, 0, left, 0, down, top, 0, 0, 1], {
+    width,
+    height: STRIP_HEIGHT,
+  });
+  const above = Math.max(0, Math.floor((phrase.y0 - top) / down) - 3);
+  strip.data
+    .fill(255, 0, above * width)
+    .fill(255, (STRIP_HEIGHT - above) * width);
+  for (let row = 0; row <= STRIP_HEIGHT; row++) {
+    const side = margin - 2;
+    strip.data.fill(255, Math.max(0, row * width - side), row * width + side);
+  }
+  return { ...strip, toPage: x => left + x * across };
+};
+
+export const erase = ({ data, width }, { x0, y0, x1, y1 }) => {
+  for (let y = y0 - 2; y < y1 + 2; y++) {
+    data.fill(255, y * width + x0 - 2, y * width + x1 + 2);
+  }
+};

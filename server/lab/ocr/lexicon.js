@@ -1,0 +1,49 @@
+import { MARKERS } from '@neven/domain/lab/lookup';
+import { distance } from 'fastest-levenshtein';
+import { isMarkerWord, keyWordsOf } from '../report/nameIndex.js';
+
+const OTHER_WORDS = `до над под от на за мъже жени мъж жена пол дата пациент урина седимент серум
+  кръв плазма резултат единици референтни стойности граници норма метод материал флаг изследване
+  показател отрицателен положителен пушачи непушачи оптимално препоръчителни нива раждане проба`;
+
+const WORDS = new Set(
+  [OTHER_WORDS, ...MARKERS.flatMap(({ names }) => names)].flatMap(
+    (text, i) =>
+      text.toLowerCase().match(i === 0 ? /[а-я]+/g : /[а-я]{3,}/g) ?? [],
+  ),
+);
+
+const SPELLINGS = new Set(
+  MARKERS.flatMap(({ names }) => names.join(' ').split(' ')),
+);
+
+/** Whether Cyrillic letters spell a word of lab reports, or miss a long one by a letter. */
+export const isReportWord = text => {
+  const word = text.toLowerCase();
+  return (
+    WORDS.has(word) ||
+    (word.length >= 6 && [...WORDS].some(known => distance(known, word) === 1))
+  );
+};
+
+/** Whether Paddle could have written this for Cyrillic, as `Ha` for `на` or `6pon` for `брой`. */
+export const mayBeCyrillic = text =>
+  /^[aeopcxyrnuk036AEOPCXYHTBMKN.,]+$|[a-z][A-Z]/.test(text);
+
+/** Whether a token is a flag, a part of a unit or a word of a marker's name. */
+export const isLatinWord = text =>
+  /^[A-Z]$|^[munpμ]?(mol|g|I?U)$|^[mdu]?[lL]$/.test(text) ||
+  (isMarkerWord(keyWordsOf(text).join('')) &&
+    (/^[A-Z\d]+$|[bf]/.test(text) ||
+      SPELLINGS.has(text) ||
+      !mayBeCyrillic(text)));
+
+const LETTERS = { 0: 'о', 3: 'з', 6: 'б' };
+
+/** `06щ` as `общ`. Any other word stays as it is. */
+export const asReportWord = text => {
+  const letters = text.replace(/[036]/g, digit => LETTERS[digit]);
+  return /[а-я]/i.test(text) && WORDS.has(letters.toLowerCase())
+    ? letters
+    : text;
+};

@@ -1,0 +1,150 @@
+import { runsOf } from '../numbers.js';
+import { readScannedUnit } from '../report/unitShapes.js';
+import { widthOf } from './blobs.js';
+import { readAsBulgarian } from './bulgarian.js';
+import { SURE, readTokens, spacedLike, spell } from './characters.js';
+import { isLatinWord, mayBeCyrillic } from './lexicon.js';
+
+const FIGURES = /^[\d.,=÷+<>≤≥-]+$/;
+const CLOSER_LOOKS = [{ stretch: 1.4 }, { stretch: 1.1, zoom: 1.2 }];
+const WIDE_LOOK = { stretch: 1.6 };
+
+const spanOf = tokens => ({ x0: tokens[0].x0, x1: tokens.at(-1).x1 });
+const wordsOf = tokens => runsOf(tokens, (_, { isSpaced }) => !isSpaced);
+const hasDoubt = tokens => tokens.some(({ isDoubted }) => isDoubted);
+
+/** Paddle reads `до 55` as `1055`, `055` or `55`. A gap after the 0, or room to spare, gives it away. */
+const mayHideWord = (token, next, { gaps, size, letterGap }) =>
+  widthOf(token) > (0.7 * token.text.length + 0.45) * size ||
+  (/^\d?0$/.test(token.text) && /^\d/.test(next?.text)) ||
+  (/^\d?0\d/.test(token.text) &&
+    gaps.some(
+      gap =>
+        Math.abs(gap.x0 - token.x0 - 1.15 * size) < 0.3 * size &&
+        widthOf(gap) - letterGap > 0.17 * size,
+    ));
+
+const isLatin = (token, next, phrase) => {
+  const { text, confidence, hasSpareInk } = token;
+  if (!/[a-z]/i.test(text)) {
+    return (
+      !hasSpareInk && confidence > 0.4 && !mayHideWord(token, next, phrase)
+    );
+  }
+  return isLatinWord(text)
+    ? confidence > 0.6 && !hasSpareInk
+    : confidence > 0.88 && !hasSpareInk && !mayBeCyrillic(text);
+};
+
+/** Marks the tokens that are surely not Cyrillic. */
+const settle = (read, phrase) => {
+  const tokens = wordsOf(read).flatMap(word => {
+    const isUnit = Boolean(readScannedUnit(spell(word).replace(/[;,]$/, '')));
+    return word.map(token => ({ ...token, isUnit }));
+  });
+  const latin = tokens.map(
+    (token, i) => token.isUnit || isLatin(token, tokens[i + 1], phrase),
+  );
+  return tokens.map((token, i) => {
+    const open = [latin[i - 1], latin[i + 1]].filter(
+      own => own === false,
+    ).length;
+    const goesWithThem =
+      (open === 2 &&
+        (/^[.,:]$/.test(token.text) ||
+          token.confidence < SURE ||
+          (token.text === '-' && !token.isSpaced))) ||
+      (open > 0 && !token.isUnit && /^[AEOPCXHTBMK]{2}$/.test(token.text));
+    return { ...token, isSettled: latin[i] && !goesWithThem };
+  });
+};
+
+/** Narrow letters, as in `mmol/l` or `direct`, come apart when the word is stretched. */
+const readWider = async (context, word) => {
+  const again = settle(
+    await readTokens(context, spanOf(word), WIDE_LOOK),
+    context.phrase,
+  );
+  const isBetter =
+    again.length > 0 &&
+    (again.every(({ isSettled }) => isSettled) ||
+      spell(again).length > spell(word).length);
+  return isBetter ? spacedLike(word[0], again) : word;
+};
+
+/** Doubt is cleared only when two closer looks are sure, agree, and lose nothing of what was read at first. */
+const readCloser = async (context, figures) => {
+  const readings = [];
+  for (const look of CLOSER_LOOKS) {
+    readings.push(await readTokens(context, spanOf(figures), look));
+  }
+  const [first, second, third] = [figures, ...readings].map(tokens =>
+    spell(tokens).replace(/,/g, '.').replace(/[÷+]/g, '-'),
+  );
+  if (!second || second !== third) {
+    return figures.map(token => ({ ...token, isDoubted: true }));
+  }
+  const digitsOf = text => text.replace(/\D/g, '');
+  const isDoubted =
+    digitsOf(first) !== digitsOf(second) ||
+    second.length < first.length ||
+    readings.some(hasDoubt);
+  return spacedLike(
+    figures[0],
+    readings[0].map(token => ({ ...token, isDoubted })),
+  );
+};
+
+const replaceRuns = async (runs, replace) => {
+  const tokens = [];
+  for (const run of runs) {
+    tokens.push(...((await replace(run)) || run));
+  }
+  return tokens;
+};
+
+const runsBy = (tokens, test) =>
+  runsOf(tokens, ([first], token) => test(first) === test(token));
+
+/** A phrase's words. Every digit comes from Paddle, and Tesseract sees only what may be Cyrillic. */
+export const readPhrase = async context => {
+  const { phrase } = context;
+  const read = await readTokens(context, phrase);
+  const isOneLetter = widthOf(phrase) < 0.7 * phrase.size;
+  const isFigure = ({ text }) => FIGURES.test(text);
+  const isOpen = ({ isSettled }) => isSettled === false;
+  const isOpenLatin = word =>
+    word.some(isOpen) &&
+    !word.some(({ isBulgarian }) => isBulgarian) &&
+    !word.every(isFigure);
+
+  let tokens = settle(
+    read.length > 0 ? read : [{ ...spanOf([phrase]), text: '', confidence: 0 }],
+    phrase,
+  );
+  tokens = await replaceRuns(
+    runsBy(tokens, isOpen),
+    run => isOpen(run[0]) && !isOneLetter && readAsBulgarian(context, run),
+  );
+  tokens = await replaceRuns(
+    wordsOf(tokens),
+    word => isOpenLatin(word) && readWider(context, word),
+  );
+  tokens = await replaceRuns(
+    runsBy(tokens, isFigure),
+    run =>
+      isFigure(run[0]) &&
+      (hasDoubt(run) || context.isWary) &&
+      readCloser(context, run),
+  );
+  // Ink that neither engine read may be part of the number beside it.
+  return wordsOf(tokens).map((word, i, words) => ({
+    text: spell(word),
+    ...spanOf(word),
+    y: phrase.y,
+    size: phrase.size,
+    isDoubted:
+      hasDoubt(word) ||
+      [words[i - 1], words[i + 1]].some(other => other && spell(other) === ''),
+  }));
+};

@@ -1,0 +1,49 @@
+import { overlap } from '../numbers.js';
+import { boundsOf, heightOf, widthOf } from './blobs.js';
+
+/** `-` or `*` for ink of that shape, null for a speck, and otherwise nothing yet. */
+const signOf = (span, phrase) => {
+  const { size, baseline } = phrase;
+  const points = phrase.glyphs
+    .filter(glyph => overlap(glyph, span) > 0)
+    .flatMap(glyph => glyph.points);
+  const box = boundsOf(points);
+  const [width, height] = [widthOf(box) / size, heightOf(box) / size];
+  if (height < 0.27) {
+    const isRaised =
+      baseline - box.y1 > 0.08 * size && baseline - box.y1 < 0.45 * size;
+    return width > 1.2 * height && width > 0.2 && isRaised ? '-' : null;
+  }
+  const isSolid = points.some(
+    ([x, y]) =>
+      Math.hypot(2 * x - box.x0 - box.x1, 2 * y - box.y0 - box.y1) < 2,
+  );
+  const isOutermost = span.x0 === phrase.x0 || span.x1 === phrase.x1;
+  const isRaised = baseline - box.y1 > 0.15 * size;
+  return isSolid && isOutermost && isRaised && Math.max(width, height) < 0.6
+    ? '*'
+    : '';
+};
+
+/**
+ * Paddle passes over lone dashes, stars and short Cyrillic words without a trace. The first two
+ * are known by their shape. Other skipped ink gets an empty character, so that it is not forgotten.
+ */
+export const withSkippedInk = (characters, spans, phrase) =>
+  spans
+    .reduce((all, span) => {
+      const within = reach =>
+        all.filter(({ x }) => x > span.x0 - reach && x < span.x1 + reach);
+      const own = within(0.2 * phrase.size);
+      const text =
+        widthOf(span) < 1.2 * phrase.size ? signOf(span, phrase) : '';
+      const isMisread =
+        text === '-' && own.every(read => /[.,]/.test(read.text));
+      return text !== null && (own.length === 0 || isMisread)
+        ? [
+            ...all.filter(read => !own.includes(read)),
+            { text, confidence: text ? 1 : 0, x: (span.x0 + span.x1) / 2 },
+          ]
+        : all;
+    }, characters)
+    .sort((a, b) => a.x - b.x);
