@@ -145,3 +145,27 @@ test.describe('with a position', () => {
     });
   }
 });
+
+test.describe('on a phone set to another time zone', () => {
+  test.use({ ...IN_SOFIA, timezoneId: 'America/New_York' });
+
+  test("pharmacies in one building open as a list, and a badge follows Sofia's clock and holidays", async ({
+    page,
+    site,
+  }) => {
+    const hours = [{ day: 1, open: '14:00', close: '19:30' }];
+    await servePharmacies(
+      page,
+      ['a', 'b'].map(id => pharmacyRecord({ id, hours, lat: 42.694 })),
+    );
+    await page.clock.install({ time: '2027-05-03T13:50+03:00' });
+    await openApp(page, site);
+    await press(page, '2 аптеки');
+    await page.getByRole('dialog').getByTestId('pharmacy').first().click();
+
+    const heading = shown(page, 'pharmacy-heading');
+    await expect(heading).toContainText(/Отваря в 14:00.*Празник/);
+    await page.clock.fastForward('10:00');
+    await expect(heading).toContainText('Отворено до 19:30');
+  });
+});

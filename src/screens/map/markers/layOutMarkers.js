@@ -20,8 +20,17 @@ const overlap = (a, b) =>
 
 const pinOf = pharmacy => ({ lat: pharmacy.lat, lng: pharmacy.lng, pharmacy });
 
+/** The place, pushed out from under the featured pin. */
+const clearOf = (featured, place, zoom) => {
+  const { pointOf, positionOf } = createProjection({ ...featured, zoom });
+  const { x, y } = pointOf(place);
+  const angle = Math.atan2(y, x);
+  const reach = Math.max(DISC.width, Math.hypot(x, y));
+  return positionOf({ x: Math.cos(angle) * reach, y: Math.sin(angle) * reach });
+};
+
 /** Gives the featured pharmacy a pin of its own, even if a cluster holds it. */
-const liftOut = (featured, groups, clusters) =>
+const liftOut = (featured, groups, clusters, zoom) =>
   groups.flatMap(group => {
     const others =
       group.count &&
@@ -40,8 +49,7 @@ const liftOut = (featured, groups, clusters) =>
         : {
             ...group,
             count: others.length,
-            lat: mean('lat'),
-            lng: mean('lng'),
+            ...clearOf(featured, { lat: mean('lat'), lng: mean('lng') }, zoom),
           },
     ];
   });
@@ -63,7 +71,9 @@ export const layOutMarkers = ({
     MOST_GROUPS,
   );
   const groups =
-    featured && isClose ? liftOut(featured, found, clusters) : found;
+    featured && isClose
+      ? liftOut(featured, found, clusters, camera.zoom)
+      : found;
   const user =
     position && camera.zoom >= VILLAGE_ZOOM
       ? [{ kind: 'user', ...position }]
