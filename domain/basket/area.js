@@ -15,8 +15,6 @@ export const areaSchema = z.union([
   townSchema,
 ]);
 
-export const townOf = ({ ekatte, city }) => ({ ekatte, name: city });
-
 /** No area is the whole country. An unplaced shop is in its town, and within no distance. */
 export const isInArea = ({ pharmacy, metres }, area) => {
   if (!area) {
@@ -30,15 +28,23 @@ export const isInArea = ({ pharmacy, metres }, area) => {
     : pharmacy?.city === area.name;
 };
 
+/** The town of the nearest of `pharmacies`, as `{town, metres}`, or null. An unplaced shop counts for its town. */
+export const townNear = (pharmacies, position) =>
+  pharmacies.reduce((nearest, pharmacy) => {
+    const metres = metresBetween(position, pharmacy);
+    return nearest && nearest.metres <= metres
+      ? nearest
+      : { town: { ekatte: pharmacy.ekatte, name: pharmacy.city }, metres };
+  }, null);
+
 /** Of located offers, the nearest town where one can be had: `{town, metres, priceMinor}`, or null. */
 export const nearestTownWith = (offers, position) => {
-  let nearest = null;
-  for (const { pharmacy } of offers.filter(isObtainable)) {
-    const metres = pharmacy ? metresBetween(position, pharmacy) : Infinity;
-    if (metres < (nearest?.metres ?? Infinity)) {
-      nearest = { town: townOf(pharmacy), metres };
-    }
-  }
+  const nearest = townNear(
+    offers
+      .filter(offer => offer.pharmacy && isObtainable(offer))
+      .map(({ pharmacy }) => pharmacy),
+    position,
+  );
   return (
     nearest && {
       ...nearest,

@@ -1,5 +1,10 @@
 import { byPrice, isObtainable } from '../offers.js';
+import { LACKING } from './bestPair.js';
 import { findItem, MOST_PACKS } from './lists.js';
+
+const SWAP_KINDS = ['size', 'alternative'];
+const MOST_OF_A_KIND = 2;
+const MOST_PRICED = 12;
 
 // Two of these hold the same only if the register says what each holds.
 const CONTAINERS = [
@@ -45,6 +50,36 @@ export const swapsFor = (items, at, options) =>
         b.pack.lowestPriceMinor * b.quantity,
     );
 
+const costNow = ({ shopsById, cheapest }, at) =>
+  cheapest[0]?.lines[at].costMinor ??
+  [...shopsById.values()].reduce(
+    (least, { costs }) => Math.min(least, costs[at]),
+    LACKING,
+  );
+
+/**
+ * The few swaps whose offers are worth loading, judged by their lowest price in the country. Each has
+ * its item's index `at`, and a `kind`: `size` or `alternative`. `optionsOf` gives an item's options.
+ */
+export const shortlistSwaps = (solution, items, optionsOf) =>
+  items
+    .flatMap((item, at) => {
+      const cost = costNow(solution, at);
+      const swaps = swapsFor(items, at, optionsOf(item))
+        .map(swap => ({
+          ...swap,
+          at,
+          kind: swap.product.id === item.product.id ? 'size' : 'alternative',
+          hope: cost - swap.pack.lowestPriceMinor * swap.quantity,
+        }))
+        .filter(({ hope }) => hope > 0 && cost < LACKING);
+      return SWAP_KINDS.flatMap(kind =>
+        swaps.filter(swap => swap.kind === kind).slice(0, MOST_OF_A_KIND),
+      );
+    })
+    .sort((a, b) => b.hope - a.hope)
+    .slice(0, MOST_PRICED);
+
 /**
  * Which of `swaps` (`{quantity, offers}`) for the item `at` lowers the cheapest one-stop total most:
  * `{swap, pharmacy, offer, savingMinor}`, or null. Where no shop has everything, the item is priced alone.
@@ -87,3 +122,18 @@ export const bestSwap = ({ shopsById, cheapest }, at, swaps) => {
     ? { ...best, savingMinor: before - best.priceMinor }
     : null;
 };
+
+/** Each item's best swap of each kind, from a shortlist with its `offers`. The largest saving is first. */
+export const suggestSwaps = (solution, items, shortlist) =>
+  items
+    .flatMap((item, at) =>
+      SWAP_KINDS.map(kind => {
+        const swaps = shortlist.filter(
+          swap => swap.at === at && swap.kind === kind,
+        );
+        const best = swaps.length > 0 && bestSwap(solution, at, swaps);
+        return best && { ...best, item };
+      }),
+    )
+    .filter(Boolean)
+    .sort((a, b) => b.savingMinor - a.savingMinor);

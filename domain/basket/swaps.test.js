@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { basketOf } from '../../test/support/baskets.js';
 import { solveBasket } from './solve.js';
-import { bestSwap, swapsFor } from './swaps.js';
+import { bestSwap, shortlistSwaps, suggestSwaps, swapsFor } from './swaps.js';
 
 const packOf = (size, facts) => ({
   id: `pack-${size}`,
@@ -87,4 +87,29 @@ test('where no pharmacy has everything, the item is priced alone', () => {
     ['shop-1', 200],
   );
   assert.equal(swapAmong([{ prices: [null, 500, 300] }]), null);
+});
+
+test('a size and an alternative are each suggested, and what cannot be cheaper is not loaded', () => {
+  const [[priced, ...others], surroundings] = basketOf(
+    [2, 1, 1],
+    [{ prices: [300, 500, 400] }],
+  );
+  const items = [{ ...priced, product: { id: 'own' }, pack: packOf(20) }];
+  const solution = solveBasket(items, surroundings);
+  const shortlist = shortlistSwaps(solution, items, () => [
+    { product: { id: 'own' }, pack: packOf(40), offers: others[0].offers },
+    { product: { id: 'own' }, pack: packOf(10, { lowestPriceMinor: 150 }) },
+    { product: { id: 'other' }, pack: packOf(40), offers: others[1].offers },
+  ]);
+  assert.equal(shortlist.length, 2);
+  assert.deepEqual(
+    suggestSwaps(solution, items, shortlist).map(({ swap, savingMinor }) => [
+      swap.kind,
+      savingMinor,
+    ]),
+    [
+      ['alternative', 200],
+      ['size', 100],
+    ],
+  );
 });

@@ -3,6 +3,9 @@ import { bestOffer, isConfirmed } from '../offers.js';
 import { isInArea, townSchema } from './area.js';
 import { keptPackSchema } from './lists.js';
 
+// Each watch loads its pack's offers whenever the app opens.
+export const MOST_WATCHES = 20;
+
 const sightingSchema = z.object({
   priceMinor: z.int().nonnegative().nullable(),
   isConfirmed: z.boolean(),

@@ -1,0 +1,29 @@
+import {
+  afterCheck,
+  bringsNews,
+  sightingOf,
+} from '@neven/domain/basket/watches';
+import { watches } from '../../storage/collections/lists';
+import { sliceOf } from '../collectionSlice';
+
+const slice = sliceOf(watches);
+
+const save = watch =>
+  slice.save({ ...watch, updatedAt: new Date().toISOString() });
+
+/** Starts from the located `offers` that the user is looking at. */
+export const startWatch = ({ product, pack, town, offers }) => {
+  const seen = sightingOf(offers, town);
+  return save({ id: pack.id, product, pack, town, seen, latest: seen });
+};
+
+export const markSeen = watch => slice.save({ ...watch, seen: watch.latest });
+
+/** Notes a pack's located offers. Resolves to its watch if they bring news. */
+export const checkWatch = (id, offers) => async (dispatch, getState) => {
+  const before = slice.selectById(getState(), id);
+  const [after] = await dispatch(
+    save(afterCheck(before, sightingOf(offers, before.town))),
+  );
+  return bringsNews(before, after) ? after : null;
+};

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { getOffers } from '../../api/medicines';
+import { useAnswers } from '../../hooks/useAnswers';
+import { useCollection } from '../../hooks/useCollection';
+import { usePharmacyDirectory } from '../../hooks/usePharmacyDirectory';
+import { comparisons } from '../../storage/collections/lists';
+
+/**
+ * `prices` is `{items, pharmaciesById}`, each item with its `offers`, or null until all are known.
+ * When they can't be had, those of the last comparison stand in, and `isKept` is true.
+ */
+export const useListPrices = ({ id, items }) => {
+  const directory = usePharmacyDirectory();
+  const offers = useAnswers(
+    getOffers,
+    items.map(({ pack }) => pack.id),
+  );
+  const answers = [directory, ...offers.answers];
+  const last = useCollection(comparisons).records.find(
+    record => record.id === id,
+  );
+  const kept = answers.some(({ problem }) => problem) ? last : undefined;
+  const allPharmacies = directory.value && directory.byId;
+
+  const prices = useMemo(() => {
+    const pharmaciesById = kept
+      ? new Map(kept.pharmacies.map(pharmacy => [pharmacy.id, pharmacy]))
+      : allPharmacies;
+    const priced = items.map((item, at) => ({
+      ...item,
+      offers: kept ? kept.offersByPack[item.pack.id] : offers.values[at],
+    }));
+    return pharmaciesById && priced.every(item => item.offers)
+      ? { items: priced, pharmaciesById }
+      : null;
+  }, [items, offers.values, allPharmacies, kept]);
+
+  const isKept = Boolean(kept && prices);
+  const retry = () => answers.forEach(answer => answer.retry());
+  return {
+    prices,
+    isKept,
+    answers: isKept ? [{ offlineSince: kept.savedAt, retry }] : answers,
+  };
+};
