@@ -1,11 +1,17 @@
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { pharmacyRecord } from '../test/support/pharmacyRecord';
 import { createOtherApps } from './otherApps';
 
-const { dial, navigateTo } = createOtherApps();
+const { dial, navigateTo, shareText } = createOtherApps();
 const lastLink = () => Linking.openURL.mock.lastCall[0];
 
 afterEach(() => jest.restoreAllMocks());
+
+test('text goes to the share sheet as it is', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await shareText('За мама\n• Аналгин');
+  expect(share).toHaveBeenCalledWith({ message: 'За мама\n• Аналгин' });
+});
 
 describe.each([
   [

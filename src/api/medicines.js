@@ -3,6 +3,7 @@ import {
   packSchema,
   productSchema,
 } from '@neven/domain/records/catalogue';
+import { pricePointSchema } from '@neven/domain/records/priceHistory';
 import { backend } from './backend';
 import { cachedQuery } from './cachedQuery';
 
@@ -15,6 +16,7 @@ export const {
   getAlternatives,
   getSameSubstance,
   getOffers,
+  getHistory,
 } = backend.injectEndpoints({
   endpoints: build => ({
     searchProducts: build.query(
@@ -34,6 +36,11 @@ export const {
     ),
     getOffers: build.query(
       cachedQuery(offerSchema.array(), id => ({ url: `/packs/${id}/offers` })),
+    ),
+    getHistory: build.query(
+      cachedQuery(pricePointSchema.array(), id => ({
+        url: `/packs/${id}/history`,
+      })),
     ),
   }),
 }).endpoints;

@@ -1,16 +1,10 @@
 import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../api/backend';
 
-/**
- * A `cachedQuery` endpoint's answer for exactly this argument, so a slow answer to an
- * earlier one is never shown. `offlineSince` is the time of a value that can't be refreshed.
- */
-export const useAnswer = (endpoint, argument, options) => {
-  const { currentData, error, isFetching, refetch } = endpoint.useQuery(
-    argument,
-    options,
-  );
-  const isOnline = useSelector(selectIsOnline);
+export const toAnswer = (
+  { currentData, error, isFetching, refetch },
+  isOnline,
+) => {
   const isOutdated =
     currentData && (currentData.isFromCache || !isOnline || Boolean(error));
   return {
@@ -21,3 +15,10 @@ export const useAnswer = (endpoint, argument, options) => {
     retry: refetch,
   };
 };
+
+/**
+ * A `cachedQuery` endpoint's answer for exactly this argument, so a slow answer to an
+ * earlier one is never shown. `offlineSince` is the time of a value that can't be refreshed.
+ */
+export const useAnswer = (endpoint, argument, options) =>
+  toAnswer(endpoint.useQuery(argument, options), useSelector(selectIsOnline));

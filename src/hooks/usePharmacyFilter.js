@@ -7,7 +7,10 @@ export const usePharmacyFilter = filters => {
   const now = useNow();
   const openAt = filters.includes('openNow') ? now : null;
   return useCallback(
-    pharmacy => (pharmacy ? passesFilters(pharmacy, filters, openAt) : filters.length === 0),
+    pharmacy =>
+      pharmacy
+        ? passesFilters(pharmacy, filters, openAt)
+        : filters.length === 0,
     [filters, openAt],
   );
 };

@@ -19,6 +19,8 @@ export const createFormat = language => {
     `${number(count)}${NO_BREAK}${t(`units.${unit}`, { count, defaultValue: unit })}`;
   const localised = (product, field) =>
     (isBulgarian && product[`${field}Bg`]) || product[field];
+  const strength = product =>
+    decimals(product.strength).replace(/(\d) /g, `$1${NO_BREAK}`);
 
   return {
     number,
@@ -49,13 +51,9 @@ export const createFormat = language => {
 
     productName: product => localised(product, 'name'),
     substance: product => localised(product, 'substance'),
+    strength,
     formAndStrength: product =>
-      [
-        localised(product, 'form'),
-        decimals(product.strength).replace(/(\d) /g, `$1${NO_BREAK}`),
-      ]
-        .filter(Boolean)
-        .join(' '),
+      [localised(product, 'form'), strength(product)].filter(Boolean).join(' '),
     pack: ({ size, unit, content }) =>
       content
         ? `${amount(size, unit)} × ${amount(content.amount, content.unit)}`

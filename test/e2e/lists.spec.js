@@ -3,7 +3,17 @@ import { inSofia } from '@neven/domain/sofiaTime';
 import { bruteForce, pairTotal } from '../support/baskets.js';
 import { findPack, getJson } from '../support/catalogue.js';
 import { expect, IN_SOFIA, test } from './support/fixtures.js';
-import { addToList, ANALGIN, changeOffers, evictCache, NUROFEN, openList, openLists, PARACETAMOL, showPanels } from './support/lists.js';
+import {
+  addToList,
+  ANALGIN,
+  changeOffers,
+  evictCache,
+  NUROFEN,
+  openList,
+  openLists,
+  PARACETAMOL,
+  showPanels,
+} from './support/lists.js';
 import { openApp } from './support/openApp.js';
 import { euro, openTab, press, shown, shownText } from './support/steps.js';
 
@@ -17,7 +27,9 @@ const expectedFor = async ({ api }, wanted, accepts) => {
   }
   const pharmacies = await getJson(api, '/pharmacies');
   const { rows, oneStop, twoStops } = bruteForce(items, {
-    pharmaciesById: new Map(pharmacies.map(pharmacy => [pharmacy.id, pharmacy])),
+    pharmaciesById: new Map(
+      pharmacies.map(pharmacy => [pharmacy.id, pharmacy]),
+    ),
     position: { lat, lng },
     accepts,
   });
@@ -32,9 +44,20 @@ test.beforeEach(({ page, site }) => openApp(page, site));
 test.describe('with a position', () => {
   test.use(IN_SOFIA);
 
-  test('Shopping list: three medicines go from search to a route', async ({ page, site }) => {
-    const wanted = [[ANALGIN, 1], [PARACETAMOL, 2], [NUROFEN, 1]];
-    const { pharmacy, oneStop, twoStops } = await expectedFor(site, wanted, ({ metres }) => metres !== null && metres <= 5000);
+  test('Shopping list: three medicines go from search to a route', async ({
+    page,
+    site,
+  }) => {
+    const wanted = [
+      [ANALGIN, 1],
+      [PARACETAMOL, 2],
+      [NUROFEN, 1],
+    ];
+    const { pharmacy, oneStop, twoStops } = await expectedFor(
+      site,
+      wanted,
+      ({ metres }) => metres !== null && metres <= 5000,
+    );
     const sent = [];
     page.on('request', request => sent.push(request.url(), request.postData()));
     await showPanels(page);
@@ -47,24 +70,35 @@ test.describe('with a position', () => {
     await expect(cheapest).toContainText(pharmacy.address);
     await expect(cheapest).toContainText(euro(oneStop));
     await expect(shownText(page, 'Най-близката с всичко')).toBeVisible();
-    await expect(shown(page, 'split')).toContainText(`Втората спирка спестява ${euro(oneStop - twoStops)}`);
+    await expect(shown(page, 'split')).toContainText(
+      `Втората спирка спестява ${euro(oneStop - twoStops)}`,
+    );
     await shown(page, 'split').click();
     await expect(shown(page, 'split-stop')).toHaveCount(2);
-    await expect(shown(page, 'incomplete-stop').first()).toContainText(/за 2 от 3.*Без /);
+    await expect(shown(page, 'incomplete-stop').first()).toContainText(
+      /за 2 от 3.*Без /,
+    );
 
     await press(page, 'Сподели списъка');
-    await expect(page.getByLabel('Shared text')).toContainText(/Моят списък.*Парацетамол Софарма.*2 × 20\sтаблетки/);
+    await expect(page.getByLabel('Shared text')).toContainText(
+      /Моят списък.*Парацетамол Софарма.*2 × 20\sтаблетки/,
+    );
     await expect(page.getByLabel('Shared text')).toContainText(euro(oneStop));
 
     await press(page, 'Маршрут');
-    await expect(page.getByLabel('Maps app')).toContainText(`geo:${pharmacy.lat},${pharmacy.lng}`);
+    await expect(page.getByLabel('Maps app')).toContainText(
+      `geo:${pharmacy.lat},${pharmacy.lng}`,
+    );
 
     await cheapest.click();
     await expect(shown(page, 'list-cost')).toContainText(euro(oneStop));
     expect(sent.join()).not.toContain('42.69');
   });
 
-  test('a cheaper pack size and a cheaper alternative are offered, and swapped only on a tap', async ({ page, site }) => {
+  test('a cheaper pack size and a cheaper alternative are offered, and swapped only on a tap', async ({
+    page,
+    site,
+  }) => {
     for (const [query, size, price] of [
       [PARACETAMOL.query, 20, 300],
       [PARACETAMOL.query, 30, 500],
@@ -76,8 +110,12 @@ test.describe('with a position', () => {
     }
     await addToList(page, PARACETAMOL, 3);
     await openList(page);
-    await expect(shown(page, 'swap-size')).toContainText(/1 × 60\sтаблетки.*Спестявате 2,00/);
-    await expect(shown(page, 'swap-alternative')).toContainText(/Екофарм.*Спестявате 6,00.*Попитайте лекар или фармацевт/);
+    await expect(shown(page, 'swap-size')).toContainText(
+      /1 × 60\sтаблетки.*Спестявате 2,00/,
+    );
+    await expect(shown(page, 'swap-alternative')).toContainText(
+      /Екофарм.*Спестявате 6,00.*Попитайте лекар или фармацевт/,
+    );
     await expect(shown(page, 'cheapest-stop')).toContainText(euro(900));
 
     await press(shown(page, 'swap-size'), 'Замени в списъка');
@@ -86,12 +124,21 @@ test.describe('with a position', () => {
     await expect(shown(page, 'cheapest-stop')).toContainText(euro(900));
   });
 
-  test('doubts stay in the total, and the last comparison outlives the cache', async ({ page, site, context }) => {
+  test('doubts stay in the total, and the last comparison outlives the cache', async ({
+    page,
+    site,
+    context,
+  }) => {
     const { pack } = await findPack(site.api, ANALGIN.query, ANALGIN.size);
-    await changeOffers(site, pack, "price_minor = 222, stock = 'unknown', stocked_at = NULL, priced_at = now() - interval '50 hours'");
+    await changeOffers(
+      site,
+      pack,
+      "price_minor = 222, stock = 'unknown', stocked_at = NULL, priced_at = now() - interval '50 hours'",
+    );
     await addToList(page, ANALGIN);
     await openList(page);
-    const doubtfulTotal = /2,22.*Непотвърдена наличност.*Цената може да е променена/;
+    const doubtfulTotal =
+      /2,22.*Непотвърдена наличност.*Цената може да е променена/;
     await expect(shown(page, 'cheapest-stop')).toContainText(doubtfulTotal);
 
     await page.route('**/api/**', route => route.abort());
@@ -110,11 +157,18 @@ test.describe('with a position', () => {
   });
 });
 
-test('without a position, a list is compared in a town, and among open pharmacies', async ({ page, site }) => {
+test('without a position, a list is compared in a town, and among open pharmacies', async ({
+  page,
+  site,
+}) => {
   const isInPlovdiv = ({ pharmacy }) => pharmacy.ekatte === '56784';
   const all = await expectedFor(site, [[ANALGIN, 1]], isInPlovdiv);
   const night = inSofia(Date.now()).add(1, 'day').hour(2).valueOf();
-  const open = await expectedFor(site, [[ANALGIN, 1]], shop => isInPlovdiv(shop) && isOpen(shop.pharmacy, night));
+  const open = await expectedFor(
+    site,
+    [[ANALGIN, 1]],
+    shop => isInPlovdiv(shop) && isOpen(shop.pharmacy, night),
+  );
   expect(open.oneStop).toBeGreaterThan(all.oneStop);
   await page.clock.setSystemTime(night);
 

@@ -1,7 +1,13 @@
 import { metresToPharmacy } from '@neven/domain/distance';
 import { findPack, getJson } from '../support/catalogue.js';
 import { expect, IN_SOFIA, test } from './support/fixtures.js';
-import { ANALGIN, changeOffers, openLists, openPack, watchPack } from './support/lists.js';
+import {
+  ANALGIN,
+  changeOffers,
+  openLists,
+  openPack,
+  watchPack,
+} from './support/lists.js';
 import { openApp } from './support/openApp.js';
 import { euro, openTab, press, shown, shownText } from './support/steps.js';
 
@@ -11,7 +17,10 @@ const { latitude: lat, longitude: lng } = IN_SOFIA.geolocation;
 test.use(IN_SOFIA);
 test.beforeEach(({ page, site }) => openApp(page, site));
 
-test("a pack shows the state's maximum, the fund's range, and a chart with gaps", async ({ page, site }) => {
+test("a pack shows the state's maximum, the fund's range, and a chart with gaps", async ({
+  page,
+  site,
+}) => {
   const { pack } = await findPack(site.api, CONCOR.query, CONCOR.size);
   const { minMinor, maxMinor } = pack.reimbursement;
   await site.db.query(
@@ -24,43 +33,71 @@ test("a pack shows the state's maximum, the fund's range, and a chart with gaps"
 
   await press(page, 'За цената');
   await expect(shown(page, 'ceiling')).toContainText(euro(pack.ceilingMinor));
-  await expect(shown(page, 'ceiling')).toContainText(pack.ceilingDate.split('-').reverse().join('.'));
-  await expect(shown(page, 'fund')).toContainText(`${euro(minMinor)} – ${euro(maxMinor)}`);
-  await expect(shown(page, 'fund')).toContainText(/зависи от диагнозата.*рецепта по НЗОК и аптека с договор/);
-  await expect(page.getByRole('img', { name: /Най-ниска цена: от.*Обичайна цена/ })).toBeVisible();
+  await expect(shown(page, 'ceiling')).toContainText(
+    pack.ceilingDate.split('-').reverse().join('.'),
+  );
+  await expect(shown(page, 'fund')).toContainText(
+    `${euro(minMinor)} – ${euro(maxMinor)}`,
+  );
+  await expect(shown(page, 'fund')).toContainText(
+    /зависи от диагнозата.*рецепта по НЗОК и аптека с договор/,
+  );
+  await expect(
+    page.getByRole('img', { name: /Най-ниска цена: от.*Обичайна цена/ }),
+  ).toBeVisible();
   await expect(shownText(page, 'Линията прекъсва')).toBeVisible();
 });
 
-test('offers are filtered, and the nearest town is named when nothing is near', async ({ page, site }) => {
+test('offers are filtered, and the nearest town is named when nothing is near', async ({
+  page,
+  site,
+}) => {
   const { offers } = await findPack(site.api, ANALGIN.query, ANALGIN.size);
   const pharmacies = await getJson(site.api, '/pharmacies');
   const offersAt = accepts => {
     const ids = new Set(pharmacies.filter(accepts).map(({ id }) => id));
-    return offers.filter(({ pharmacyId, stock }) => ids.has(pharmacyId) && stock !== 'out');
+    return offers.filter(
+      ({ pharmacyId, stock }) => ids.has(pharmacyId) && stock !== 'out',
+    );
   };
-  const lowestOf = some => euro(Math.min(...some.map(({ priceMinor }) => priceMinor)));
+  const lowestOf = some =>
+    euro(Math.min(...some.map(({ priceMinor }) => priceMinor)));
 
   await openPack(page, ANALGIN);
   await press(page, 'Филтри');
   await page.getByRole('radio', { name: 'До 3 км' }).click();
-  await page.getByRole('dialog').getByRole('checkbox', { name: 'НЗОК' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('checkbox', { name: 'НЗОК' })
+    .click();
   await page.getByRole('button', { name: /Покажи \d+ аптеки/ }).click();
   await expect(shown(page, 'best-offer')).toContainText('с тези филтри');
   await expect(shown(page, 'best-offer')).toContainText(
-    lowestOf(offersAt(pharmacy => pharmacy.nhifContract && (metresToPharmacy({ lat, lng }, pharmacy) ?? Infinity) <= 3000)),
+    lowestOf(
+      offersAt(
+        pharmacy =>
+          pharmacy.nhifContract &&
+          (metresToPharmacy({ lat, lng }, pharmacy) ?? Infinity) <= 3000,
+      ),
+    ),
   );
   await press(page, 'Махни филтъра НЗОК');
 
   const inPlovdiv = offersAt(({ city }) => city === 'Пловдив');
   await page.route('**/offers', route =>
-    route.fulfill({ json: [...offersAt(({ city }) => city === 'Варна'), ...inPlovdiv] }),
+    route.fulfill({
+      json: [...offersAt(({ city }) => city === 'Варна'), ...inPlovdiv],
+    }),
   );
   await shownText(page, 'където се предлага, е Пловдив').click();
   await expect(shown(page, 'best-offer')).toContainText('Пловдив');
   await expect(shown(page, 'best-offer')).toContainText(lowestOf(inPlovdiv));
 });
 
-test('a watch tells of a lower price and of a return to stock when the app opens', async ({ page, site }) => {
+test('a watch tells of a lower price and of a return to stock when the app opens', async ({
+  page,
+  site,
+}) => {
   const { pack } = await findPack(site.api, ANALGIN.query, ANALGIN.size);
   const reopenWith = async assignments => {
     await changeOffers(site, pack, assignments);
@@ -70,7 +107,10 @@ test('a watch tells of a lower price and of a return to stock when the app opens
   await watchPack(page, ANALGIN);
 
   await reopenWith('price_minor = 170');
-  await press(page.getByRole('alert').filter({ hasText: 'поевтиня с 0,30' }), 'Отвори');
+  await press(
+    page.getByRole('alert').filter({ hasText: 'поевтиня с 0,30' }),
+    'Отвори',
+  );
   await expect(shown(page, 'watch')).toContainText(/от 1,70.*София/);
 
   await reopenWith("stock = 'out'");

@@ -6,6 +6,8 @@ export default {
   medicines: require('./medicines.json'),
   cabinet: require('./cabinet.json'),
   backup: require('./backup.json'),
+  prices: require('./prices.json'),
+  lists: require('./lists.json'),
   household: require('./household.json'),
   more: require('./more.json'),
   lab: require('./lab.json'),

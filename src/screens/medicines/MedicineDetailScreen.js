@@ -6,7 +6,7 @@ import { useAnswer } from '../../hooks/useAnswer';
 import { usePollingWhileShown } from '../../hooks/usePollingWhileShown';
 import MedicineOverview from './components/MedicineOverview';
 
-/** Route params: `productId`, and optionally the `packId` to show first. */
+/** Route params: `productId`, and optionally the `packId` and the `area` to show first. */
 const MedicineDetailScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
   const polling = usePollingWhileShown();
@@ -26,6 +26,7 @@ const MedicineDetailScreen = ({ route: { params } }) => {
       product={product.value}
       packs={packs.value}
       firstPackId={params.packId}
+      firstArea={params.area}
       answers={[product, packs]}
     />
   );

@@ -9,6 +9,7 @@ import ScreenFrame from '../../components/ScreenFrame';
 import { useProductSearch } from '../../hooks/useProductSearch';
 import { rememberSearch } from '../../redux/slices/recentSearchesSlice';
 import { space } from '../../styles/layout';
+import BasketButton from '../lists/components/BasketButton';
 import SearchResults from './components/SearchResults';
 import SearchStart from './components/SearchStart';
 
@@ -31,7 +32,7 @@ const MedicineSearchScreen = ({ navigation, route: { params } }) => {
   };
 
   return (
-    <ScreenFrame title={t('common.tabs.medicines')}>
+    <ScreenFrame title={t('common.tabs.medicines')} actions={<BasketButton />}>
       <View style={styles.controls}>
         <SearchField
           label={t('medicines.search.label')}

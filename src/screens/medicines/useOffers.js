@@ -1,8 +1,10 @@
 import { useEffect, useMemo } from 'react';
+import { isInArea, nearestTownWith } from '@neven/domain/basket/area';
 import {
   bestNearbyOffer,
   bestOffer,
   locateOffers,
+  NEARBY_METRES,
   nearestOffer,
   sortByDistance,
   sortByPrice,
@@ -11,11 +13,21 @@ import { useSelector } from 'react-redux';
 import { getOffers } from '../../api/medicines';
 import { useAnswer } from '../../hooks/useAnswer';
 import { usePharmacyDirectory } from '../../hooks/usePharmacyDirectory';
+import { usePharmacyFilter } from '../../hooks/usePharmacyFilter';
 import { usePollingWhileShown } from '../../hooks/usePollingWhileShown';
 import { selectPosition } from '../../redux/slices/locationSlice';
 
-/** A pack's offers in the order of `sort`, with the highlighted ones first. `rows` is null until they are known. */
-export const useOffers = (packId, sort) => {
+export const OFFER_FILTERS = ['openNow', 'nhifContract', 'greenRx'];
+
+export const countLimits = ({ area, filters }) =>
+  filters.length + (area ? 1 : 0);
+
+/**
+ * A pack's offers within a scope, in the order of `sort`, with the highlighted ones first. `rows` is null
+ * until they are known. `located` are all of them, and `nearestTown` is set when none is near.
+ */
+export const useOffers = (packId, sort, { area, filters }) => {
+  const passes = usePharmacyFilter(filters);
   const position = useSelector(selectPosition);
   const answer = useAnswer(getOffers, packId, {
     skip: !packId,
@@ -40,27 +52,36 @@ export const useOffers = (packId, sort) => {
     }
   }, [unknownPharmacyId, refreshDirectory]);
 
-  const highlights = useMemo(
-    () =>
-      located && {
-        best: bestOffer(located),
-        bestNearby: bestNearbyOffer(located),
-        nearest: nearestOffer(located),
-      },
-    [located],
-  );
-
-  const rows = useMemo(() => {
+  const shown = useMemo(() => {
     if (!located) {
-      return null;
+      return { rows: null };
     }
-    const { best, bestNearby, nearest } = highlights;
-    return sort === 'distance'
-      ? sortByDistance(located, position)
-      : [
-          ...new Set([best, bestNearby, nearest, ...sortByPrice(located)]),
-        ].filter(Boolean);
-  }, [located, highlights, sort, position]);
+    const passing = located.filter(({ pharmacy }) => passes(pharmacy));
+    const inScope = passing.filter(offer => isInArea(offer, area));
+    const highlights = {
+      best: bestOffer(inScope),
+      bestNearby: bestNearbyOffer(inScope),
+      nearest: nearestOffer(inScope),
+    };
+    const isNoneNear =
+      position && !(area ? highlights.best : highlights.bestNearby);
+    const nearestTown = isNoneNear && nearestTownWith(passing, position);
+    return {
+      highlights,
+      // Unplaced shops of the user's own town are among the rows, unless a distance hides them.
+      nearestTown:
+        area || nearestTown?.metres > NEARBY_METRES ? nearestTown : null,
+      rows:
+        sort === 'distance'
+          ? sortByDistance(inScope, position)
+          : [
+              ...new Set([
+                ...Object.values(highlights),
+                ...sortByPrice(inScope),
+              ]),
+            ].filter(Boolean),
+    };
+  }, [located, passes, area, sort, position]);
 
-  return { answer, directory, rows, highlights };
+  return { answer, directory, located, ...shown };
 };

@@ -2,6 +2,7 @@ import * as basics from './basics';
 import * as cabinet from './cabinet';
 import * as household from './household';
 import * as lab from './lab';
+import * as lists from './lists';
 import * as newsletter from './newsletter';
 
 /** Every stored collection. The store, backup and deletion all work from this list. */
@@ -10,5 +11,6 @@ export const COLLECTIONS = [
   cabinet,
   household,
   lab,
+  lists,
   newsletter,
 ].flatMap(Object.values);

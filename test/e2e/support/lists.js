@@ -2,8 +2,16 @@ import { announceChange } from '../../../server/database/changes.js';
 import { expect } from './fixtures.js';
 import { openMedicine, openTab, press, shown } from './steps.js';
 
-export const ANALGIN = { query: 'analgin 500 tablets', title: 'таблетки', size: 20 };
-export const PARACETAMOL = { query: 'paracetamol sopharma', title: 'Софарма', size: 20 };
+export const ANALGIN = {
+  query: 'analgin 500 tablets',
+  title: 'таблетки',
+  size: 20,
+};
+export const PARACETAMOL = {
+  query: 'paracetamol sopharma',
+  title: 'Софарма',
+  size: 20,
+};
 export const NUROFEN = { query: 'nurofen forte', title: 'Форте', size: 12 };
 
 export const openPack = async (page, { query, title, size }) => {
@@ -37,7 +45,9 @@ export const openList = async (page, name = 'Моят списък') => {
 export const watchPack = async (page, medicine) => {
   await openPack(page, medicine);
   await press(page, 'Следи цената');
-  await expect(page.getByRole('dialog')).toContainText('Проверяваме, когато отворите Невен');
+  await expect(page.getByRole('dialog')).toContainText(
+    'Проверяваме, когато отворите Невен',
+  );
   await press(page, 'Започни да следиш');
   await expect(page.getByRole('dialog')).toBeHidden();
   await press(page, 'Назад');
@@ -55,14 +65,21 @@ export const changeOffers = async ({ db }, pack, assignments) => {
 /** Gives a bare app somewhere to show what a phone would show outside it. */
 export const showPanels = page =>
   page.evaluate(() =>
-    document.body.append(Object.assign(document.createElement('div'), { id: 'panels', hidden: true })),
+    document.body.append(
+      Object.assign(document.createElement('div'), {
+        id: 'panels',
+        hidden: true,
+      }),
+    ),
   );
 
 /** Drops the cached answers, as a full cache would. The browser's key-value store is in IndexedDB. */
 export const evictCache = page =>
   page.evaluate(async () => {
     const settled = request =>
-      new Promise(resolve => request.addEventListener('success', () => resolve(request.result)));
+      new Promise(resolve =>
+        request.addEventListener('success', () => resolve(request.result)),
+      );
     const database = await settled(indexedDB.open('neven'));
     const [name] = database.objectStoreNames;
     const store = database.transaction(name, 'readwrite').objectStore(name);

@@ -22,9 +22,7 @@ export const useComparison = (list, filters) => {
         ? solveBasket(prices.items, {
             pharmaciesById: prices.pharmaciesById,
             position,
-            accepts: shop =>
-              isInArea(shop, area) &&
-              passes(shop.pharmacy),
+            accepts: shop => isInArea(shop, area) && passes(shop.pharmacy),
           })
         : null,
     [prices, needsPlace, position, area, passes],

@@ -2,55 +2,68 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../../components/Badge';
-import Glyph from '../../../components/icons/Glyph';
 import Sheet from '../../../components/modals/Sheet';
 import Touchable from '../../../components/Touchable';
 import Typography from '../../../components/Typography';
 import { useFormat } from '../../../hooks/useFormat';
-import { colors } from '../../../styles/colors';
 import { layout, space, TOUCH_SIZE } from '../../../styles/layout';
+import Highlight from './Highlight';
 import LeafletSummary from './LeafletSummary';
+import PriceFacts from './PriceFacts';
 
-const MedicineHeading = ({ product, pack }) => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [isLeafletOpen, setIsLeafletOpen] = useState(false);
-  const { rxRequired } = pack ?? product;
-  const supply = t(rxRequired ? 'medicines.rx' : 'medicines.otc');
-
+const SheetLink = ({ icon, title, children }) => {
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Touchable onPress={() => setIsLeafletOpen(true)} style={styles.heading}>
-        <Typography kind="detail" numberOfLines={3}>
-          {[format.substance(product), format.formAndStrength(product)]
-            .filter(Boolean)
-            .join(' · ')}
-        </Typography>
-        <View style={styles.line}>
-          <View style={styles.link}>
-            <Glyph name="text-box-outline" size={18} color={colors.brandText} />
-            <Typography kind="label" color={colors.brandText}>
-              {t('medicines.leaflet.title')}
-            </Typography>
-          </View>
-          <Badge tone={rxRequired ? 'caution' : 'neutral'} title={supply} />
-        </View>
+      <Touchable onPress={() => setIsOpen(true)} style={styles.link}>
+        <Highlight icon={icon} title={title} />
       </Touchable>
-      <Sheet
-        isOpen={isLeafletOpen}
-        title={t('medicines.leaflet.title')}
-        onClose={() => setIsLeafletOpen(false)}
-      >
-        <LeafletSummary product={product} supply={supply} />
+      <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
+        {children}
       </Sheet>
     </>
   );
 };
 
+const MedicineHeading = ({ product, pack }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { rxRequired } = pack ?? product;
+  const supply = t(rxRequired ? 'medicines.rx' : 'medicines.otc');
+
+  return (
+    <View>
+      <View style={layout.row}>
+        <Typography kind="detail" numberOfLines={3} style={layout.fill}>
+          {[format.substance(product), format.formAndStrength(product)]
+            .filter(Boolean)
+            .join(' · ')}
+        </Typography>
+        <Badge tone={rxRequired ? 'caution' : 'neutral'} title={supply} />
+      </View>
+      <View style={styles.links}>
+        <SheetLink icon="text-box-outline" title={t('medicines.leaflet.title')}>
+          <LeafletSummary product={product} supply={supply} />
+        </SheetLink>
+        {pack && (
+          <SheetLink icon="chart-line" title={t('prices.title')}>
+            <PriceFacts pack={pack} />
+          </SheetLink>
+        )}
+      </View>
+    </View>
+  );
+};
+
 const styles = StyleSheet.create({
-  heading: { gap: space.xs, minHeight: TOUCH_SIZE },
-  line: { ...layout.wrap, justifyContent: 'space-between' },
-  link: { ...layout.row, gap: space.xs },
+  // The links' own height already leaves room below them.
+  links: {
+    ...layout.wrap,
+    rowGap: 0,
+    justifyContent: 'space-between',
+    marginBottom: -space.s,
+  },
+  link: { minHeight: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
 });
 
 export default MedicineHeading;

@@ -17,12 +17,18 @@ import { selectPosition } from '../../../redux/slices/locationSlice';
 import { layout, space } from '../../../styles/layout';
 import AddToCabinetButton from '../../cabinet/components/AddToCabinetButton';
 import AtHomeNotice from '../../cabinet/components/AtHomeNotice';
-import { useOffers } from '../useOffers';
+import AddToListButton from '../../lists/components/AddToListButton';
+import WatchButton from '../../lists/watches/WatchButton';
+import { countLimits, useOffers } from '../useOffers';
 import Alternatives from './Alternatives';
 import MedicineHeading from './MedicineHeading';
 import MissingNotice from './MissingNotice';
+import NearestTown from './NearestTown';
 import OfferCard from './OfferCard';
+import { ActiveFilters, OfferFilterButton } from './OfferFilters';
 import PackPicker from './PackPicker';
+
+const EVERYWHERE = { area: null, filters: [] };
 
 const mostWidelySold = packs =>
   packs.reduce(
@@ -30,7 +36,13 @@ const mostWidelySold = packs =>
     packs[0],
   );
 
-const MedicineOverview = ({ product, packs, firstPackId, answers }) => {
+const MedicineOverview = ({
+  product,
+  packs,
+  firstPackId,
+  firstArea = null,
+  answers,
+}) => {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -40,14 +52,15 @@ const MedicineOverview = ({ product, packs, firstPackId, answers }) => {
     () => firstPackId ?? mostWidelySold(packs)?.id,
   );
   const [chosenTab, setChosenTab] = useState('price');
+  const [scope, setScope] = useState({ ...EVERYWHERE, area: firstArea });
 
   const pack = packs.find(({ id }) => id === packId) ?? mostWidelySold(packs);
   const tabKeys = position
     ? ['price', 'distance', 'alternatives']
     : ['price', 'alternatives'];
   const tab = tabKeys.includes(chosenTab) ? chosenTab : 'price';
-  const offers = useOffers(pack?.id, tab);
-  const isMissing = !product.inCatalogue && !offers.rows?.length;
+  const offers = useOffers(pack?.id, tab, scope);
+  const isMissing = !product.inCatalogue && !offers.located?.length;
   const rows = tab === 'alternatives' ? [] : (offers.rows ?? []);
   const openProduct = ({ id, cheapestPack }) =>
     navigation.push('MedicineDetail', {
@@ -71,6 +84,17 @@ const MedicineOverview = ({ product, packs, firstPackId, answers }) => {
           onSelect={setChosenTab}
         />
       )}
+      {!isMissing && tab !== 'alternatives' && (
+        <>
+          <ActiveFilters scope={scope} onChange={setScope} />
+          {offers.nearestTown && (
+            <NearestTown
+              {...offers.nearestTown}
+              onChoose={area => setScope({ ...scope, area })}
+            />
+          )}
+        </>
+      )}
       {rows.length > 0 && <LocationBanner tone="neutral" />}
     </View>
   );
@@ -81,6 +105,18 @@ const MedicineOverview = ({ product, packs, firstPackId, answers }) => {
     }
     if (tab === 'alternatives') {
       return <Alternatives product={product} onOpen={openProduct} />;
+    }
+    if (offers.located?.length > 0) {
+      return (
+        <EmptyState
+          icon="filter-off-outline"
+          title={t('pharmacies.filters.none')}
+          action={{
+            title: t('pharmacies.filters.clear'),
+            onPress: () => setScope(EVERYWHERE),
+          }}
+        />
+      );
     }
     return offers.rows ? (
       <EmptyState
@@ -96,9 +132,34 @@ const MedicineOverview = ({ product, packs, firstPackId, answers }) => {
   return (
     <ScreenFrame
       title={format.productName(product)}
+      actions={
+        <>
+          {pack && (
+            <WatchButton
+              product={product}
+              pack={pack}
+              offers={offers.located}
+            />
+          )}
+          {!isMissing && (
+            <OfferFilterButton
+              scope={scope}
+              offerCount={offers.rows?.length}
+              onChange={setScope}
+            />
+          )}
+        </>
+      }
       footer={
         <>
           <View style={layout.row}>
+            {pack && (
+              <AddToListButton
+                productId={product.id}
+                packId={pack.id}
+                style={layout.fill}
+              />
+            )}
             <AddToCabinetButton
               product={product}
               pack={pack}
@@ -117,6 +178,7 @@ const MedicineOverview = ({ product, packs, firstPackId, answers }) => {
             offer={item}
             pack={pack}
             highlights={offers.highlights}
+            isFiltered={countLimits(scope) > 0}
             now={now}
           />
         )}

@@ -10,7 +10,10 @@ const NearestTown = ({ town, metres, priceMinor, onChoose }) => {
     <Banner
       icon="map-marker-distance"
       title={t('prices.filters.nearestTown', { town: town.name })}
-      text={t('prices.filters.nearestTownText', { kilometres: Math.max(1, Math.round(metres / 1000)), price: format.money(priceMinor) })}
+      text={t('prices.filters.nearestTownText', {
+        kilometres: Math.max(1, Math.round(metres / 1000)),
+        price: format.money(priceMinor),
+      })}
       onPress={() => onChoose(town)}
     />
   );
