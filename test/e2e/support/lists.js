@@ -4,15 +4,19 @@ import { openMedicine, openTab, press, shown } from './steps.js';
 
 export const ANALGIN = {
   query: 'analgin 500 tablets',
-  title: 'таблетки',
+  title: /Аналгин.*таблетки/,
   size: 20,
 };
 export const PARACETAMOL = {
   query: 'paracetamol sopharma',
-  title: 'Софарма',
+  title: 'Парацетамол Софарма',
   size: 20,
 };
-export const NUROFEN = { query: 'nurofen forte', title: 'Форте', size: 12 };
+export const NUROFEN = {
+  query: 'nurofen forte',
+  title: 'Нурофен Форте',
+  size: 12,
+};
 
 export const openPack = async (page, { query, title, size }) => {
   await openMedicine(page, query, title);
