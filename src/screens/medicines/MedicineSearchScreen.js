@@ -19,7 +19,11 @@ const MedicineSearchScreen = ({ navigation, route: { params } }) => {
   const dispatch = useDispatch();
   const [text, setText] = useState(params?.query ?? '');
   const [isOtcOnly, setIsOtcOnly] = useState(Boolean(params?.otc));
-  const search = useProductSearch(text, { isOtcOnly, link: params });
+  const search = useProductSearch(text, {
+    isOtcOnly,
+    link: params,
+    isCounted: true,
+  });
 
   // A search that can't be remembered is not worth a message.
   const remember = () =>
