@@ -41,7 +41,7 @@ describe.each([
     ['бул. Витоша 48', 'бул. Витоша 48, София, България'],
     ['ул. София 1', 'ул. София 1, София, България'],
     ['ГР.СОФИЯ ул. Рила 2', 'ГР.СОФИЯ ул. Рила 2, България'],
-    ['', 'София, България'],
+    ['', 'Аптека Липа, София, България'],
   ])('an unplaced shop at "%s" goes by its address', (address, destination) => {
     navigateTo(pharmacyRecord({ approximate: true, address }));
     expect(lastLink()).toBe(byAddress + encodeURIComponent(destination));

@@ -25,11 +25,13 @@ export const dialLink = phone => `tel:${phone.replace(/[^+\d]/g, '')}`;
 // Brackets end a label in a geo: link, and encodeURIComponent leaves them alone.
 const encode = text => encodeURIComponent(text.replace(/[()]/g, ''));
 
-/** For the maps app of `ios` or `android`. A shop known only by its settlement goes by its address. */
+/** For the maps app of `ios` or `android`. A shop known only by its settlement goes by its address, or else its name. */
 export const mapsLink = (pharmacy, platform) => {
   const { lat, lng, name, approximate } = pharmacy;
   const place = approximate
-    ? encode(`${fullAddress(pharmacy)}, България`)
+    ? encode(
+        `${fullAddress({ ...pharmacy, address: pharmacy.address || name })}, България`,
+      )
     : `${lat},${lng}`;
   if (platform === 'ios') {
     return `https://maps.apple.com/?daddr=${place}`;
