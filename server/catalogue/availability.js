@@ -119,7 +119,11 @@ export const watchAvailability = async (app, db, oldestServed) => {
       share.forEach(({ oldest }, id) => oldest < cutOff && stalePacks.add(id));
     }
     if (expiring.length > 0) {
-      await mirror.refresh();
+      // A request waits for expired offers to go, but not for a long reload or a lost database.
+      const refreshed = mirror.refresh().catch(() => {});
+      if (!sellers.some(({ isStale }) => isStale)) {
+        await refreshed;
+      }
     }
     return byId;
   };

@@ -8,7 +8,6 @@ const CACHE_BYTES = 192 * 1024 * 1024;
 
 const loadAnswer = async (db, packId, oldestServed) => {
   const { rows } = await db.query({
-    name: 'pack-offers',
     // One JSON value is parsed far sooner than thousands of rows.
     text: `SELECT json_agg(pharmacy_id) AS pharmacies, json_agg(price_minor) AS prices, json_agg(stock) AS stocks,
                   json_agg((date_part('epoch', updated_at) * 1000)::bigint) AS times

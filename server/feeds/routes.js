@@ -15,6 +15,8 @@ import {
   shopsQuery,
 } from './schemas.js';
 
+const CHANGES_AT_ONCE = 5;
+
 const describe = (summary, schema) => ({
   schema: {
     tags: ['Feed'],
@@ -140,7 +142,8 @@ const changeRoutes = async (app, { db }) => {
     app.getDefaultJsonParser('error', 'error'),
   );
 
-  // A company's changes wait for its import. In line here, they hold one connection between them.
+  // Changes may have to wait for an import. They do so here, and leave the pool to readers.
+  const withConnection = pLimit(CHANGES_AT_ONCE);
   const lines = new Map();
   const lineOf = ({ eik }) =>
     lines.get(eik) ?? lines.set(eik, pLimit(1)).get(eik);
@@ -153,10 +156,10 @@ const changeRoutes = async (app, { db }) => {
     }),
     async (request, reply) => {
       const company = companyOf(request);
-      const report = await lineOf(company)(applyChanges, db, request.body, {
-        company,
-        isDryRun: request.query.dryRun,
-      });
+      const options = { company, isDryRun: request.query.dryRun };
+      const report = await lineOf(company)(() =>
+        withConnection(() => applyChanges(db, request.body, options)),
+      );
       return sendReport(reply, report);
     },
   );

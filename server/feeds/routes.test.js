@@ -71,6 +71,7 @@ test('the feed routes', async t => {
         unmatched: 1,
         shops: 1,
         withdrawn: 0,
+        held: 1,
         rejected: 2,
       });
       assert.deepEqual(answer.rejected, [

@@ -85,7 +85,12 @@ const takeFile = async (client, read, report) => {
     };
   }
   await publishFile(client, file, { current, held });
-  return { ...outcome, heldPrices: await listHeldPrices(client, listings) };
+  const heldPrices = await listHeldPrices(client, listings);
+  return {
+    ...outcome,
+    counts: { ...outcome.counts, held: heldPrices.length },
+    heldPrices,
+  };
 };
 
 /**

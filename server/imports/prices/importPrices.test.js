@@ -57,6 +57,7 @@ test('a price file', async t => {
         matched: 1,
         shops: 1,
         withdrawn: 0,
+        held: 0,
       });
       assert.deepEqual(rejected, [
         { line: 4, cause: '"x" is not a category number' },

@@ -97,9 +97,13 @@ export const readShop = (fields, settlementCodes) => {
   return { ekatte, label: readText(fields.shop, 'shop') };
 };
 
+/** A spreadsheet may have written it as a number, with thousands marks or `.0`. */
+const readIdentifier = (text, what) =>
+  text && readText(text, what).replace(/[.,]0{1,2}$|[ .,](?=\d{3}\b)/g, '');
+
 export const readProduct = ({ name, code, barcode, nationalNumber }) => ({
   name: readText(name, 'product name'),
   code: code && readText(code, 'product code'),
-  barcode: barcode && readText(barcode, 'barcode'),
-  nationalNumber: nationalNumber && readText(nationalNumber, 'national number'),
+  barcode: readIdentifier(barcode, 'barcode'),
+  nationalNumber: readIdentifier(nationalNumber, 'national number'),
 });

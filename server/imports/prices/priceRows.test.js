@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { companyOfFile, readPrice, readStock } from './priceRows.js';
+import {
+  companyOfFile,
+  readPrice,
+  readProduct,
+  readStock,
+} from './priceRows.js';
 
 test("a file's name gives its brand and company", () => {
   for (const name of [
@@ -21,6 +26,15 @@ test('a promotion counts only above zero and below the price', () => {
   );
   for (const price of ['', '0', '-1', '2 лв']) {
     assert.throws(() => readPrice({ price, promotion: '1' }), /not a price/);
+  }
+});
+
+test('a national number survives being formatted as a number', () => {
+  for (const text of ['15000', '15 000', '15.000', '15,000.00', '15000.0']) {
+    assert.equal(
+      readProduct({ name: 'а', nationalNumber: text }).nationalNumber,
+      '15000',
+    );
   }
 });
 

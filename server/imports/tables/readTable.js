@@ -12,7 +12,7 @@ import {
 import { readSheets } from './workbook.js';
 import { startsAsZip } from './zip.js';
 
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1251'];
+const UNICODE = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const MOST_LINES = 12_000_000;
 
@@ -45,15 +45,9 @@ const textOf = async function* (file, encoding) {
 };
 
 const csvBatches = async function* (file, head, columns) {
-  const encoding = chardet
-    .analyse(head)
-    .find(({ name }) => ENCODINGS.includes(name))?.name;
-  if (!encoding) {
-    throw new Refusal(
-      'unreadable_file',
-      'This is neither an XLSX workbook nor text in UTF-8 or Windows-1251.',
-    );
-  }
+  const encoding =
+    chardet.analyse(head).find(({ name }) => UNICODE.includes(name))?.name ??
+    'windows-1251';
   const header = findCsvHeader(new TextDecoder(encoding).decode(head), columns);
   requireColumns(header);
 

@@ -115,7 +115,7 @@ test('a shifted, binary or cut row has a fault', async () => {
 
 test('a title, another order of columns and any usual encoding change nothing', async () => {
   const table = [
-    ['Цени на аптеките'],
+    ['Prices of the medicines in all of our pharmacies. '.repeat(9)],
     [],
     ['ЦЕНА', ' име ', 'Обект'],
     [2.5, 'Аналгин', 'Липа'],
