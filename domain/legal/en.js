@@ -40,7 +40,7 @@ const privacy = {
   ],
   'What stays on your phone': [
     'Your cabinet and its reminders, household members, lab reports with their pages and sheets, shopping lists, price watches, recent searches and settings. We keep no copy. A backup file goes only where you send it.',
-    'To price a list or check a watch, the app asks our server for the offers of those packs. To recognise a scanned pack, it sends the product code, without the serial number or a picture. These requests carry no identifier and are not recorded.',
+    'To price a list or check a watch, the app asks our server for the offers of those packs. To suggest a medicine for the cabinet, it sends the name as you type it. To recognise a scanned pack, it sends the product code, without the serial number or a picture. These requests carry no identifier and are not recorded.',
   ],
   Location: [
     'With your permission, the phone uses your position to work out distances. It is neither stored nor sent to us. Our server gets only a map area rounded to a coarse grid, and does not record it.',

@@ -35,6 +35,10 @@ const searchQuery = z.object({
     .regex(/^[A-Z]\w{0,6}(,[A-Z]\w{0,6}){0,9}$/)
     .optional()
     .describe('Only these ATC groups, such as R02,A01AD'),
+  counted: z
+    .stringbool()
+    .default(true)
+    .describe('False keeps the term out of the daily counts'),
   limit: z.coerce.number().int().min(1).max(100).default(30),
 });
 
@@ -80,7 +84,7 @@ export const catalogueRoutes = async (app, { db, clock, env }) => {
         response: productList,
       },
     },
-    async ({ query: { q, otc, atc, limit } }, reply) => {
+    async ({ query: { q, otc, atc, counted, limit } }, reply) => {
       const byId = await currentAvailability();
       const reachOf = ({ id }) =>
         byId.has(id) ? byId.get(id).pharmacyCount + 1 : 0;
@@ -92,8 +96,10 @@ export const catalogueRoutes = async (app, { db, clock, env }) => {
           !(otc && rxRequired) &&
           (!groups || groups.some(group => atcCode?.startsWith(group))),
       });
-      // What a filter hid is not missing from the catalogue.
-      app.searchCounts.count(q, products.length === 0 && !otc && !atc);
+      if (counted) {
+        // What a filter hid is not missing from the catalogue.
+        app.searchCounts.count(q, products.length === 0 && !otc && !atc);
+      }
       return sendSmallJson(
         reply,
         products.map(product => productRecord(product, byId)),

@@ -33,6 +33,7 @@ test('unlinked data', async t => {
           'вълшебна  пръчица',
           'вълшебна\0пръчица',
           'конкор&otc=true',
+          'хапчетата на баба&counted=false',
           'maria@example.com',
           '0888 123 456',
           'егн 7523169263',
