@@ -127,13 +127,12 @@ const styles = StyleSheet.create({
     ...layout.wrap,
     gap: 0,
     justifyContent: 'space-between',
-    paddingVertical: space.xs / 2,
-    paddingLeft: space.xs,
-    paddingRight: space.m,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.m,
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
-  stepper: { ...layout.row, gap: 0 },
+  stepper: { ...layout.row, gap: 0, marginLeft: -space.s },
 });
 
 export default ItemCard;
