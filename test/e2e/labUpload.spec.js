@@ -1,10 +1,11 @@
 import sharp from 'sharp';
-import { reportPdf } from '../lab/reportPdf.js';
+import { reportPdf, reportPhoto } from '../lab/reportPdf.js';
 import { expect, test } from './support/fixtures.js';
 import {
   bloodTest,
   button,
   chooseFiles,
+  haemoglobinRow,
   openLab,
   OTHER_ROWS,
   pressAnalyse,
@@ -97,6 +98,43 @@ test('photos are shrunk, limited to five, reordered, retaken and removed', async
   await chooseFiles(page, /^Снимай$/, await imageOf(700));
   await expectWidths([502, 2000, 700, 504]);
   await expectFileCount(page, 4);
+});
+
+test('a photo is read after consent, and deleting the report deletes it', async ({
+  page,
+}) => {
+  const uploads = [];
+  page.on(
+    'request',
+    request => request.url().includes('/lab/') && uploads.push(request),
+  );
+  await page.getByRole('button', { name: 'Камера' }).click();
+  await chooseFiles(
+    page,
+    /^Снимай$/,
+    await reportPhoto({ rows: [haemoglobinRow('135'), ...OTHER_ROWS] }),
+  );
+
+  await press(page, 'Анализирай');
+  await expect(page.getByRole('dialog')).toContainText(
+    'Не пазим нито страниците, нито резултатите',
+  );
+  await press(page, 'Отказ');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await Promise.all([
+    page.getByText('Разчитаме резултатите').waitFor(),
+    pressAnalyse(page),
+  ]);
+  await waitForReport(page);
+  expect(uploads).toHaveLength(1);
+  await expect(
+    shown(page, 'marker').filter({ hasText: 'Хемоглобин' }),
+  ).toContainText('135 g/L');
+
+  await press(page, 'Изтрий изследването');
+  await press(page, 'Изтрий');
+  await expect(shownText(page, 'Още няма изследвания')).toBeVisible();
+  await expectFileCount(page, 0);
 });
 
 test('cancelling, a killed app and a server fault all keep the pages, and withdrawn consent is asked for again', async ({

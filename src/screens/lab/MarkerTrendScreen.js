@@ -43,7 +43,7 @@ const MarkerTrendScreen = ({
   return (
     <ScreenFrame
       scrolls
-      title={joined(text.name(latest), memberId && nameOf(memberId))}
+      title={joined(memberId && nameOf(memberId), text.name(latest))}
       footer={
         <SheetFooter
           report={records.find(({ id }) => id === latest.reportId)}
