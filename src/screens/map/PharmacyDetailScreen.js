@@ -11,6 +11,7 @@ import ScreenFrame from '../../components/ScreenFrame';
 import SectionTitle from '../../components/SectionTitle';
 import { useFormat } from '../../hooks/useFormat';
 import { usePharmacyDirectory } from '../../hooks/usePharmacyDirectory';
+import ListCost from '../lists/components/ListCost';
 import PharmacyFacts from './components/PharmacyFacts';
 import PharmacyHeading from './components/PharmacyHeading';
 import WeekHours from './components/WeekHours';
@@ -54,6 +55,7 @@ const PharmacyDetailScreen = ({ route: { params } }) => {
           text={t('pharmacies.detail.approximateText')}
         />
       )}
+      <ListCost pharmacy={pharmacy} />
       <SectionTitle>{t('pharmacies.detail.hours')}</SectionTitle>
       <WeekHours pharmacy={pharmacy} />
       <SectionTitle>{t('pharmacies.detail.about')}</SectionTitle>
