@@ -1,4 +1,5 @@
 import { byPrice, isObtainable } from '../offers.js';
+import { CONTAINER_UNITS } from '../records/catalogue.js';
 import { LACKING } from './bestPair.js';
 import { findItem, MOST_PACKS } from './lists.js';
 
@@ -6,22 +7,12 @@ const SWAP_KINDS = ['size', 'alternative'];
 const MOST_OF_A_KIND = 2;
 const MOST_PRICED = 12;
 
-// Two of these hold the same only if the register says what each holds.
-const CONTAINERS = [
-  'ampoule',
-  'syringe',
-  'pen',
-  'vial',
-  'bottle',
-  'tube',
-  'piece',
-];
-
+// Two containers hold the same only if the register says what each holds.
 const hasSameUnits = (a, b) =>
   a.unit === b.unit &&
   a.content?.unit === b.content?.unit &&
   a.content?.amount === b.content?.amount &&
-  (a.content !== null || !CONTAINERS.includes(a.unit));
+  (a.content !== null || !CONTAINER_UNITS.includes(a.unit));
 
 /** How many of `other` hold exactly as much as an item, or null if no whole number does. */
 const packsForSameAmount = ({ pack, quantity }, other) => {

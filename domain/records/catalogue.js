@@ -2,6 +2,15 @@ import { z } from 'zod';
 
 export const STOCK_LEVELS = ['in_stock', 'low', 'out', 'unknown'];
 export const MEASURED_UNITS = ['ml', 'g', 'dose'];
+export const CONTAINER_UNITS = [
+  'ampoule',
+  'syringe',
+  'pen',
+  'vial',
+  'bottle',
+  'tube',
+  'piece',
+];
 export const COUNTED_UNITS = [
   'tablet',
   'capsule',
@@ -10,13 +19,7 @@ export const COUNTED_UNITS = [
   'suppository',
   'pessary',
   'patch',
-  'ampoule',
-  'syringe',
-  'pen',
-  'vial',
-  'bottle',
-  'tube',
-  'piece',
+...CONTAINER_UNITS,
 ];
 
 const cents = z.int().nonnegative();

@@ -7,7 +7,7 @@ import { layout, radius, space, TOUCH_SIZE } from '../styles/layout';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
-const ABOVE_TAB_BAR_AND_FOOTER = 140;
+const ABOVE_TAB_BAR_AND_FOOTER = 180;
 
 /** `action` is `{title, onPress}`. */
 export const showToast = (text, { action, isError = false } = {}) => {

@@ -7,6 +7,8 @@ import {
   reminderTimes,
 } from './support/cabinet.js';
 import { expect, test } from './support/fixtures.js';
+import { addToList, ANALGIN, openLists, watchPack } from './support/lists.js';
+import { openApp, passOnboarding } from './support/openApp.js';
 import { openTab, press, shown, shownText } from './support/steps.js';
 
 const openFromMore = async (page, name) => {
@@ -75,4 +77,31 @@ test("a backup carries the household's cabinet to a new phone, where reminders s
   await next.getByRole('button', { name: 'Известията са изключени' }).click();
   await expect.poll(() => reminderTimes(next)).toHaveLength(2);
   await next.close();
+});
+
+test('lists and watches go with "Delete all my data", and a backup brings them back', async ({ page, site }) => {
+  await openApp(page, site);
+  await addToList(page, ANALGIN);
+  await watchPack(page, ANALGIN);
+  await openFromMore(page, 'Резервно копие');
+  const saving = page.waitForEvent('download');
+  await press(page, 'Запази във файл');
+  const path = await (await saving).path();
+
+  await page.reload();
+  await openFromMore(page, 'Изтрий всичките ми данни');
+  await press(page, 'Изтрий всичко');
+  await passOnboarding(page);
+  await openLists(page);
+  await expect(shownText(page, 'Още нямате списък')).toBeVisible();
+  await openTab(page, 'Следени цени');
+  await expect(shownText(page, 'Не следите нито една цена')).toBeVisible();
+
+  await openFromMore(page, 'Възстановяване от копие');
+  await chooseFile(page, path);
+  await press(page, 'Възстанови');
+  await openTab(page, 'Лекарства');
+  await expect(shown(page, 'watch')).toHaveText([/Аналгин/]);
+  await openTab(page, 'Списъци');
+  await expect(shown(page, 'list')).toHaveText([/Моят списък.*Аналгин/]);
 });

@@ -7,7 +7,7 @@ import {
   reminderTimes,
 } from './support/cabinet.js';
 import { expect, test } from './support/fixtures.js';
-import { openMedicine, press, shown, shownText } from './support/steps.js';
+import { openMedicine, press, shown, shownText, showPanels } from './support/steps.js';
 
 const SYRUP = { label: 'Сироп от бъз', expiry: '01.2027', lead: '7 дни' };
 
@@ -112,15 +112,7 @@ test('a shared reminder opens the list of its items', async ({ page }) => {
     '2027-03-31T06:00:00.000Z',
   ]);
 
-  // Without the phone's frame, the page has no place for the stand-ins' panels.
-  await page.evaluate(() =>
-    document.body.append(
-      Object.assign(document.createElement('aside'), {
-        id: 'panels',
-        hidden: true,
-      }),
-    ),
-  );
+  await showPanels(page);
   await page.clock.fastForward('00:31');
   await page.getByText('Проверете срока на 2 лекарства').dispatchEvent('click');
   await expect(shown(page, 'cabinet-item')).toHaveText([/Второ/, /Първо/]);

@@ -8,13 +8,13 @@ import { sliceOf } from '../collectionSlice';
 
 const slice = sliceOf(watches);
 
-const save = watch =>
-  slice.save({ ...watch, updatedAt: new Date().toISOString() });
+const save = (watch, checkedAt) =>
+  slice.save({ ...watch, updatedAt: new Date(checkedAt).toISOString() });
 
 /** Starts from the located `offers` that the user is looking at. */
-export const startWatch = ({ product, pack, town, offers }) => {
+export const startWatch = ({ product, pack, town, offers }, checkedAt) => {
   const seen = sightingOf(offers, town);
-  return save({ id: pack.id, product, pack, town, seen, latest: seen });
+  return save({ id: pack.id, product, pack, town, seen, latest: seen }, checkedAt);
 };
 
 export const markSeen = watch => slice.save({ ...watch, seen: watch.latest });
@@ -23,7 +23,7 @@ export const markSeen = watch => slice.save({ ...watch, seen: watch.latest });
 export const checkWatch = (id, offers) => async (dispatch, getState) => {
   const before = slice.selectById(getState(), id);
   const [after] = await dispatch(
-    save(afterCheck(before, sightingOf(offers, before.town))),
+    save(afterCheck(before, sightingOf(offers, before.town)), Date.now()),
   );
   return bringsNews(before, after) ? after : null;
 };

@@ -66,17 +66,6 @@ export const changeOffers = async ({ db }, pack, assignments) => {
   await announceChange(db, 'offers');
 };
 
-/** Gives a bare app somewhere to show what a phone would show outside it. */
-export const showPanels = page =>
-  page.evaluate(() =>
-    document.body.append(
-      Object.assign(document.createElement('div'), {
-        id: 'panels',
-        hidden: true,
-      }),
-    ),
-  );
-
 /** Drops the cached answers, as a full cache would. The browser's key-value store is in IndexedDB. */
 export const evictCache = page =>
   page.evaluate(async () => {

@@ -28,3 +28,15 @@ export const openMedicine = async (page, query, text) => {
 };
 
 export const euro = minor => `${(minor / 100).toFixed(2).replace('.', ',')} €`;
+
+/** Gives a bare app somewhere to show what a phone would show outside it. */
+export const showPanels = page =>
+  page.evaluate(() =>
+    document.body.append(
+      Object.assign(document.createElement('div'), {
+        id: 'panels',
+        hidden: true,
+      }),
+    ),
+  );
+

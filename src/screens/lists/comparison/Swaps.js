@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { withSwap } from '@neven/domain/basket/lists';
+import { fullAddress } from '@neven/domain/pharmacies/links';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../../components/ActionButton';
 import Badge from '../../../components/Badge';
@@ -20,7 +21,7 @@ const SwapCard = ({ suggestion, onSwap }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useListText();
-  const { item, swap, offer, pharmacy, savingMinor } = suggestion;
+  const { item, swap, offer, pharmacy, metres, savingMinor } = suggestion;
   return (
     <Card testID={`swap-${swap.kind}`}>
       <Highlight
@@ -29,7 +30,7 @@ const SwapCard = ({ suggestion, onSwap }) => {
       />
       <PricedLine
         title={text.name(swap)}
-        details={[text.packs(swap), pharmacy.name]}
+        details={[text.packs(swap), `${pharmacy.name} · ${metres === null ? fullAddress(pharmacy) : format.distance(metres)}`]}
         price={format.money(offer.priceMinor * swap.quantity)}
       />
       <View style={layout.wrap}>

@@ -2,6 +2,7 @@ import { quoteAt } from '@neven/domain/basket/solve';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
+import OfflineLabel from '../../../components/OfflineLabel';
 import SectionTitle from '../../../components/SectionTitle';
 import SkeletonCards from '../../../components/SkeletonCards';
 import Typography from '../../../components/Typography';
@@ -34,7 +35,7 @@ const Quote = ({ list, pharmacy }) => {
   const stop = quoteAt(pharmacy, prices.items);
   const counts = { some: stop.lines.length, all: list.items.length };
   return (
-    <Card testID="list-cost">
+    <Card testID="list-cost"><OfflineLabel answers={answers} />
       <PricedLine
         title={list.name}
         details={[]}

@@ -5,15 +5,13 @@ import { useDispatch } from 'react-redux';
 import ActionButton from '../../../components/ActionButton';
 import EmptyState from '../../../components/EmptyState';
 import GlyphButton from '../../../components/GlyphButton';
-import PharmacyActions from '../../../components/pharmacy/PharmacyActions';
 import ScreenFrame from '../../../components/ScreenFrame';
 import SegmentTabs from '../../../components/SegmentTabs';
 import { showToast } from '../../../components/ToastHost';
-import Typography from '../../../components/Typography';
-import { useFormat } from '../../../hooks/useFormat';
 import { chooseList } from '../../../redux/slices/shoppingListsSlice';
 import { useServices } from '../../../services/context';
 import Comparison from '../comparison/Comparison';
+import StopFooter from '../comparison/StopFooter';
 import { useComparison } from '../comparison/useComparison';
 import { useListText } from '../useListText';
 import ItemCard from './ItemCard';
@@ -21,7 +19,6 @@ import ListMenu from './ListMenu';
 
 const ListOverview = ({ list }) => {
   const { t } = useTranslation();
-  const format = useFormat();
   const text = useListText();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -30,6 +27,7 @@ const ListOverview = ({ list }) => {
   const [filters, setFilters] = useState([]);
   const comparison = useComparison(list, filters);
   const best = comparison.solution?.cheapest[0];
+  const firstStop = best ?? comparison.solution?.split?.stops[0];
   const { id, items } = list;
 
   useFocusEffect(
@@ -61,20 +59,6 @@ const ListOverview = ({ list }) => {
     );
   }
 
-  const toCheapest = best && (
-    <>
-      <Typography
-        kind="label"
-        align="center"
-        numberOfLines={1}
-        ellipsizeMode="middle"
-      >
-        {`${best.pharmacy.name} · ${format.money(best.totalMinor)}`}
-      </Typography>
-      <PharmacyActions pharmacy={best.pharmacy} />
-    </>
-  );
-
   return (
     <ScreenFrame
       scrolls
@@ -89,7 +73,7 @@ const ListOverview = ({ list }) => {
           <ListMenu list={list} />
         </>
       }
-      footer={tab === 'where' ? toCheapest : <ActionButton {...addMedicine} />}
+      footer={tab === 'where' ? firstStop && <StopFooter stop={firstStop} isOnlyStop={Boolean(best)} /> : <ActionButton {...addMedicine} />}
     >
       <SegmentTabs
         tabs={[

@@ -78,7 +78,7 @@ const NewWatch = ({ offers, isFull, onStart }) => {
 };
 
 /** A header's button that starts or ends a pack's watch. `offers` are its located offers, once known. */
-const WatchButton = ({ product, pack, offers }) => {
+const WatchButton = ({ product, pack, offers, offlineSince }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const stop = useUnwatch();
@@ -91,7 +91,7 @@ const WatchButton = ({ product, pack, offers }) => {
     setIsOpen(false);
     if (
       await reportingFailure(
-        dispatch(startWatch({ product, pack, town, offers })),
+        dispatch(startWatch({ product, pack, town, offers }, offlineSince ?? Date.now())),
       )
     ) {
       showToast(t('lists.watch.started'));

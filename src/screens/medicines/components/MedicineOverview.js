@@ -138,7 +138,7 @@ const MedicineOverview = ({
             <WatchButton
               product={product}
               pack={pack}
-              offers={offers.located}
+              offers={offers.located} offlineSince={offers.answer.offlineSince}
             />
           )}
           {!isMissing && (
@@ -152,7 +152,7 @@ const MedicineOverview = ({
       }
       footer={
         <>
-          <View style={layout.row}>
+          <View style={styles.buttons}>
             {pack && (
               <AddToListButton
                 productId={product.id}
@@ -191,6 +191,7 @@ const MedicineOverview = ({
 
 const styles = StyleSheet.create({
   header: { gap: space.s, marginBottom: space.m },
+  buttons: { flexDirection: 'row', gap: space.s },
   disclaimer: { paddingVertical: 0 },
 });
 
