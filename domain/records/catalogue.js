@@ -19,7 +19,7 @@ export const COUNTED_UNITS = [
   'suppository',
   'pessary',
   'patch',
-...CONTAINER_UNITS,
+  ...CONTAINER_UNITS,
 ];
 
 const cents = z.int().nonnegative();

@@ -79,7 +79,10 @@ test("a backup carries the household's cabinet to a new phone, where reminders s
   await next.close();
 });
 
-test('lists and watches go with "Delete all my data", and a backup brings them back', async ({ page, site }) => {
+test('lists and watches go with "Delete all my data", and a backup brings them back', async ({
+  page,
+  site,
+}) => {
   await openApp(page, site);
   await addToList(page, ANALGIN);
   await watchPack(page, ANALGIN);

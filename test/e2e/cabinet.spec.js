@@ -7,7 +7,13 @@ import {
   reminderTimes,
 } from './support/cabinet.js';
 import { expect, test } from './support/fixtures.js';
-import { openMedicine, press, shown, shownText, showPanels } from './support/steps.js';
+import {
+  openMedicine,
+  press,
+  shown,
+  shownText,
+  showPanels,
+} from './support/steps.js';
 
 const SYRUP = { label: 'Сироп от бъз', expiry: '01.2027', lead: '7 дни' };
 

@@ -14,7 +14,14 @@ import {
   PARACETAMOL,
 } from './support/lists.js';
 import { openApp } from './support/openApp.js';
-import { euro, openTab, press, shown, shownText, showPanels } from './support/steps.js';
+import {
+  euro,
+  openTab,
+  press,
+  shown,
+  shownText,
+  showPanels,
+} from './support/steps.js';
 
 const { latitude: lat, longitude: lng } = IN_SOFIA.geolocation;
 

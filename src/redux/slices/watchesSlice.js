@@ -14,7 +14,10 @@ const save = (watch, checkedAt) =>
 /** Starts from the located `offers` that the user is looking at. */
 export const startWatch = ({ product, pack, town, offers }, checkedAt) => {
   const seen = sightingOf(offers, town);
-  return save({ id: pack.id, product, pack, town, seen, latest: seen }, checkedAt);
+  return save(
+    { id: pack.id, product, pack, town, seen, latest: seen },
+    checkedAt,
+  );
 };
 
 export const markSeen = watch => slice.save({ ...watch, seen: watch.latest });

@@ -9,7 +9,12 @@ const StopFooter = ({ stop: { pharmacy, totalMinor }, isOnlyStop }) => {
   const format = useFormat();
   return (
     <>
-      <Typography kind="label" align="center" numberOfLines={1} ellipsizeMode="middle">
+      <Typography
+        kind="label"
+        align="center"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+      >
         {`${pharmacy.name} · ${isOnlyStop ? format.money(totalMinor) : t('lists.stop.first')}`}
       </Typography>
       <PharmacyActions pharmacy={pharmacy} />

@@ -30,7 +30,10 @@ const SwapCard = ({ suggestion, onSwap }) => {
       />
       <PricedLine
         title={text.name(swap)}
-        details={[text.packs(swap), `${pharmacy.name} · ${metres === null ? fullAddress(pharmacy) : format.distance(metres)}`]}
+        details={[
+          text.packs(swap),
+          `${pharmacy.name} · ${metres === null ? fullAddress(pharmacy) : format.distance(metres)}`,
+        ]}
         price={format.money(offer.priceMinor * swap.quantity)}
       />
       <View style={layout.wrap}>

@@ -35,7 +35,8 @@ const Quote = ({ list, pharmacy }) => {
   const stop = quoteAt(pharmacy, prices.items);
   const counts = { some: stop.lines.length, all: list.items.length };
   return (
-    <Card testID="list-cost"><OfflineLabel answers={answers} />
+    <Card testID="list-cost">
+      <OfflineLabel answers={answers} />
       <PricedLine
         title={list.name}
         details={[]}

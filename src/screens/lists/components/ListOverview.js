@@ -73,7 +73,15 @@ const ListOverview = ({ list }) => {
           <ListMenu list={list} />
         </>
       }
-      footer={tab === 'where' ? firstStop && <StopFooter stop={firstStop} isOnlyStop={Boolean(best)} /> : <ActionButton {...addMedicine} />}
+      footer={
+        tab === 'where' ? (
+          firstStop && (
+            <StopFooter stop={firstStop} isOnlyStop={Boolean(best)} />
+          )
+        ) : (
+          <ActionButton {...addMedicine} />
+        )
+      }
     >
       <SegmentTabs
         tabs={[

@@ -91,7 +91,12 @@ const WatchButton = ({ product, pack, offers, offlineSince }) => {
     setIsOpen(false);
     if (
       await reportingFailure(
-        dispatch(startWatch({ product, pack, town, offers }, offlineSince ?? Date.now())),
+        dispatch(
+          startWatch(
+            { product, pack, town, offers },
+            offlineSince ?? Date.now(),
+          ),
+        ),
       )
     ) {
       showToast(t('lists.watch.started'));

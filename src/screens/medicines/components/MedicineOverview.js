@@ -138,7 +138,8 @@ const MedicineOverview = ({
             <WatchButton
               product={product}
               pack={pack}
-              offers={offers.located} offlineSince={offers.answer.offlineSince}
+              offers={offers.located}
+              offlineSince={offers.answer.offlineSince}
             />
           )}
           {!isMissing && (
