@@ -37,7 +37,7 @@ export const readListing = name => {
   };
   const text = NOISE.reduce(
     (rest, noise) => rest.replace(noise, ' '),
-    foldText(name),
+    foldText(name.normalize()),
   )
     .replace(PLUS_IN_NAME, '$1 плюс ')
     .replace(/р-р/g, 'разтвор')

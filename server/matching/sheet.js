@@ -77,13 +77,16 @@ const decisionIn = fields => {
   return packId;
 };
 
+const nameKey = name => wordsOf(name.normalize()).join(' ');
+
+/** The name guards against a sheet from another database, or one with a single column sorted. */
 const settleRow = (settle, { fields, fault }) => {
   if (fault) {
     throw new RowFault(fault);
   }
-  const number = fields.number.replace(/[.,]00?$|[\s,]/g, '');
+  const number = fields.number.replace(/[.,]00?$|[\s.,]/g, '');
   return settle(number, decisionIn(fields), name => {
-    if (String(wordsOf(name)) !== String(wordsOf(fields.name))) {
+    if (nameKey(name) !== nameKey(fields.name)) {
       throw new RowFault(
         `listing ${number} is "${name}", not "${fields.name}"`,
       );

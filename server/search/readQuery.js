@@ -32,7 +32,7 @@ const withLatinVitamins = text =>
 
 /** The ways to read what was typed: as it is split, and with each two neighbouring words joined. */
 export const readQuery = query => {
-  const words = withLatinVitamins(foldText(query))
+  const words = withLatinVitamins(foldText(query.normalize()))
     .split(/[\s/+-]+/)
     .flatMap(chunk =>
       INFORMAL_WORD.test(chunk) || VITAMIN.test(chunk) ? chunk : wordsOf(chunk),

@@ -19,6 +19,18 @@ const signatureOf = entry =>
 const leadingFigure = entry => strengthKey(entry.strength).split('/')[0];
 const figuresKey = text => String(text.split('/').sort());
 
+/** 70% is not 95%, whatever the registration number says. A lost decimal point is only a slip. */
+const isOtherStrength = (...entries) => {
+  const [first, second] = entries.map(({ strength }) =>
+    /^[0.]*([\d.]*?)0*([a-z]*)$/.exec(strengthKey(strength)),
+  );
+  return (
+    Boolean(first?.[1] && second?.[1]) &&
+    first[2] === second[2] &&
+    first[1].replace('.', '') !== second[1].replace('.', '')
+  );
+};
+
 const longSounds = text =>
   wordsOf(text)
     .filter(word => word.length > 3)
@@ -58,6 +70,7 @@ const findAuthorised = (entry, authorised, siblings) => {
     related.find(
       other =>
         isOneProduct &&
+        !isOtherStrength(other, entry) &&
         (hasOneStrength ||
           !entry.strength ||
           parseFloat(other.strength) === parseFloat(entry.strength) ||
