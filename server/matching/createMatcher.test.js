@@ -22,6 +22,7 @@ const match = createMatcher(
     Avoran|Аворан|Naratriptan|N02CC02|tablet|2.5 mg|6|Беста Мед ЕООД
     Ambrex|Амбрекс|Ambroxol|R05CB06|syrup|15 mg/5 ml|1 of 100 ml
     Aspirin C|Аспирин С|Acetylsalicylic acid, Ascorbic acid|N02BA51|effervescent tablet|400 mg/240 mg|10
+    Aspirin Ultra|Аспирин Ултра|Acetylsalicylic acid|N02BA01|coated tablet|500 mg|20
     Elaxa Pico|Елакса Пико|Sodium picosulfate|A06AB08|tablet|5 mg|20
     Spiritus Camphorae Chemax|Камфоров спирт Химакс|Camphor|M02AX10|cutaneous solution|10%|1 of 100 ml;1 of 800 g|Химакс Фарма ЕООД
     Spiritus Camphorae|Камфоров спирт|Camphor|M02AX10|cutaneous solution|10%|1 of 100 ml|Купро ЕООД
@@ -36,6 +37,8 @@ const MATCHED = {
   'АНАЛГИН ТБ 500МГ 20БР СОФ 1 S4\\ST3\\F2': 'Analgin 500 mg/20',
   '*Aналгин** табл.500мгх30': 'Analgin 500 mg/30',
   'ANALGIN 0,5 g tabl. x 20': 'Analgin 500 mg/20',
+  'АНАЛГИН ТАБЛ 500МГ 3х10': 'Analgin 500 mg/30',
+  '12345 Аналгин при болка 500 мг х 20 -15% 05.2027': 'Analgin 500 mg/20',
   'АНАЛГИН АМП 50% 2МЛ Х 10': 'Analgin 500 mg/ml/10x2',
   'АНАЛГИН ТБ 500МГ 20БР БЕСТА МЕД B15': 'Analgin 500 mg/20',
   'ДИАЛГИН ДЕЦА СОЛ 500МГ/МЛ 20МЛ': 'Dialgin Kids 500 mg/ml/1x20',
@@ -70,6 +73,7 @@ const UNMATCHED = {
   'АНАЛГИН ЗА ДЕЦА ТАБЛ Х 20': /no registered pack/,
   'НУРОФЕН сусп. 200мг/5мл 100мл /портокал/': /no registered pack/,
   'РИЦИНОВО МАСЛО 40МЛ ХИМАКС': /no registered pack/,
+  'АСПИРИН ТАБЛ 500МГ Х 20': /no registered pack/,
   'ЕЛАКСА КАПС Х 20': /no registered pack/,
   'КОНКОР АМ 10/5МГ Х 30': /no registered pack/,
   'КОНКОР АМ 10/10МГ Х 30': /no registered pack/,

@@ -9,11 +9,16 @@ const NOISE = [
   /(?<=\d ?(?:бр|мл|гр?) (?:.* )?)(?!x)[a-z]{1,2}-?\d.*$/,
   /\S*inn:.*$/,
   /\*{2,}/g,
+  // An article number, a discount or an expiry date.
+  /^\d{4,} |(?<=[ /(])-\d+ ?%|(?:\d\d\.)?[01]\d\.20\d\d(?: ?г)?/g,
+  / при (?!кашл|прост|наст|грип)[а-я]+(?: и [а-я]+)?/g,
   // Ages: `6+`, `6-12 ГОД`, `3М+`.
   /\d+ ?- ?\d+ ?(?:год[а-я]*|г|мес[а-я]*)(?![а-я])|\d+ ?(?:год|мес)[а-я]*|(?<= )\d{1,2}м?\+(?= |$)(?<![xх] ?\d+\+)/g,
 ];
 // `ОТРИВИН + спрей` is Otrivin Plus. At the end of a name a plus is only a mark.
 const PLUS_IN_NAME = /^([^a-zа-я]*[а-я]+) ?\+(?! ?(?:вит|[сcц](?![а-я])|$))/;
+const BLISTERS =
+  /(?<=(?:мг|mg)\.? (?:[xх] ?)?)([2-9])(?: ?блистера ?[xх] ?|[xх])(\d+)(?![\d.,]* ?[мm])/;
 const COUNT =
   /(?:(?<![a-zа-я])|(?<=мг|мл|mg|ml|тб|табл|капс))[xх×*]\.? ?(\d+)(?![\d.,]*\d)(?! ?(?:мг|mg|мл|ml|л|гр?|g|д|доз[аи]?|%)(?![a-zа-я]))(?: ?бр)?/g;
 const COUNT_BEFORE_FORM =
@@ -40,6 +45,7 @@ export const readListing = name => {
     foldText(name.normalize()),
   )
     .replace(PLUS_IN_NAME, '$1 плюс ')
+    .replace(BLISTERS, (_, blisters, each) => `x ${blisters * each}`)
     .replace(/р-р/g, 'разтвор')
     .replace(/(?<![а-я])в(?= ?(?:1|6|12)(?![\d.,]))(?<!\d ?в)/g, 'b')
     .replace(/\/ ?(?=\d+ ?бр)|(?<=мл\.? )\//g, ' ');

@@ -64,8 +64,10 @@ export const VARIANT_MEANINGS = new Set(meaningByWord.values());
 
 const ADDED_INGREDIENT = /^(plus|duo|trio|ko|h|hl|hd|hkt|hCt|am|komp|kombi)$/;
 
-/** A shop may shorten a name, but never writes Lorista for Lorista H. */
-export const isNeverOmitted = word => ADDED_INGREDIENT.test(word.meaning);
+/** A shop may shorten a name, but never writes Lorista for Lorista H, or Aspirin for Aspirin Ultra. */
+export const isNeverOmitted = ({ meaning }, { rxRequired }) =>
+  /^(ultra|ekstra)$/.test(meaning) ||
+  (rxRequired && ADDED_INGREDIENT.test(meaning));
 
 const AUDIENCES = new Map([
   [meaningOf('adults'), 'adults'],

@@ -100,7 +100,7 @@ const weighSpelling = (name, profile, listing, index) => {
     missing,
     isRuledOut:
       looseForms === null ||
-      (profile.product.rxRequired && missing.some(isNeverOmitted)) ||
+      missing.some(word => isNeverOmitted(word, profile.product)) ||
       (looseForms > 0 && lacksVariant) ||
       unexplained.some(isForeign),
     needsStrength:
