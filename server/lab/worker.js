@@ -1,11 +1,10 @@
-import { constants, getPriority, setPriority } from 'node:os';
+import { getPriority, setPriority } from 'node:os';
 import { checkImage, decodeImage } from './pages/image.js';
 import { readPdfText, renderPdfPage } from './pages/pdf.js';
 import { serveTasks } from './pool.js';
 import { readReport } from './report/readReport.js';
 
-// Searches come first. Only root may raise a priority, so one that is lower already stays.
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+const NICENESS = 4;
 
 let engines;
 
@@ -22,6 +21,8 @@ serveTasks({
   },
 
   scan: async ({ kind, file, page }) => {
+    // Searches come first. Only root may raise a priority, so one that is lower already stays.
+    setPriority(Math.max(getPriority(), NICENESS));
     // A process that only opens files never loads the engines.
     const { scanPage, startEngines } = await import('./ocr/scanPage.js');
     const isPhoto = kind !== 'pdf';

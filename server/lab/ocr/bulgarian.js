@@ -1,8 +1,9 @@
 import { best, overlap, runsOf } from '../numbers.js';
+import { partsOfWord } from '../report/lines.js';
 import { widthOf } from './blobs.js';
-import { SURE, readTokens, spacedLike } from './characters.js';
+import { SURE, readTokens, spacedLike, spell } from './characters.js';
 import { stripOf } from './layout.js';
-import { asReportWord, isReportWord, mayBeCyrillic } from './lexicon.js';
+import { fromLookAlikes, isReportWord, mayBeCyrillic } from './lexicon.js';
 
 const isBulgarian = (word, rivals) => {
   const letters = word.text.match(/[а-яѝ№]+/gi);
@@ -43,21 +44,25 @@ const readWords = async ({ page, phrase, tesseract }, span, tokens) => {
     { ...phrase, ...span },
     { margin: 4, stretch: 0.9 },
   );
-  return (await tesseract.read(strip)).map(read => {
-    const place = { x0: strip.toPage(read.x0), x1: strip.toPage(read.x1) };
-    const rivals = tokens.filter(
-      token => overlap(token, place) > widthOf(token) / 2,
-    );
-    // Tesseract sees a stop in many a blank margin.
-    const hasStop = tokens.some(
-      token => overlap(token, place) > 0 && /[.,:;]/.test(token.text),
-    );
-    const text = asReportWord(
-      read.text.replace(hasStop ? /[!/]+$/ : /(?<=.)[-.,:;!/]+$/, ''),
-    );
-    const word = { ...read, ...place, text };
-    return { ...word, isBulgarian: isBulgarian(word, rivals) };
-  });
+  return (await tesseract.read(strip))
+    .flatMap(read => partsOfWord(read, /^(до|над|под)(?=.?\d)|.+/gi))
+    .map(read => {
+      const place = { x0: strip.toPage(read.x0), x1: strip.toPage(read.x1) };
+      const rivals = tokens.filter(
+        token => overlap(token, place) > widthOf(token) / 2,
+      );
+      // Tesseract sees a stop in many a blank margin.
+      const hasStop = tokens.some(
+        token => overlap(token, place) > 0 && /[.,:;]/.test(token.text),
+      );
+      const bare = read.text.replace(
+        hasStop ? /[!/]+$/ : /(?<=.)[-.,:;!/]+$/,
+        '',
+      );
+      const text = (/\d/.test(bare) && fromLookAlikes(bare)) || bare;
+      const word = { ...read, ...place, text };
+      return { ...word, isBulgarian: isBulgarian(word, rivals) };
+    });
 };
 
 /** Tesseract's reading of tokens that may be Cyrillic, or null if none is. The rest among them goes back to Paddle, alone. */
@@ -83,4 +88,11 @@ export const readAsBulgarian = async (context, tokens) => {
     result.push(...spacedLike({ isSpaced: true }, read));
   }
   return spacedLike(tokens[0], result);
+};
+
+/** Paddle sees a slash in л and a bracket in ж. Reads a word so cut as a whole, or gives null if that spells nothing. */
+export const readWholeWord = async (context, tokens) => {
+  const read = await readAsBulgarian(context, tokens);
+  const letters = read && spell(read).match(/[\p{L}\d]+/gu);
+  return letters?.every(isReportWord) ? read : null;
 };

@@ -152,7 +152,10 @@ export const readTokens = async ({ page, phrase, paddle }, span, look) => {
     const glyphs =
       phrase.gaps.filter(({ x0, x1 }) => x0 > token.x0 && x1 < token.x1)
         .length + 1;
-    const hasSpareInk = glyphs > token.text.length && !/[%"]/.test(token.text);
+    const hasSpareInk =
+      (glyphs > token.text.length && !/[%"]/.test(token.text)) ||
+      (!/[a-z]/i.test(token.text) &&
+        widthOf(token) > (0.7 * token.text.length + 0.35) * phrase.size);
     return {
       ...token,
       hasSpareInk,

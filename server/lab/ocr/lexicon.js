@@ -4,7 +4,7 @@ import { isMarkerWord, keyWordsOf } from '../report/nameIndex.js';
 
 const OTHER_WORDS = `до над под от на за мъже жени мъж жена пол дата пациент урина седимент серум
   кръв плазма резултат единици референтни стойности граници норма метод материал флаг изследване
-  показател отрицателен положителен пушачи непушачи оптимално препоръчителни нива раждане проба`;
+  показател отрицателен положителен пушачи непушачи оптимално препоръчителни нива раждане проба ммол мкмол нмол пмол`;
 
 const WORDS = new Set(
   [OTHER_WORDS, ...MARKERS.flatMap(({ names }) => names)].flatMap(
@@ -38,12 +38,44 @@ export const isLatinWord = text =>
       SPELLINGS.has(text) ||
       !mayBeCyrillic(text)));
 
-const LETTERS = { 0: 'о', 3: 'з', 6: 'б' };
+const LOOK_ALIKES = {
+  а: '[aа]',
+  б: '[6бb]',
+  в: '[bв]',
+  г: '[rtfг]',
+  д: '[aniд]',
+  е: '[eе]',
+  ж: '[x*kж]',
+  з: '[3з]',
+  и: '[unmhwи]',
+  й: '[unmhwiй]?',
+  к: '[kк]',
+  л: '(ji|ni|[nал])',
+  м: '[mм]',
+  н: '[hн]',
+  о: '[o0о]',
+  п: '(ii|[niп])',
+  р: '[pр]',
+  с: '[cс]',
+  т: '[tт]',
+  у: '[yу]',
+  х: '[xх]',
+  ц: '[ulц]',
+  ч: '[4uyч]',
+  щ: '(ii|[uwщ])',
+  ъ: '[bъ]',
+};
 
-/** `06щ` as `общ`. Any other word stays as it is. */
-export const asReportWord = text => {
-  const letters = text.replace(/[036]/g, digit => LETTERS[digit]);
-  return /[а-я]/i.test(text) && WORDS.has(letters.toLowerCase())
-    ? letters
-    : text;
+const PATTERNS = [...WORDS].map(word => ({
+  word,
+  pattern: new RegExp(
+    `^${[...word].map(letter => LOOK_ALIKES[letter] ?? letter).join('')}$`,
+    'i',
+  ),
+}));
+
+/** The one Bulgarian word that look-alikes spell, such as `общ` for `06щ` and `алат` for `AJIAT`. Otherwise null. */
+export const fromLookAlikes = text => {
+  const [found, other] = PATTERNS.filter(({ pattern }) => pattern.test(text));
+  return found && !other ? found.word : null;
 };

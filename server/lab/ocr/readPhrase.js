@@ -1,9 +1,14 @@
 import { runsOf } from '../numbers.js';
 import { readScannedUnit } from '../report/unitShapes.js';
 import { widthOf } from './blobs.js';
-import { readAsBulgarian } from './bulgarian.js';
+import { readAsBulgarian, readWholeWord } from './bulgarian.js';
 import { SURE, readTokens, spacedLike, spell } from './characters.js';
-import { isLatinWord, mayBeCyrillic } from './lexicon.js';
+import {
+  fromLookAlikes,
+  isLatinWord,
+  isReportWord,
+  mayBeCyrillic,
+} from './lexicon.js';
 
 const FIGURES = /^[\d.,=÷+<>≤≥-]+$/;
 const CLOSER_LOOKS = [{ stretch: 1.4 }, { stretch: 1.1, zoom: 1.2 }];
@@ -13,9 +18,8 @@ const spanOf = tokens => ({ x0: tokens[0].x0, x1: tokens.at(-1).x1 });
 const wordsOf = tokens => runsOf(tokens, (_, { isSpaced }) => !isSpaced);
 const hasDoubt = tokens => tokens.some(({ isDoubted }) => isDoubted);
 
-/** Paddle reads `до 55` as `1055`, `055` or `55`. A gap after the 0, or room to spare, gives it away. */
+/** Paddle reads `до 55` as `1055` or `055`. A gap after the 0 gives it away. */
 const mayHideWord = (token, next, { gaps, size, letterGap }) =>
-  widthOf(token) > (0.7 * token.text.length + 0.45) * size ||
   (/^\d?0$/.test(token.text) && /^\d/.test(next?.text)) ||
   (/^\d?0\d/.test(token.text) &&
     gaps.some(
@@ -95,6 +99,26 @@ const readCloser = async (context, figures) => {
   );
 };
 
+const isCut = word =>
+  word.length > 1 &&
+  word.some(
+    ({ text, isBulgarian }) =>
+      isBulgarian && !text.match(/[\p{L}№]+/gu).every(isReportWord),
+  );
+
+const transliterated = token => {
+  const text = fromLookAlikes(token.text);
+  return (
+    text && {
+      ...token,
+      text,
+      isSettled: true,
+      isBulgarian: true,
+      isDoubted: false,
+    }
+  );
+};
+
 const replaceRuns = async (runs, replace) => {
   const tokens = [];
   for (const run of runs) {
@@ -125,6 +149,13 @@ export const readPhrase = async context => {
   tokens = await replaceRuns(
     runsBy(tokens, isOpen),
     run => isOpen(run[0]) && !isOneLetter && readAsBulgarian(context, run),
+  );
+  tokens = await replaceRuns(
+    wordsOf(tokens),
+    word => isCut(word) && readWholeWord(context, word),
+  );
+  tokens = tokens.map(
+    token => (isOpen(token) && transliterated(token)) || token,
   );
   tokens = await replaceRuns(
     wordsOf(tokens),

@@ -10,7 +10,9 @@ const engineDoubts = ({ row }) =>
   [row.value, row.low, row.high, ...row.range].some(piece => piece?.isDoubted);
 
 const rowIsAmbiguous = ({ row, known }) =>
-  row.hasRivalValue || known?.isAmbiguous;
+  row.rivals.some(
+    ({ column }) => column?.isTitled || !row.value.column?.isTitled,
+  ) || known?.isAmbiguous;
 
 const flagDisagrees = ({ row, measured, printsFlags }) => {
   const flag = flagOf(measured);

@@ -23,10 +23,7 @@ const LABELS = [
   isSampling,
   hasWord(`визита посещен регистр прием приет получ постъп заявк поръчк изследван
     от_дата visit regist receiv order test`),
-  label =>
-    /(^|[^\p{L}\s]\s*|\s{2})(дата|date)( и час|\/час| and time|\/time)?\W*$/u.test(
-      label,
-    ),
+  label => /(дата|date)( и час|\/час| and time|\/time)?\P{L}*$/u.test(label),
 ];
 
 const withMonthNumbers = text =>
@@ -47,11 +44,12 @@ const withMonthNumbers = text =>
     foldText(text),
   );
 
-const isoOf = ([, d, , m, y, isoYear, isoMonth, isoDay]) => {
+const isoOf = match => {
+  const parts = match.slice(1).filter(Boolean);
+  const [year, ...rest] = parts[0].length === 4 ? parts : parts.reverse();
   const date = [
-    (y ?? isoYear).padStart(4, '20'),
-    (m ?? isoMonth).padStart(2, '0'),
-    (d ?? isoDay).padStart(2, '0'),
+    year.padStart(4, '20'),
+    ...rest.map(part => part.padStart(2, '0')),
   ].join('-');
   return z.iso.date().safeParse(date).data ?? null;
 };

@@ -5,10 +5,11 @@ import { isValue } from './pieces.js';
 
 const OWN_ROLES = ['flag', 'material', 'date'];
 
+const touches = (piece, columns, role) =>
+  columns.some(column => column.role === role && overlap(column, piece) > 0);
+
 const roleOfText = (piece, column, columns) => {
-  const touches = role =>
-    columns.some(other => other.role === role && overlap(other, piece) > 0);
-  if (piece.isInline || touches('name')) {
+  if (piece.isInline || touches(piece, columns, 'name')) {
     return 'name';
   }
   return column?.role ?? (piece.isName ? 'name' : 'other');
@@ -87,8 +88,16 @@ export const fieldsOf = (line, columns) => {
       ? { ...piece, text: '*', role: 'flag' }
       : { ...piece, column, role: roleOf(piece, column, columns) };
   });
+  const phrase = pieces.find(({ isInline }) => isInline);
+  const isLabelledRange =
+    phrase &&
+    !touches(phrase, columns, 'name') &&
+    touches(phrase, columns, 'range') &&
+    !phrase.isName;
   pieces.forEach((piece, i) => {
-    if (continuesName(piece, pieces[i - 1], line, columns)) {
+    if (piece.isInline && isLabelledRange) {
+      piece.role = 'range';
+    } else if (continuesName(piece, pieces[i - 1], line, columns)) {
       piece.role = 'name';
     }
   });
@@ -100,8 +109,7 @@ export const fieldsOf = (line, columns) => {
     line,
     name: all('name'),
     value,
-    hasRivalValue:
-      !value?.column?.isTitled && spare.some(({ kind }) => kind === 'number'),
+    rivals: spare.filter(({ kind }) => kind === 'number'),
     unit: all('unit').sort(
       (a, b) => (b.column?.pieces.length ?? 0) - (a.column?.pieces.length ?? 0),
     ),

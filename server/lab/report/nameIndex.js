@@ -48,7 +48,11 @@ const spellingsOf = marker =>
 
 const ENTRIES = MARKERS.map(marker => {
   const spellings = spellingsOf(marker);
-  return { marker, spellings, words: new Set(spellings.flat()) };
+  return {
+    marker,
+    spellings,
+    words: new Set([...spellings.flat(), ...marker.names.flatMap(keyWordsOf)]),
+  };
 });
 
 const WORDS = new Set(ENTRIES.flatMap(({ words }) => [...words]));

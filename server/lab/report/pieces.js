@@ -165,11 +165,24 @@ const joinSpreadCells = ({ cells, size }) => {
   ).map(run => spanOf(run.flatMap(({ words }) => words)));
 };
 
+const withoutRowNumber = cell => {
+  const [first, second] = cell.words;
+  const isNumbered =
+    /^(\d{1,3}[.)]?|\d\d\.\d\d)$/.test(first.text) &&
+    /\p{L}/u.test(second?.text ?? '') &&
+    ![readUnit, readFlag].some(read => read(second.text)) &&
+    !startsWithLimits(cell.text) &&
+    !isWholeName(cell.text);
+  return isNumbered ? spanOf(cell.words.slice(1)) : cell;
+};
+
 /** What each stretch of a line is, judged by its content alone. */
 export const piecesOf = line => {
   const pieces = joinSpreadCells(line)
     .filter(({ text }) => !/^[-.:,]$/.test(text))
-    .flatMap(piecesOfCell);
+    .flatMap((cell, i) =>
+      piecesOfCell(i === 0 ? withoutRowNumber(cell) : cell),
+    );
   const hasOwnResult = pieces
     .slice(1)
     .some(({ kind }) => kind === 'number' || kind === 'word');

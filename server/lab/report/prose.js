@@ -57,7 +57,7 @@ const rowsOf = lines =>
   ).map(item => {
     const pieces = DATE.test(textOf(item)) ? null : splitPhrase(trimmed(item));
     const line = { ...lineOf(item), ...spanOf(item), pieces: pieces ?? [] };
-    return { ...fieldsOf(line, []), isListed: item.at(-1).text.endsWith(';') };
+    return fieldsOf(line, []);
   });
 
 /**

@@ -2,13 +2,13 @@ import { parseDecimal } from '@neven/domain/text/decimal';
 import { foldText } from '@neven/domain/text/fold';
 import { hasWord } from './vocabulary.js';
 
-export const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
+export const NUMBER = String.raw`\d{1,9}(?:[.,]\d{1,6})?`;
 
 const BELOW = String.raw`<=?|(?<!\p{L})(?:до|под|по-малко от|макс\.?|up\s?to|below|under|less than|max\.?)`;
 const ABOVE = String.raw`>=?|(?<!\p{L})(?:над|повече от|от|above|over|(?:more|greater) than|min\.?)`;
 const NOT_AN_AGE = String.raw`(?![.,]?\d|\s*(?:г\.|г(?![\p{L}/])|год|мес|седм|дни|y(?:ears?|rs?)?(?!\p{L})))`;
 const LIMITS = new RegExp(
-  String.raw`(?:(?:от\s*)?(?<![\d.,]\d*(?=\d)(?<=\d|\d[.,]))(?<low>(?:(?<![\p{L}\d]\s*)-)?${NUMBER})\s*(?:-{1,2}|÷|\+|~|\.\.+|до|to)\s*(?<high>[+-]?${NUMBER})` +
+  String.raw`(?:(?:от\s*)?(?<!\d[.,]?)(?<low>(?:(?<![\p{L}\d]\s*)-)?${NUMBER})\s*(?:-{1,2}|÷|\+|~|\.\.+|до|to)\s*(?<high>[+-]?${NUMBER})` +
     String.raw`|(?:${BELOW})\s*(?<most>${NUMBER})|(?:${ABOVE})\s*(?<least>${NUMBER})(?!\s*до))${NOT_AN_AGE}`,
   'gu',
 );

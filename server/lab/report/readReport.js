@@ -6,7 +6,7 @@ import { linesOf, textOf } from './lines.js';
 import { namesMarker } from './names.js';
 import { createPersonalTest, findSex } from './patient.js';
 import { withoutRepeats } from './repeats.js';
-import { nextSection, sectionOf } from './sections.js';
+import { withSections } from './sections.js';
 import { describeLine, rowsOfPages } from './tables.js';
 import { toMarker } from './toMarker.js';
 import { withSpeltUnit } from './unitShapes.js';
@@ -15,29 +15,17 @@ import { isPaperwork } from './vocabulary.js';
 const MOST_DOUBTED_SHARE = 0.5;
 
 /** The rows that have a result, each with its page and the section that it stands in. */
-const resultRows = (pages, lines) => {
-  let section = 'blood';
-  return rowsOfPages(lines).map((rows, i) => {
-    const results = rows.filter(({ value, name }) => value && name.length > 0);
+const resultRows = (pages, lines) =>
+  withSections(rowsOfPages(lines)).map((rows, i) => {
     const printsUnits =
-      results.filter(({ unit }) => unit.length > 0).length * 2 > results.length;
-    section = nextSection(section, 'unsure');
-    return rows.flatMap(row => {
-      if (!row.value && row.range.length + row.unit.length === 0) {
-        section = nextSection(section, sectionOf(row.line));
-      }
-      return results.includes(row)
-        ? {
-            ...row,
-            section,
-            page: i + 1,
-            isScanned: pages[i].isScanned,
-            lacksUnit: printsUnits && !row.value.isInline && !row.unit[0],
-          }
-        : [];
-    });
+      rows.filter(({ unit }) => unit[0]).length * 2 > rows.length;
+    return rows.map(row => ({
+      ...row,
+      page: i + 1,
+      isScanned: pages[i].isScanned,
+      lacksUnit: printsUnits && !row.value.isInline && !row.unit[0],
+    }));
   });
-};
 
 /** Text is copied from the page only for what is surely a test's row. */
 const isTestRow = (row, marker, isPersonal) => {
@@ -47,7 +35,8 @@ const isTestRow = (row, marker, isPersonal) => {
   const name = textOf(row.name);
   const signs = [
     row.isListed,
-    row.value.kind !== 'text',
+    row.isBetweenResults && (!row.value.isInline || row.isListed),
+    row.value.kind === 'word' || /\d[.,-]\d|[<>]/.test(row.value.text),
     row.unit.some(({ text }) => readUnit(text)),
     row.range.some(({ kind }) => kind !== 'text'),
     namesMarker(name),
@@ -68,11 +57,19 @@ const withoutPersonal = (marker, isPersonal) => ({
 
 const isRecognised = ({ code }) => code !== UNKNOWN_CODE;
 
+/** A receipt can list `Мед` too, so a marker's name alone makes no report. */
 const holdsResults = (markers, lines) =>
-  markers.some(isRecognised) ||
+  markers.filter(isRecognised).length >= 3 ||
   (markers.length > 0 &&
     lines.some(({ header }) => header?.some(({ role }) => role === 'range'))) ||
-  markers.some(({ unit, refHigh }) => unit.includes('/') && refHigh !== null);
+  markers.some(
+    marker =>
+      [
+        isRecognised(marker),
+        readUnit(marker.unit),
+        marker.refHigh ?? marker.refLow ?? marker.valueText,
+      ].filter(Boolean).length >= 2,
+  );
 
 const checkPages = (pages, markers, lines) => {
   const hasResults = markers.map((own, i) => holdsResults(own, lines[i]));
@@ -87,9 +84,8 @@ const checkPages = (pages, markers, lines) => {
     const belongs =
       hasResults.includes(true) &&
       (!isPhoto ||
-        markers[i].length > 0 ||
         lines[i].some(({ text }) =>
-          /лаборатор|laborator|страница/i.test(text),
+          /лаборатор|урина|urine|laborator|страница/i.test(text),
         ));
     if (!hasResults[i] && !belongs) {
       throw refuse('not_a_report', i + 1);

@@ -12,14 +12,12 @@ const sameRange = (a, b) => sameFields(a, b, ['refLow', 'refHigh']);
 const sameTest = (a, b) =>
   a.code === b.code && (a.code !== UNKNOWN_CODE || a.name === b.name);
 
-const isRepeat = (a, b) => sameTest(a, b) && sameResult(a, b);
+const sameFigures = (a, b) =>
+  (a.code === UNKNOWN_CODE || b.code === UNKNOWN_CODE) &&
+  sameResult(a, b) &&
+  sameRange(a, b);
 
-/** On a second photo of a page, a row is also known by its name alone, or by its figures alone. */
-const isSecondReading = (a, b) =>
-  sameTest(a, b) ||
-  ([a.code, b.code].includes(UNKNOWN_CODE) &&
-    sameResult(a, b) &&
-    sameRange(a, b));
+const isRepeat = (a, b) => sameTest(a, b) && sameResult(a, b);
 
 const trust = ({ code, needsCheck }) =>
   (code === UNKNOWN_CODE ? 0 : 2) + (needsCheck ? 0 : 1);
@@ -35,16 +33,21 @@ const reconcile = (first, second) => {
 /** All pages' markers, each once. Where two photos of one page disagree, the row needs a check. */
 export const withoutRepeats = pages =>
   pages.reduce((kept, markers) => {
-    const repeated = kept.filter(a => markers.some(b => isRepeat(a, b)));
+    const repeated = kept.filter(a =>
+      markers.some(
+        b => isRepeat(a, b) || (a.refHigh !== null && sameFigures(a, b)),
+      ),
+    );
     const earlier = kept.filter(({ page }) => page === repeated[0]?.page);
     const isSamePage =
       repeated.length >= 2 &&
       repeated.length >=
         SAME_PAGE_SHARE * Math.min(markers.length, earlier.length);
+    // On a second photo of a page, a row is also known by its figures alone, or its name alone.
     const fresh = new Set(markers);
     const twins = new Map();
     for (const matches of isSamePage
-      ? [isRepeat, isSecondReading]
+      ? [isRepeat, sameFigures, sameTest]
       : [isRepeat]) {
       for (const marker of kept.filter(own => !twins.has(own))) {
         const twin = [...fresh].find(other => matches(marker, other));

@@ -1,3 +1,7 @@
+import { readUnit } from '@neven/domain/lab/units';
+import { runsOf } from '../numbers.js';
+import { textOf } from './lines.js';
+import { matchName } from './names.js';
 import { hasWord, isPaperwork, namesOtherFluid } from './vocabulary.js';
 
 const namesBloodSection = hasWord(`
@@ -12,11 +16,14 @@ const continuesFluid = hasWord(
   'химичн физичн физикал микроскоп макроскоп тест-лент chemical physical microscop dipstick',
 );
 
-/** What a heading says of the rows below: `blood`, `other` for another fluid, or `unsure`. Null when it is none. */
+const namesTreatment = hasWord(
+  'терапия лечение медикамент обективно статус therapy treatment medication',
+);
+
+/** What a heading says of the rows below: `blood`, `other` for another fluid, `treatment` or `unsure`. Null when it is none. */
 export const sectionOf = ({ text, words }) => {
-  const namesMaterial = /^(материал|проба|specimen|material|sample)/i.test(
-    text,
-  );
+  const namesMaterial =
+    /^(от дата|материал|проба|specimen|material|sample)/i.test(text);
   if (words.length > 9 || (isPaperwork(text) && !namesMaterial)) {
     return null;
   }
@@ -26,16 +33,49 @@ export const sectionOf = ({ text, words }) => {
   if (namesBloodSection(text)) {
     return 'blood';
   }
+  if (namesTreatment(text) && text.endsWith(':')) {
+    return 'treatment';
+  }
   return continuesFluid(text) ? null : 'unsure';
 };
 
-/** After a heading or a page break that we can't read, a urine section may or may not have ended. */
-export const nextSection = (current, heading) =>
-  heading === 'unsure' && current === 'blood' ? current : (heading ?? current);
-
-/** Markers that urine sections print under the same name and unit as blood. */
-export const ALSO_IN_URINE = new Set(
-  `glucose creatinine urea uric_acid total_protein albumin bilirubin_total amylase calcium
-  phosphorus magnesium sodium potassium chloride cortisol osmolality copper blood_ph
-  beta2_microglobulin`.split(/\s+/),
+const ALSO_IN_URINE = new Set(
+  `wbc rbc haemoglobin glucose creatinine creatinine_clearance urea uric_acid total_protein albumin
+  bilirubin_total amylase calcium phosphorus magnesium sodium potassium chloride cortisol
+  osmolality copper blood_ph vitamin_c beta2_microglobulin`.split(/\s+/),
 );
+
+const isOnlyInBlood = ({ name }) => {
+  const { markers } = matchName(textOf(name));
+  return (
+    markers.length > 0 && !markers.some(({ code }) => ALSO_IN_URINE.has(code))
+  );
+};
+
+const headingOf = ({ value, range, unit, line }) =>
+  !value && range.length + unit.length === 0 && sectionOf(line);
+
+/**
+ * Each page's rows that have a result, with the section that they stand in. After a page break or
+ * a heading that we can't read, a urine section goes on unless a row can only be blood.
+ */
+export const withSections = pages => {
+  let section = 'blood';
+  return pages.map(rows =>
+    runsOf(rows, (_, row) => !headingOf(row)).flatMap(run => {
+      const results = run.filter(({ value, name }) => value && name.length > 0);
+      const heading = headingOf(run[0]) || 'unsure';
+      if (heading !== 'unsure') {
+        section = heading;
+      } else if (section === 'treatment' || results.some(isOnlyInBlood)) {
+        section = 'blood';
+      }
+      return results
+        .filter(
+          ({ unit }) =>
+            section !== 'treatment' || unit.some(({ text }) => readUnit(text)),
+        )
+        .map(row => ({ ...row, isOtherFluid: section === 'other' }));
+    }),
+  );
+};

@@ -5,6 +5,7 @@ import { readHeader } from './headers.js';
 import { lineOf } from './lines.js';
 import { isValue, piecesOf } from './pieces.js';
 import { findProse } from './prose.js';
+import { withSecondScales } from './scales.js';
 import { joinWrapped } from './wrapped.js';
 
 export const describeLine = line => {
@@ -41,25 +42,27 @@ const unfold = lines => {
   );
 };
 
+const isSure = ({ value, name, unit, range }) =>
+  value &&
+  (name.some(({ isName }) => isName) || unit.length * range.length > 0);
+
+const withStanding = (rows, isListed) => {
+  const [first, last] = [rows.findIndex(isSure), rows.findLastIndex(isSure)];
+  return rows.map((row, i) => ({
+    ...row,
+    isListed: isListed(row, i >= first && first >= 0),
+    isBetweenResults: i > first && i < last,
+  }));
+};
+
 const rowsOfTable = (lines, header) => {
   const body = lines.filter(line => !line.header);
   const columns = findColumns(body, header);
-  const rows = joinWrapped(body.map(line => fieldsOf(line, columns)));
-  const isSure = ({ value, name, unit, range }) =>
-    value &&
-    (name.some(({ isName }) => isName) || unit.length * range.length > 0);
-  const first = lines[0].header ? 0 : rows.findIndex(isSure);
-  // A table runs on below its last sure row, until a wide gap.
-  const end = rows.findIndex(
-    ({ line }, i) =>
-      i > Math.max(rows.findLastIndex(isSure), 0) &&
-      line.y - rows[i - 1].line.y > 3.5 * line.size,
+  return withStanding(
+    withSecondScales(joinWrapped(body.map(line => fieldsOf(line, columns)))),
+    ({ value }, hasBegun) =>
+      (hasBegun || Boolean(lines[0].header)) && !value?.isInline,
   );
-  return rows.map((row, i) => ({
-    ...row,
-    isListed:
-      first >= 0 && i >= first && (end < 0 || i < end) && !row.value?.isInline,
-  }));
 };
 
 /**
@@ -74,13 +77,14 @@ export const rowsOfPages = pages => {
     return runsOf(
       lines,
       (run, line) => !line.header && paragraphOf(line) === paragraphOf(run[0]),
-    ).flatMap(
-      run =>
-        paragraphOf(run[0])?.rows ??
-        unfold(run).flatMap(table => {
-          header = table[0].header ?? header;
-          return rowsOfTable(table, header);
-        }),
-    );
+    ).flatMap(run => {
+      const paragraph = paragraphOf(run[0]);
+      return paragraph
+        ? withStanding(paragraph.rows, () => true)
+        : unfold(run).flatMap(table => {
+            header = table[0].header ?? header;
+            return rowsOfTable(table, header);
+          });
+    });
   });
 };

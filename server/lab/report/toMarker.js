@@ -6,18 +6,16 @@ import { needsCheck } from './checks.js';
 import { identify } from './identify.js';
 import { textOf } from './lines.js';
 import { NUMBER, chooseRange, readNumber } from './ranges.js';
-import { ALSO_IN_URINE } from './sections.js';
+
 import { namesBlood, namesOtherFluid } from './vocabulary.js';
 
 const RESULT = new RegExp(`^([<>]=?|под|над)? ?([+-]?${NUMBER})$`, 'i');
 const COMPARATOR_WORDS = { под: '<', над: '>' };
-const LONGEST_NUMBER = 12;
 
 const clipped = text => text.slice(0, LONGEST_TEXT);
 
 const readResult = (text = '') => {
-  const [, sign, number] =
-    (text.length <= LONGEST_NUMBER && RESULT.exec(text)) || [];
+  const [, sign, number] = RESULT.exec(text) ?? [];
   return {
     ...readNumber(number),
     valueText: number || !text ? null : clipped(text),
@@ -28,10 +26,7 @@ const readResult = (text = '') => {
 /** A row's name without its number, and its unit, which may stand in the name or the range. */
 const readLabel = (row, range) => {
   const name = textOf(row.name)
-    .replace(
-      /^\d{1,3}[.)]\s*(?=\D|25)|^\d{1,3} (?![(-]?\s*(oh|он|хидр|hydr))/i,
-      '',
-    )
+    .replace(/^\d{1,3}[.)]\s*(?=\D|25)/, '')
     .replace(/^[\s*•·-]+|[\s:=*-]+$|\.{2,}$/g, '');
   const [, bare, inName] =
     /^(.+?)\s*[,([]\s*([^,([]+?)\s*[)\]]?$/.exec(name) ?? [];
@@ -57,20 +52,12 @@ const rangeTextOf = ({ range, low, high }) => {
   return end?.text ?? textOf(range);
 };
 
-const isBlood = ({ material, section }, name, { marker, unit }) => {
-  const label = `${name} ${material?.text ?? ''}`;
-  if (namesOtherFluid(label) || /^d?u-|[(-]\s?u\)?$/i.test(name)) {
-    return false;
-  }
-  if (section === 'blood' || (material && namesBlood(material.text))) {
-    return true;
-  }
-  return (
-    section === 'unsure' &&
-    !ALSO_IN_URINE.has(marker.code) &&
-    unit in marker.units
-  );
-};
+const isBlood = ({ material, isOtherFluid }, name) =>
+  !namesOtherFluid(`${name} ${material?.text}`) &&
+  !/^d?u-|[(-]\s?u\)?$/i.test(name) &&
+  (!isOtherFluid ||
+    namesBlood(`${material?.text}`) ||
+    /серум|serum/i.test(name));
 
 /** Cells counted per µL are a sediment's, unless there are as many as in blood. */
 const isSediment = ({ unit }, { value }) => unit === '/µL' && !(value >= 1000);
@@ -84,7 +71,7 @@ export const toMarker = (row, { sex, language, printsFlags }) => {
   const [low, high] = [readNumber(range?.low), readNumber(range?.high)];
   const found = identify({ ...label, ...result, isScanned: row.isScanned });
   const known =
-    found && isBlood(row, label.name, found) && !isSediment(found, result)
+    found && isBlood(row, label.name) && !isSediment(found, result)
       ? found
       : null;
   const described = known && describeMarker(known.marker.code, language);

@@ -19,8 +19,8 @@ export const isWordResult = hasWord(`
 `);
 
 export const namesOtherFluid = hasWord(`
-  урин седимент диурез ликвор фецес фекал изпражн слюнк еякулат сперм пунктат
-  urin sediment csf$ stool f[ae]+ces f[ae]+cal saliva semen
+  урин седимент(?!аци) диурез ликвор фецес фекал изпражн слюнк еякулат сперм пунктат
+  urin sediment$ csf$ stool f[ae]+ces f[ae]+cal saliva semen
 `);
 
 export const namesBlood = hasWord('серум плазм кръв serum plasma blood edta');
@@ -43,5 +43,7 @@ export const isPaperwork = hasWord(`
   phone tel$ fax$ page$ date$ no\\. barcode order signed validated printed accession mr$ mrs$ ms$
 `);
 
-export const DATE =
-  /(?<![\d.,])(?:(\d{1,2})\s?([./-])\s?(\d{1,2})\s?\2\s?(\d{4}|\d{2})|(\d{4})[./-](\d{2})[./-](\d{2}))(?!\d(?!\d?:\d\d)|[.,]\d)/;
+export const DATE = new RegExp(
+  String.raw`(?<!\d[.,]?)(?:(\d{1,2})\s?[./-]\s?(\d{1,2})\s?[./-]\s?((?:19|20)\d\d)|(\d\d)[.,](\d\d)[.,](20\d\d)` +
+    String.raw`|(\d\d)[./](\d\d)[./](\d\d)|((?:19|20)\d\d)[./-](\d\d)[./-](\d\d))(?!\d(?!\d?:\d\d)|[.,]\d)`,
+);

@@ -61,29 +61,33 @@ const isRemark = ({ line, value, name, range }) =>
   range.length === 0 &&
   (isPaperwork(line.text) || textOf(name).split(' ').length > 8);
 
-/** The usual distance between rows, from neighbours that each have a result. */
-const pitchOf = fields =>
-  median(
-    fields
-      .slice(1)
-      .flatMap((below, i) =>
-        below.value && fields[i].value ? [gapBetween(fields[i], below)] : [],
-      ),
-  ) ?? FARTHEST_WRAP;
+/** The usual distance between rows, which is the widest gap between one result and the next. */
+const pitchOf = fields => {
+  const results = fields.flatMap(({ value }, i) => (value ? i : []));
+  const gaps = fields.slice(1).map((below, i) => gapBetween(fields[i], below));
+  return (
+    median(
+      results
+        .slice(1)
+        .map((end, i) => Math.max(...gaps.slice(results[i], end))),
+    ) ?? 0
+  );
+};
 
 const merge = group => {
   const main = group.find(({ value }) => value) ?? group[0];
   const all = field => group.flatMap(fields => fields[field]);
-  const isSpoilt =
-    isWholeName(textOf(main.name)) &&
+  // A line under a name may be a remark or a translation, and not its end.
+  const parted = group
+    .flatMap(({ name }) => (name.length > 0 ? [{ text: '/' }, ...name] : []))
+    .slice(1);
+  const isParted =
+    group.length > 1 &&
     !namesMarker(nameOf(group)) &&
-    group.every(
-      ({ name }) =>
-        name === main.name || /^метод|^method|:/i.test(textOf(name)),
-    );
+    namesMarker(textOf(parted));
   return {
     ...main,
-    name: isSpoilt ? main.name : all('name'),
+    name: isParted ? parted : all('name'),
     // Two lines that half cover each other are a bent row, which may have met the wrong name.
     isAskew:
       group.length === 2 &&

@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { rowsIn } from '../../../test/lab/readTyped.js';
+
+test('urine rows never become blood markers, also over a page break', () => {
+  const rows = rowsIn([
+    `
+    Глюкоза          5.0     mmol/l   3.3-6.1
+    Урина
+    Химично изследване
+    pH               6.0              5-7
+    Белтък           отр.             отр.
+    Седимент
+    Левкоцити        2-3     /HPF     0-5
+    Еритроцити       единични`,
+    `
+    Клинична лаборатория „Пример“
+    Креатинин        9.0     mmol/l   3-22
+    Хормони
+    Кортизол         300     nmol/l   170-540`,
+  ]);
+  assert.deepEqual(rows, [
+    'glucose 5 mmol/L 3.3..6.1 normal',
+    '[pH] 6 5..7',
+    '[Белтък] отр. отр.',
+    '[Левкоцити] 2-3 /HPF 0..5',
+    '[Еритроцити] единични',
+    '[Креатинин] 9 mmol/L 3..22',
+    'cortisol 300 nmol/L 170..540 normal',
+  ]);
+});
+
+test('a name or a material marks urine without a heading', () => {
+  const rows = rowsIn(`
+    Калций в урина   3.0    mmol/l   2.5-7.5
+    U-Amylase        200    U/l      <460
+    Креатинин        9.0    mmol/l   3-22      урина
+    Креатинин        80     umol/l   44-97     серум`);
+  assert.deepEqual(rows, [
+    '[Калций в урина] 3 mmol/L 2.5..7.5',
+    '[U-Amylase] 200 U/L ..460',
+    '[Креатинин] 9 mmol/L 3..22',
+    'creatinine 80 µmol/L 44..97 normal',
+  ]);
+});
+
+test('a discharge letter lists results in a run', () => {
+  const rows = rowsIn(`
+    ЕПИКРИЗА
+    Обективно: АН - 120/80; пулс - 72; тегло - 80 кг;
+    Изследвания:
+    От дата: 12.03.2026 г. Хемоглобин - 135; Левкоцити - 5,4 G/l; Пикочна
+    киселина - 300 umol/l (137-363); CRP - <0,5; CA 19-9 - 12; Калий-4.4; Алдолаза -
+    3 U/l; Урина: Глюкоза - 0; Белтък - отр.
+    Терапия: Аспирин - 100 mg; Магнезий - 500 mg; Витамин D - 1000 IU;`);
+  assert.deepEqual(rows, [
+    'haemoglobin 135',
+    'wbc 5.4 10^9/L',
+    'uric_acid 300 µmol/L 137..363 normal',
+    'crp <0.5',
+    'ca_19_9 12',
+    'potassium 4.4',
+    '[Алдолаза] 3 U/L',
+    '[Глюкоза] 0',
+    '[Белтък] отр',
+  ]);
+});
+
+test('no name or personal number is copied', () => {
+  const rows = rowsIn(`
+    Пациент: Иван Петров Георгиев     ЕГН: 7503140000
+    Изследване      Резултат     Единици   Норма
+    Глюкоза         5.0          mmol/l    3.3-6.1
+    Иван Георгиев   7503140000
+    Мария Стоянова  12
+    Възраст         51           г.
+    Урея            4.0          mmol/l    3.2-7.4
+    Валидирал       д-р Колева
+    John Smith      1234`);
+  assert.deepEqual(rows, [
+    'glucose 5 mmol/L 3.3..6.1 normal',
+    'urea 4 mmol/L 3.2..7.4 normal',
+  ]);
+});
