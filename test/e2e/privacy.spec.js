@@ -15,6 +15,7 @@ import {
   readSheet,
   startTrial,
 } from './support/labSteps.js';
+import { addToList, ANALGIN, openList, watchPack } from './support/lists.js';
 import { askToSubscribe, subscribe } from './support/mail.js';
 import { openApp } from './support/openApp.js';
 import {
@@ -118,6 +119,10 @@ const walkMedicines = async page => {
   await openMedicine(page, 'paracetamol', 'Парацетамол Софарма');
   await openTab(page, 'По разстояние');
   await openTab(page, 'Заместители');
+  await press(page, 'Назад');
+  await watchPack(page, ANALGIN);
+  await addToList(page, ANALGIN);
+  await openList(page);
 };
 
 const walkCabinet = async page => {
@@ -233,6 +238,13 @@ test('the whole app sends no position or identifier, logs nothing personal, and 
       .not.toMatch(
         /maria|paracetamol|амброксол|%D0|bbox|\d+\.\d+\.\d+\.\d+|::1/i,
       );
+  });
+
+  await test.step("searches are counted, and the cabinet's own words are not", async () => {
+    await site.api.searchCounts.flush();
+    const { rows } = await site.db.query('SELECT term FROM search_counts');
+    expect.soft(rows).toContainEqual({ term: 'paracetamol' });
+    expect.soft(JSON.stringify(rows)).not.toContain('баба');
   });
 
   await test.step('storage is empty after deletion', async () => {

@@ -43,3 +43,12 @@ test('a substance opens its over-the-counter products, and the search can go on 
   await page.getByRole('searchbox').fill('аналгин');
   await expect(shown(page, 'medicine').first()).toContainText('Аналгин');
 });
+
+test('the emergency button dials 112', async ({ page, site }) => {
+  await page.goto(site.url);
+  const app = page.frameLocator('iframe');
+  await openTab(app, 'Лекарства');
+  await press(app, 'Температура');
+  await press(app, 'Обади се на 112');
+  await expect(page.getByLabel('Dialer')).toContainText('tel:112');
+});
