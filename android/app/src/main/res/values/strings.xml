@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Neven</string>
+    <string name="app_name">Невен</string>
 </resources>
