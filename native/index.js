@@ -13,7 +13,7 @@ import { createOtherApps } from './otherApps';
 export const createPhoneServices = settings => ({
   apiUrl: settings.API_URL,
   keyValueStore: createAsyncStorage('neven'),
-  network: createNetwork(settings.API_URL),
+  network: createNetwork(),
   location: createLocation(),
   map: createMap(settings.YANDEX_MAPKIT_KEY),
   reminders: createReminders(),

@@ -1,12 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import { implementNetwork } from '../src/services/network';
 
-export const createNetwork = apiUrl => {
-  // Left alone, NetInfo probes a Google address.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async response => response.ok,
-  });
+export const createNetwork = () => {
+  // Left alone, NetInfo probes a Google address every minute. The app needs only `isConnected`.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return implementNetwork({
     watch: listener =>
       NetInfo.addEventListener(({ isConnected }) =>

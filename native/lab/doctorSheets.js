@@ -7,7 +7,7 @@ import {
   SHEET_MARGIN_POINTS,
 } from '../../src/services/doctorSheets';
 import { colors } from '../../src/styles/colors';
-import { makePrivateFolder, removePath } from './folders';
+import { makeFolder, removePath } from './folders';
 
 const A4_POINTS = { width: 595, height: 842 };
 
@@ -34,7 +34,7 @@ export const doctorSheets = implementDoctorSheets({
     });
     const path = `${folder()}/${name}`;
     await removePath(folder());
-    await makePrivateFolder(folder());
+    await makeFolder(folder());
     await BlobUtil.fs.mv(filePath, path);
     return `file://${path}`;
   },

@@ -35,7 +35,6 @@ beforeEach(() => {
   disk.clear();
   Object.assign(BlobUtil, {
     wrap: path => `wrapped:${path}`,
-    ios: { excludeFromBackupKey: jest.fn() },
     fs: {
       dirs: { DocumentDir: '/Documents', CacheDir: '/Caches' },
       exists: async path => under(path).length > 0,
@@ -55,7 +54,7 @@ beforeEach(() => {
   }));
 });
 
-test('a photo is shrunk without its metadata, kept out of backups, and leaves no copy', async () => {
+test('a photo is shrunk without its metadata, and leaves no copy', async () => {
   launchImageLibrary.mockResolvedValue({
     assets: [{ uri: `file://${write('/tmp/picked.jpg')}` }],
   });
@@ -70,7 +69,6 @@ test('a photo is shrunk without its metadata, kept out of backups, and leaves no
     ImageResizer.createResizedImage.mock.lastCall;
   expect([width, height, keepsMetadata]).toEqual([2000, 2000, false]);
   expect([...disk]).toEqual([`${PAGES}/${name}`]);
-  expect(BlobUtil.ios.excludeFromBackupKey).toHaveBeenCalledWith(PAGES);
   expect(await labFiles.locate(name)).toBe(`file://${PAGES}/${name}`);
 
   await labFiles.remove([name, 'restored.jpg']);

@@ -13,13 +13,9 @@ export const removePath = async path => {
   }
 };
 
-/** Android's manifest turns backups off for the whole app. */
-export const makePrivateFolder = async path => {
+export const makeFolder = async path => {
   if (!(await BlobUtil.fs.exists(path))) {
     await BlobUtil.fs.mkdir(path);
-  }
-  if (Platform.OS === 'ios') {
-    await BlobUtil.ios.excludeFromBackupKey(path);
   }
 };
 

@@ -10,7 +10,7 @@ import BlobUtil from 'react-native-blob-util';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { implementLabFiles, newFileName } from '../../src/services/labFiles';
 import {
-  makePrivateFolder,
+  makeFolder,
   pathOf,
   removeFrom,
   removeLeftovers,
@@ -24,7 +24,7 @@ const pagePath = name => `${folder()}/${name}`;
 
 const moveIn = async (path, extension) => {
   const name = newFileName(extension);
-  await makePrivateFolder(folder());
+  await makeFolder(folder());
   await BlobUtil.fs.mv(path, pagePath(name));
   return name;
 };

@@ -1,12 +1,17 @@
 import { createRef } from 'react';
 import { Platform } from 'react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import '../../src/locales';
 import { datePicker } from './datePicker';
 import { pageCamera } from './pageCamera';
 import { pdfViewer } from './pdfViewer';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
@@ -41,20 +46,30 @@ test('the viewer counts pages, and tells a locked PDF from a broken one', () => 
   expect(report.mock.calls).toEqual([[6], ['pdf_locked'], ['pdf_broken']]);
 });
 
-test.each(['android', 'ios'])(
-  "on %s the picked day is the one on the phone's calendar",
-  platform => {
-    Platform.OS = platform;
+describe("the picked day is the one on the phone's calendar", () => {
+  const justAfterMidnight = new Date(2026, 2, 1, 0, 5);
+  const pickerFor = onPick => (
+    <datePicker.PastDayPicker title="Дата" day="2026-05-31" onPick={onPick} />
+  );
+
+  test('on iOS, once it is saved', () => {
+    Platform.OS = 'ios';
     const onPick = jest.fn();
-    render(
-      <datePicker.PastDayPicker
-        title="Дата"
-        day="2026-05-31"
-        onPick={onPick}
-      />,
-    );
-    fireOn('DateTimePicker', 'valueChange', {}, new Date(2026, 2, 1, 0, 5));
-    screen.queryAllByText('Запази').forEach(save => fireEvent.press(save));
+    render(pickerFor(onPick));
+    fireOn('DateTimePicker', 'valueChange', {}, justAfterMidnight);
+    fireEvent.press(screen.getByText('Запази'));
     expect(onPick.mock.calls).toEqual([['2026-03-01']]);
-  },
-);
+  });
+
+  test('on Android, whose dialog a redrawn screen leaves alone', () => {
+    Platform.OS = 'android';
+    const onPick = jest.fn();
+    render(pickerFor(jest.fn())).rerender(pickerFor(onPick));
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+    DateTimePickerAndroid.open.mock.lastCall[0].onValueChange(
+      {},
+      justAfterMidnight,
+    );
+    expect(onPick.mock.calls).toEqual([['2026-03-01']]);
+  });
+});
