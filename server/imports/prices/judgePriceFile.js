@@ -1,6 +1,7 @@
+import { levaToEuroMinor } from '@neven/domain/money';
 import { medianOfSorted } from '../../prices/median.js';
 
-const LEVA_PER_EURO = 1.95583;
+const LEVA_PER_EURO = 1e6 / levaToEuroMinor(1e6);
 const LEVA_TOLERANCE = 0.15;
 const LEVA_SHARE = 0.8;
 // Other companies' prices differ anyway, so it takes more of them to tell.

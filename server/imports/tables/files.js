@@ -15,7 +15,7 @@ const MOST_UNPACKED_BYTES = 2048 * MEGABYTE;
 
 const namedFileAt = ({ path, name }) => ({
   name: name.normalize(),
-  open: async () => createReadStream(path),
+  open: async () => createReadStream(path, { highWaterMark: MEGABYTE / 2 }),
 });
 
 export const fileAt = path => namedFileAt({ path, name: basename(path) });

@@ -14,6 +14,8 @@ import { startsAsZip } from './zip.js';
 
 const UNICODE = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
 const DELIMITERS = [',', ';', '\t', '|'];
+// The rows of a larger piece outlive the garbage collector's cheap first pass.
+const PIECE_BYTES = 32 * 1024;
 const MOST_LINES = 12_000_000;
 
 const hasText = cell => cell.trim() !== '';
@@ -40,7 +42,11 @@ const findCsvHeader = (opening, columns) =>
 const textOf = async function* (file, encoding) {
   const decoder = new TextDecoder(encoding);
   for await (const chunk of await file.open()) {
-    yield decoder.decode(chunk, { stream: true });
+    for (let at = 0; at < chunk.length; at += PIECE_BYTES) {
+      yield decoder.decode(chunk.subarray(at, at + PIECE_BYTES), {
+        stream: true,
+      });
+    }
   }
 };
 
