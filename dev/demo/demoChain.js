@@ -5,8 +5,7 @@ import { inventPrices, inventStock } from './prices.js';
 import { createRandom } from './random.js';
 
 const [CHAIN] = DEMO_CHAINS;
-const PAUSE_MS = 5000;
-const BARGAINS_IN_A_MESSAGE = 100;
+const PAUSE_MS = 8000;
 const STOCKS_IN_A_MESSAGE = 20;
 
 const issueKey = async db => {
@@ -31,24 +30,20 @@ export const startDemoChain = async (db, apiUrl) => {
   let timer;
   let sending;
 
-  const nextChanges = () => {
-    const due = bargains.splice(0, BARGAINS_IN_A_MESSAGE);
-    bargains.push(...due);
-    return [
-      ...Array.from({ length: STOCKS_IN_A_MESSAGE }, () => {
-        const { ekatte, shop, code } = random.pick(rows);
-        return { ekatte, shop, code, stock: inventStock(random) };
-      }),
-      ...due.map(({ ekatte, shop, code, price }) => ({
-        ekatte,
-        shop,
-        code,
-        price,
-        promotion: (price * random.between(0.7, 0.8)).toFixed(2),
-        stock: 'in_stock',
-      })),
-    ];
-  };
+  const nextChanges = () => [
+    ...Array.from({ length: STOCKS_IN_A_MESSAGE }, () => {
+      const { ekatte, shop, code } = random.pick(rows);
+      return { ekatte, shop, code, stock: inventStock(random) };
+    }),
+    ...bargains.map(({ ekatte, shop, code, price }) => ({
+      ekatte,
+      shop,
+      code,
+      price,
+      promotion: (price * random.between(0.7, 0.8)).toFixed(2),
+      stock: 'in_stock',
+    })),
+  ];
 
   const send = async () => {
     try {

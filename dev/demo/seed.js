@@ -10,6 +10,9 @@ import { DEMO_CHAINS, inventPharmacies, pharmaciesFile } from './pharmacies.js';
 import { hasFeed, inventPrices, priceFile } from './prices.js';
 import { settlementsFile } from './towns.js';
 
+// One file is read while PostgreSQL stores the others.
+const CHAINS_AT_ONCE = 6;
+
 const isEmpty = async db =>
   (
     await db.query(
@@ -30,11 +33,15 @@ const importDemo = async db => {
   const pharmacies = inventPharmacies();
   await importDemoRegisters(db);
   await importPharmacies(db, pharmaciesFile(pharmacies));
-  for (const chain of DEMO_CHAINS) {
-    await importPrices(db, priceFile(chain, inventPrices(chain, pharmacies)), {
+  const importChain = chain =>
+    importPrices(db, priceFile(chain, inventPrices(chain, pharmacies)), {
       pricedAt: new Date(),
       source: hasFeed(chain) ? 'feed' : 'state',
     });
+  for (let at = 0; at < DEMO_CHAINS.length; at += CHAINS_AT_ONCE) {
+    await Promise.all(
+      DEMO_CHAINS.slice(at, at + CHAINS_AT_ONCE).map(importChain),
+    );
   }
   await db.query('ANALYZE');
   await seedHistory(db, Date.now());
