@@ -9,6 +9,7 @@ import { createJobs } from './jobs.js';
 import { labRoutes } from './lab/routes.js';
 import { legalRoutes } from './legal/routes.js';
 import { barcodeRoutes } from './matching/routes.js';
+import { serveMetrics } from './metrics/serveMetrics.js';
 import { newsletterRoutes } from './newsletter/routes.js';
 import { pharmacyRoutes } from './pharmacies/routes.js';
 import { scheduleDailyPrices } from './prices/schedule.js';
@@ -35,10 +36,11 @@ const SUBJECTS = [
 export const buildApp = async ({ env = {}, clock = Date, ...given }) => {
   const parts = { env, clock, ...given };
   const app = await createHttpServer(parts);
-  app.decorate('changes', await watchChanges(parts.db));
-  app.addHook('preClose', () => app.changes.close());
+  serveMetrics(app, parts);
+  app.decorate('changes', await watchChanges(parts.db, app.log));
   app.decorate('jobs', createJobs(parts.db, app.log));
   app.addHook('preClose', () => app.jobs.close());
+  app.addHook('preClose', () => app.changes.close());
   app.decorate('importWorkers', createImportWorkers(parts.db));
   app.addHook('onClose', () => app.importWorkers.close());
   app.decorate('searchCounts', createSearchCounts(parts));

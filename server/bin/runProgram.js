@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { isOutage } from '../database/outage.js';
 import { Refusal } from '../refusal.js';
 
 const describeFailure = error => {
@@ -11,7 +12,7 @@ const describeFailure = error => {
   if (error.code === 'EADDRINUSE') {
     return `Port ${error.port} is in use. Free it, or set another.`;
   }
-  return ['ECONNREFUSED', 'ENOTFOUND'].includes(error.code)
+  return isOutage(error)
     ? 'PostgreSQL does not answer. Start it, or correct DATABASE_URL.'
     : error;
 };

@@ -6,6 +6,9 @@ import { createReceiptCheckers } from '../entitlement/receiptCheckers.js';
 import { portNumber, readDatabaseUrl, readSettings } from '../settings.js';
 import { runProgram } from './runProgram.js';
 
+// Longer than a lab report may take. An import that is cut off leaves nothing behind.
+const STOP_WITHIN_MS = 120000;
+
 await runProgram(async () => {
   const { env } = process;
   const { PORT, HOST } = readSettings(env, {
@@ -21,8 +24,18 @@ await runProgram(async () => {
     receiptCheckers: createReceiptCheckers(env),
     logStream: process.stdout,
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => app.close().then(() => db.end()));
-  }
+  // Heard more than once: npm passes on a signal that its whole group has had.
+  const stopAsked = new Promise(resolve =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
   await app.listen({ port: PORT, host: HOST });
+
+  await stopAsked;
+  app.log.info('Stopping, once the requests in hand are answered.');
+  setTimeout(() => {
+    app.log.error('Stopped with work unfinished.');
+    process.exit(1);
+  }, STOP_WITHIN_MS).unref();
+  await app.close();
+  await db.end();
 });

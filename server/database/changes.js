@@ -3,6 +3,8 @@ import pg from 'pg';
 
 const CHANNEL = 'neven_changes';
 const RECONNECT_MS = 500;
+const HEARTBEAT_MS = 1000;
+const PATIENCE_MS = 4000;
 
 /** Tells every server, at commit, that `medicines`, `pharmacies` or `offers` changed. */
 export const announceChange = (client, subject, detail) =>
@@ -11,43 +13,72 @@ export const announceChange = (client, subject, detail) =>
     JSON.stringify({ subject, detail }),
   ]);
 
-/** Emits each announced subject with its detail. No detail means that anything may have changed. */
-export const watchChanges = async db => {
+/**
+ * Emits each announced subject with its detail. No detail means that anything may have changed.
+ * Its connection is also how a server learns, and tells `db`, that the database is away or back.
+ */
+export const watchChanges = async (db, log) => {
   const changes = new EventEmitter();
   let client;
-  let retry;
-  let closed = false;
+  let timer;
+  let isClosed = false;
 
-  const listen = async () => {
-    client = new pg.Client(db.options);
+  const later = (step, milliseconds) => {
+    clearTimeout(timer);
+    timer = isClosed ? undefined : setTimeout(step, milliseconds);
+  };
+
+  // A connection that died in silence would leave old prices served for good.
+  const beat = (beating = client) =>
+    beating.query('SELECT 1').then(
+      () => later(beat, HEARTBEAT_MS),
+      () => beating.end(),
+    );
+
+  const listen = async connectionTimeoutMillis => {
+    client = new pg.Client({
+      ...db.options,
+      connectionTimeoutMillis,
+      query_timeout: PATIENCE_MS,
+    });
     client.on('error', () => {});
-    await client.connect();
-    await client.query(`LISTEN ${CHANNEL}`);
     client.on('notification', ({ payload }) => {
       const { subject, detail } = JSON.parse(payload);
       changes.emit(subject, detail);
     });
-    client.once('end', reconnectSoon);
+    await client.connect();
+    await client.query(`LISTEN ${CHANNEL}`);
+    client.once('end', () => later(noteLoss, 0));
+    later(beat, HEARTBEAT_MS);
   };
 
-  const catchUp = () =>
-    changes.eventNames().forEach(subject => changes.emit(subject));
+  const noteLoss = () => {
+    log.warn('The connection to the database is lost.');
+    later(reconnect, RECONNECT_MS);
+  };
 
-  const reconnectSoon = () => {
-    if (!closed) {
-      retry = setTimeout(
-        () => listen().then(catchUp, reconnectSoon),
-        RECONNECT_MS,
-      );
+  const reconnect = async () => {
+    try {
+      await listen(PATIENCE_MS);
+    } catch (error) {
+      client.end();
+      // A database that refuses one more connection still serves those that it has.
+      if (!isClosed && !(error instanceof pg.DatabaseError)) {
+        db.markAway();
+      }
+      return later(reconnect, RECONNECT_MS);
     }
+    db.markBack();
+    log.info('The database is back.');
+    changes.eventNames().forEach(subject => changes.emit(subject));
   };
 
-  await listen();
+  await listen(db.options.connectionTimeoutMillis);
   return {
     on: (subject, listener) => changes.on(subject, listener),
     close: async () => {
-      closed = true;
-      clearTimeout(retry);
+      isClosed = true;
+      clearTimeout(timer);
       await client.end();
     },
   };

@@ -2,6 +2,16 @@ import { userInfo } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
+import { Database } from './outage.js';
+
+const SESSION_SETTINGS = [
+  // Compiling a query over many packs takes longer than running it.
+  'jit=off',
+  // A server that vanishes would otherwise keep its locks for two hours.
+  'tcp_keepalives_idle=15',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=3',
+];
 
 // As psql does. pg alone reads only $USER, which services and containers often lack.
 pg.defaults.user ??= userInfo().username;
@@ -27,16 +37,13 @@ const migrate = async db => {
 
 /** A pool on a migrated database. */
 export const openDatabase = async connectionString => {
-  const db = new pg.Pool({
+  const db = new Database({
     connectionString,
     connectionTimeoutMillis: 10000,
     keepAlive: true,
-    // Compiling a query over many packs takes longer than running it.
-    options: '-c jit=off',
+    keepAliveInitialDelayMillis: 10000,
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   });
-  // A broken connection fails its own query and is replaced. Unheard, its event would end the process.
-  db.on('error', () => {});
-  db.on('connect', client => client.on('error', () => {}));
   try {
     await migrate(db);
     return db;

@@ -8,15 +8,19 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
-import { z } from 'zod';
+import { createMetrics } from '../metrics/createMetrics.js';
 import { positiveInteger, readSettings } from '../settings.js';
+import {
+  clientOptions,
+  closeConnectionsAsTheyFinish,
+  spareWaitingClients,
+} from './clients.js';
 import { sendError, sendNotFound } from './errors.js';
 import { loggerOptions } from './logging.js';
 
 const SETTINGS = {
   // A carrier puts thousands of phones behind one address.
   RATE_LIMIT_PER_MINUTE: positiveInteger(12000),
-  TRUSTED_PROXIES: z.string().optional(),
 };
 
 /** Fastify with what every route shares: validation, errors, headers, limits, compression and OpenAPI. */
@@ -25,11 +29,16 @@ export const createHttpServer = async ({ env, logStream }) => {
   const app = Fastify({
     logger: logStream ? loggerOptions(logStream) : false,
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    ...clientOptions(env),
+    // A stopping server answers whatever still reaches it.
+    return503OnClosing: false,
     frameworkErrors: sendError,
     // Subjects load their data as they register.
     pluginTimeout: 0,
   });
+  spareWaitingClients(app);
+  closeConnectionsAsTheyFinish(app);
+  app.decorate('metrics', createMetrics());
   app.setValidatorCompiler(validatorCompiler);
   // Answers are held to their schemas by tests, not on every request.
   app.setSerializerCompiler(() => value => JSON.stringify(value));

@@ -1,4 +1,7 @@
+import { databaseDown, isOutage } from '../database/outage.js';
 import { Refusal } from '../refusal.js';
+
+const RETRY_AFTER_SECONDS = 5;
 
 const CODES = {
   404: 'not_found',
@@ -9,6 +12,9 @@ const CODES = {
 
 /** Every error answers `{code, message}`. */
 export const sendError = (error, request, reply) => {
+  if (error.code === 'database_down') {
+    reply.header('retry-after', RETRY_AFTER_SECONDS);
+  }
   if (error instanceof Refusal) {
     return reply
       .code(error.statusCode)
@@ -24,6 +30,9 @@ export const sendError = (error, request, reply) => {
     { err: error, route: request.routeOptions.url },
     'request failed',
   );
+  if (isOutage(error)) {
+    return sendError(databaseDown(), request, reply);
+  }
   return reply.code(500).send({
     code: 'server_error',
     message: 'Something went wrong on our side.',

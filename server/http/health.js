@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { Refusal } from '../refusal.js';
 import { answers } from './schemas.js';
 
 const optionsFor = summary => ({
@@ -17,9 +16,7 @@ export const healthRoutes = async (app, { db }) => {
   }));
 
   app.get('/health/ready', optionsFor('The database answers too'), async () => {
-    await db.query('SELECT 1').catch(() => {
-      throw new Refusal('database_down', 'The database does not answer.', 503);
-    });
+    await db.query('SELECT 1');
     return { status: 'ok' };
   });
 };

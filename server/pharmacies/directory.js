@@ -27,7 +27,8 @@ export const createDirectory = async (app, { db, clock, env }) => {
 
   return async () => {
     if (mirror.value.oldestShop < oldestKept()) {
-      await mirror.refresh();
+      // Without the database, the last list is still of use.
+      await mirror.refresh().catch(() => {});
     }
     return mirror.value;
   };
