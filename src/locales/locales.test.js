@@ -1,6 +1,7 @@
 /* eslint-env node */
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import i18n from '.';
 import bg from './bg';
 import en from './en';
 
@@ -36,4 +37,18 @@ test('every text that the source names exists', () => {
 
   expect(named.length).toBeGreaterThan(0);
   expect(named.filter(key => !known.has(key))).toEqual([]);
+});
+
+test('plurals are right without Intl.PluralRules, which Hermes lacks', () => {
+  const rules = jest.spyOn(Intl, 'PluralRules').mockImplementation(() => {
+    throw new TypeError();
+  });
+  const packs = [0, 1, 2, 21].map(count => i18n.t('lists.packs', { count }));
+  rules.mockRestore();
+  expect(packs).toEqual([
+    '0 опаковки',
+    '1 опаковка',
+    '2 опаковки',
+    '21 опаковки',
+  ]);
 });

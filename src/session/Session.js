@@ -55,7 +55,8 @@ const Session = ({ services, children }) => {
         <ActivityIndicator
           size="large"
           color={colors.brand}
-          aria-label={t('more.erase.erasing')}
+          accessible
+          accessibilityLabel={t('more.erase.erasing')}
         />
       )}
     </BareScreen>

@@ -13,7 +13,8 @@ const SwitchRow = ({ value, onValueChange, ...rowProps }) => (
     {...rowProps}
   >
     <Switch
-      aria-label={rowProps.title}
+      // A phone's Switch ignores aria-label.
+      accessibilityLabel={rowProps.title}
       value={value}
       onValueChange={onValueChange}
       trackColor={TRACK_COLORS}

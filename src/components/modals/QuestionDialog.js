@@ -1,5 +1,11 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../styles/colors';
 import { radius, space } from '../../styles/layout';
 import ActionButton from '../ActionButton';
@@ -16,6 +22,7 @@ const QuestionDialog = ({
   children,
 }) => {
   const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -25,10 +32,13 @@ const QuestionDialog = ({
       visible={isOpen}
       onRequestClose={onCancel}
     >
-      <View style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={styles.dialog}
+          style={[
+            styles.dialog,
+            { marginTop: top + space.l, marginBottom: bottom + space.l },
+          ]}
           contentContainerStyle={styles.content}
         >
           <Typography kind="heading" role="heading">
@@ -45,7 +55,7 @@ const QuestionDialog = ({
             onPress={onCancel}
           />
         </ScrollView>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 };
@@ -54,7 +64,7 @@ const styles = StyleSheet.create({
   scrim: {
     flex: 1,
     justifyContent: 'center',
-    padding: space.xl,
+    paddingHorizontal: space.xl,
     backgroundColor: colors.scrim,
   },
   dialog: {

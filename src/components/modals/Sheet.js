@@ -1,5 +1,11 @@
 import { useEffect, useRef } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
@@ -41,6 +47,8 @@ const Sheet = ({ isOpen, title, onClose, children }) => {
       return undefined;
     }
     const { present, dismiss } = sheet.current;
+    // An open keyboard would hide the sheet.
+    Keyboard.dismiss();
     present();
     const back =
       Platform.OS === 'android'

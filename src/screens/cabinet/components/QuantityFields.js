@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COUNTED_UNITS, MEASURED_UNITS } from '@neven/domain/records/catalogue';
 import { parseDecimal } from '@neven/domain/text/decimal';
 import { useController, useWatch } from 'react-hook-form';
@@ -32,10 +32,7 @@ const QuantityFields = ({ control }) => {
             icon="chevron-down"
             title={nameOf(field.value)}
             aria-label={`${t('cabinet.form.unit')}: ${nameOf(field.value)}`}
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsChoosing(true);
-            }}
+            onPress={() => setIsChoosing(true)}
           />
         </View>
       </FormField>

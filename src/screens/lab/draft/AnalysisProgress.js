@@ -60,7 +60,8 @@ const AnalysisProgress = ({ report: { id, status } }) => {
           <ActivityIndicator
             size="large"
             color={colors.brand}
-            aria-label={t('lab.status.processing')}
+            accessible
+            accessibilityLabel={t('lab.status.processing')}
           />
         )}
       </View>
