@@ -17,7 +17,8 @@ export const startSending = async (app, { db, clock, settings }) => {
       const now = new Date(clock.now());
       await publishIssue(db, dueWeek(now), now).finally(sendSoon);
     },
-    { retryLimit: 0 },
+    // A run that dies with its server holds up the next ones until it expires.
+    { retryLimit: 0, expireInSeconds: 120 },
   );
   return sendSoon;
 };

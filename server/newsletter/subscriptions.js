@@ -15,9 +15,10 @@ const fingerprintOf = email => {
   return hash('sha256', mailbox).slice(0, 8);
 };
 
-const eraseUnwantedAddresses = client =>
+const eraseUnwantedAddresses = (client, endedRequests) =>
   client.query(
-    'DELETE FROM newsletter_addresses WHERE NOT EXISTS (SELECT FROM newsletter_requests WHERE address_id = id)',
+    'DELETE FROM newsletter_addresses WHERE id = ANY($1) AND NOT EXISTS (SELECT FROM newsletter_requests WHERE address_id = id)',
+    [endedRequests.map(request => request.address_id)],
   );
 
 /** Who gets the newsletter. No answer here depends on what others have done with the same address. */
@@ -98,29 +99,30 @@ export const createSubscriptions = ({ db, clock }) => {
     /** An issue's token or a confirmed request's erases the address. A pending request's ends only itself. */
     unsubscribe: token =>
       inTurn(async client => {
-        await client.query(
+        const { rows } = await client.query(
           `WITH erased AS (
              DELETE FROM newsletter_addresses WHERE unsubscribe_token = $1
                OR id = (SELECT address_id FROM newsletter_requests WHERE token = $1 AND confirmed_at IS NOT NULL)
              RETURNING id
            )
            DELETE FROM newsletter_requests
-           WHERE token = $1 OR (confirmed_at IS NOT NULL AND address_id = (SELECT id FROM erased))`,
+           WHERE token = $1 OR (confirmed_at IS NOT NULL AND address_id = (SELECT id FROM erased))
+           RETURNING address_id`,
           [token],
         );
-        await eraseUnwantedAddresses(client);
+        await eraseUnwantedAddresses(client, rows);
       }),
 
     expire: () =>
       inTurn(async client => {
-        await client.query(
+        const { rows } = await client.query(
           `WITH fingerprints AS (
              DELETE FROM newsletter_confirmations WHERE sent_at <= $1::timestamptz - make_interval(days => $2)
            )
-           DELETE FROM newsletter_requests WHERE confirmed_at IS NULL AND expires_at <= $1`,
+           DELETE FROM newsletter_requests WHERE confirmed_at IS NULL AND expires_at <= $1 RETURNING address_id`,
           [now(), KEPT_DAYS.addressFingerprint],
         );
-        await eraseUnwantedAddresses(client);
+        await eraseUnwantedAddresses(client, rows);
       }),
   };
 };
