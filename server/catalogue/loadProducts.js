@@ -1,4 +1,5 @@
 import { groupBy } from '../collections.js';
+import { mapInTurns } from '../mapInTurns.js';
 
 const totalAmount = ({ size, content }) => size * (content?.amount ?? 1);
 
@@ -15,7 +16,7 @@ export const loadProducts = async db => {
     id,
     registered,
   });
-  return (rowsByProduct.get(null) ?? []).map(row => ({
+  return mapInTurns(rowsByProduct.get(null) ?? [], row => ({
     ...recordOf(row),
     packs: (rowsByProduct.get(row.id) ?? [])
       .map(recordOf)

@@ -74,8 +74,8 @@ const doubtAbout = ([best, ...rivals], weighed) => {
  * Gives a function from a shop's text to `{packId, cause, fitting, candidates}`. Doubt leaves `packId`
  * null. `fitting` are the packs that the text allows, and `candidates` the nearest, allowed or not.
  */
-export const createMatcher = products => {
-  const index = indexProfiles(products);
+export const createMatcher = async products => {
+  const index = await indexProfiles(products);
 
   return text => {
     const listing = readListing(text);

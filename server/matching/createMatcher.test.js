@@ -5,7 +5,7 @@ import { productsOf } from '../../test/support/products.js';
 import { holds } from '../../test/support/property.js';
 import { createMatcher } from './createMatcher.js';
 
-const match = createMatcher(
+const match = await createMatcher(
   productsOf(`
     Analgin|Аналгин|Metamizole sodium|N02BB02|tablet|500 mg|20;30|Софарма АД
     Analgin|Аналгин|Metamizole sodium|N02BB02|solution for injection|500 mg/ml|10 of 2 ml;10 of 5 ml|Софарма АД

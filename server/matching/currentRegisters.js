@@ -1,4 +1,5 @@
 import { loadProducts } from '../catalogue/loadProducts.js';
+import { mapInTurns } from '../mapInTurns.js';
 import { remembered } from '../medicines/remembered.js';
 import { Refusal } from '../refusal.js';
 import { createMatcher } from './createMatcher.js';
@@ -7,12 +8,14 @@ const REMEMBERED_NAMES = 50000;
 
 let latest = { edition: null };
 
-const prepare = products => {
-  const packs = products.flatMap(product =>
-    product.packs.map(pack => ({ ...pack, product })),
-  );
+const prepare = async products => {
+  const packs = (
+    await mapInTurns(products, product =>
+      product.packs.map(pack => ({ ...pack, product })),
+    )
+  ).flat();
   return {
-    matchText: remembered(createMatcher(products), REMEMBERED_NAMES),
+    matchText: remembered(await createMatcher(products), REMEMBERED_NAMES),
     packsById: new Map(packs.map(pack => [pack.id, pack])),
     packIdByNationalNumber: new Map(
       packs
@@ -35,7 +38,7 @@ export const currentRegisters = async client => {
     );
   }
   if (latest.edition !== edition) {
-    latest = { edition, ...prepare(await loadProducts(client)) };
+    latest = { edition, ...(await prepare(await loadProducts(client))) };
   }
   return latest;
 };

@@ -1,12 +1,10 @@
-import { setImmediate as pause } from 'node:timers/promises';
 import { normaliseBarcode } from '@neven/domain/barcodes';
 import { wordsOf } from '@neven/domain/text/fold';
 import { groupBy } from '../collections.js';
+import { mapInTurns } from '../mapInTurns.js';
 import { reviewPacks } from '../prices/bounds.js';
 import { currentRegisters } from './currentRegisters.js';
 import { decide } from './decide.js';
-
-const TEXTS_BETWEEN_PAUSES = 10;
 
 /** Equal for `Аптеки Гален` and `ГАЛЕН`, and for `Аптека 36,6 Марина` and `36.6 Пазара`. */
 const chainOf = ({ eik, brand = '' }) =>
@@ -47,13 +45,7 @@ const loadEvidence = async (client, eik, listings) => {
 export const matchListings = async (client, company, listings) => {
   const { matchText, packIdByNationalNumber } = await currentRegisters(client);
   const evidence = await loadEvidence(client, company.eik, listings);
-  const byText = [];
-  for (const { name } of listings) {
-    // A server that takes a chain's first file keeps answering phones.
-    if (byText.push(matchText(name)) % TEXTS_BETWEEN_PAUSES === 0) {
-      await pause();
-    }
-  }
+  const byText = await mapInTurns(listings, ({ name }) => matchText(name));
   const ownChain = chainOf(company);
   return listings.map((listing, at) => {
     const chain = listing.chain ?? ownChain;

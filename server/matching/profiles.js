@@ -1,4 +1,5 @@
 import { addTo, distinct } from '../collections.js';
+import { mapInTurns } from '../mapInTurns.js';
 import { extractFigures, figuresIn } from '../medicines/quantities.js';
 import { remembered } from '../medicines/remembered.js';
 import { boxTextOf } from './boxWords.js';
@@ -59,25 +60,27 @@ const pairsOf = meanings =>
     .map((meaning, at) => `${meanings[at]} ${skeletonOf(meaning)}`);
 
 /** The registered products as matching sees them, and what their words are used for. */
-export const indexProfiles = products => {
-  const profiles = products.filter(each => each.registered).map(profileOf);
+export const indexProfiles = async products => {
+  const profiles = await mapInTurns(
+    products.filter(each => each.registered),
+    profileOf,
+  );
   const byBrand = new Map();
-  for (const profile of profiles) {
+  await mapInTurns(profiles, profile => {
     const brands = profile.names.flatMap(({ words, runs }) =>
       runs.filter(run => run.members[0] === words[0]),
     );
     distinct(brands.map(run => skeletonOf(run.meaning))).forEach(skeleton =>
       addTo(byBrand, skeleton, profile),
     );
-  }
-  const sharedNames = new Set(
-    profiles.flatMap(profile =>
-      profile.names.flatMap(({ words }) => {
-        const makerAt = words.findIndex(profile.isMaker);
-        return makerAt > 0 ? spell(words.slice(0, makerAt)) : [];
-      }),
-    ),
+  });
+  const beforeMakers = await mapInTurns(profiles, profile =>
+    profile.names.flatMap(({ words }) => {
+      const makerAt = words.findIndex(profile.isMaker);
+      return makerAt > 0 ? spell(words.slice(0, makerAt)) : [];
+    }),
   );
+  const sharedNames = new Set(beforeMakers.flat());
   const names = profiles.flatMap(profile => profile.names);
   const holders = distinct(products.flatMap(({ companies }) => companies)).map(
     meaningsOf,

@@ -1,5 +1,6 @@
 import { wordsOf } from '@neven/domain/text/fold';
 import { distinct, groupBy } from '../collections.js';
+import { mapInTurns } from '../mapInTurns.js';
 import { doseKey, interchangeableFormKey } from './forms.js';
 import { couldBeSwapped, figuresIn, strengthKey } from './quantities.js';
 import { ingredientKeys } from './substances.js';
@@ -99,9 +100,10 @@ const createRelation = (products, keyOf) => {
  * Gives functions from a product to the registered ones related to it. Alternatives agree in
  * each ingredient with its strength, the form and the ATC code. Doubt about any gives none.
  */
-export const relateProducts = products => {
+export const relateProducts = async products => {
+  const descriptions = (await mapInTurns(products, describe)).flat();
   const keys = new Map(
-    [...groupBy(products.flatMap(describe), each => each.unordered).values()]
+    [...groupBy(descriptions, each => each.unordered).values()]
       .filter(described => !hasBothOrders(described))
       .flat()
       .map(({ product, key }) => [product, key]),

@@ -4,14 +4,14 @@ import { productsOf } from '../../test/support/products.js';
 import { relateProducts } from './alternatives.js';
 
 /** Each is `name|substance|atc|form|strength`. Says whether the first two are alternatives. */
-const areAlternatives = (...lines) => {
+const areAlternatives = async (...lines) => {
   const products = productsOf(
     lines.map(line => `${line.replace('|', '||')}|10`).join('\n'),
   );
   const [first, second] = lines.map(line =>
     products.find(({ name }) => line.startsWith(`${name}|`)),
   );
-  const { alternativesOf } = relateProducts(products);
+  const { alternativesOf } = await relateProducts(products);
   const isRelated = alternativesOf(first).includes(second);
   assert.equal(alternativesOf(second).includes(first), isRelated);
   return isRelated;
@@ -78,20 +78,20 @@ const UNLIKE = {
 };
 
 for (const [difference, lines] of Object.entries(ALIKE)) {
-  test(`alternatives allow ${difference}`, () =>
-    assert.equal(areAlternatives(...lines), true));
+  test(`alternatives allow ${difference}`, async () =>
+    assert.equal(await areAlternatives(...lines), true));
 }
 for (const [difference, lines] of Object.entries(UNLIKE)) {
-  test(`alternatives exclude ${difference}`, () =>
-    assert.equal(areAlternatives(...lines), false));
+  test(`alternatives exclude ${difference}`, async () =>
+    assert.equal(await areAlternatives(...lines), false));
 }
 
-test('a withdrawn product has alternatives, but is none', () => {
+test('a withdrawn product has alternatives, but is none', async () => {
   const [kept, withdrawn] = productsOf(`
     Aa||Paracetamol|N02BE01|tablet|500 mg|10
     Bb||Paracetamol|N02BE01|tablet|500 mg|10`);
   withdrawn.registered = false;
-  const { alternativesOf } = relateProducts([kept, withdrawn]);
+  const { alternativesOf } = await relateProducts([kept, withdrawn]);
   assert.deepEqual(
     [alternativesOf(withdrawn), alternativesOf(kept)],
     [[kept], []],

@@ -1,4 +1,5 @@
 import { wordsOf } from '@neven/domain/text/fold';
+import { mapInTurns } from '../mapInTurns.js';
 import { ingredientsOf } from '../medicines/substances.js';
 import { readQuery } from './readQuery.js';
 import { FIELDS } from './terms.js';
@@ -48,9 +49,9 @@ const rankOf = (hit, { nameLength, isCombination, isInjected }) =>
   (isCombination ? 1 : 0);
 
 /** Gives `search(query, {limit, accepts, reachOf})`. `reachOf` says how widely a product is sold, and is 0 if not at all. */
-export const createSearch = products => {
-  const findWord = createWordIndex(products);
-  const traits = products.map(traitsOf);
+export const createSearch = async products => {
+  const findWord = await createWordIndex(products);
+  const traits = await mapInTurns(products, traitsOf);
 
   const findHits = (splits, mostTypos) => {
     const foundByWord = new Map(

@@ -5,7 +5,7 @@ import { productsOf } from '../../test/support/products.js';
 import { holds } from '../../test/support/property.js';
 import { createSearch } from './createSearch.js';
 
-const search = createSearch(
+const search = await createSearch(
   productsOf(`
     ACC|АЦЦ|Acetylcysteine||effervescent tablet|600 mg|10
     Acetysal|Ацетизал|Acetylsalicylic acid||tablet|500 mg|20

@@ -1,4 +1,5 @@
 import { addTo } from '../collections.js';
+import { mapInTurns } from '../mapInTurns.js';
 import { FIELDS, productTerms } from './terms.js';
 import { createTrie } from './trie.js';
 
@@ -18,9 +19,9 @@ const mayBeUnfinished = ({ text, isNumber }, reading, edits) =>
   edits <= (text.length >= 6 ? 1 : 0);
 
 /** Gives `findWord(word, mostTypos)`: the `positions` of the products that have it, and all products' `scores`. */
-export const createWordIndex = products => {
+export const createWordIndex = async products => {
   const postingsByTerm = new Map();
-  products.forEach((product, position) =>
+  await mapInTurns(products, (product, position) =>
     productTerms(product).forEach((field, term) =>
       addTo(postingsByTerm, term, position * FIELD_COUNT + field),
     ),
