@@ -2,6 +2,7 @@ import { isOpen } from '@neven/domain/pharmacies/openStatus';
 import { inSofia } from '@neven/domain/sofiaTime';
 import { bruteForce, pairTotal } from '../support/baskets.js';
 import { findPack, getJson } from '../support/catalogue.js';
+import { cabinetItem, field } from './support/cabinet.js';
 import { expect, IN_SOFIA, test } from './support/fixtures.js';
 import {
   addToList,
@@ -11,6 +12,7 @@ import {
   NUROFEN,
   openList,
   openLists,
+  openPack,
   PARACETAMOL,
 } from './support/lists.js';
 import { openApp } from './support/openApp.js';
@@ -96,6 +98,8 @@ test.describe('with a position', () => {
       `geo:${pharmacy.lat},${pharmacy.lng}`,
     );
 
+    await cheapest.click();
+    await expect(shown(page, 'list-cost')).toContainText(euro(oneStop));
     expect(sent.join()).not.toContain('42.69');
   });
 
@@ -223,4 +227,23 @@ test('lists are named, edited, kept and deleted', async ({ page }) => {
   await press(page, 'Изтрий списъка');
   await press(page, 'Изтрий');
   await expect(shown(page, 'list')).toHaveText([/Моят списък.*Нурофен Форте/]);
+});
+
+test('a medicine goes from the cabinet to a list once its pack is chosen', async ({
+  page,
+}) => {
+  await openPack(page, PARACETAMOL);
+  await press(page, 'В аптечката');
+  await field(page, 'Годно до').fill('12.2099');
+  await press(page, 'Запази');
+  await openTab(page, 'Аптечка');
+  await cabinetItem(page, 'Парацетамол').getByRole('button').first().click();
+  await press(page, 'Добави в списък за пазаруване');
+  const add = page.getByRole('button', { name: 'Добави', exact: true });
+  await expect(add).toBeDisabled();
+  await page.getByRole('radio', { name: '60 таблетки' }).click();
+  await add.click();
+  await press(page, 'Отвори');
+  await openTab(page, 'В списъка · 1');
+  await expect(shown(page, 'list-item')).toContainText('60 таблетки');
 });

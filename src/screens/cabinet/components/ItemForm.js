@@ -20,6 +20,7 @@ import {
   saveItem,
 } from '../../../redux/slices/cabinetSlice';
 import { useServices } from '../../../services/context';
+import AddToListButton from '../../lists/components/AddToListButton';
 import { findReplacement } from '../findReplacement';
 import { usePackScan } from '../usePackScan';
 import { useToday } from '../useToday';
@@ -129,6 +130,12 @@ const ItemForm = ({ item, draft = {}, scans = false }) => {
           icon="tag-search-outline"
           title={t('cabinet.replace')}
           onPress={() => findReplacement(navigation, item)}
+        />
+      )}
+      {item?.productId && (
+        <AddToListButton
+          productId={item.productId}
+          title={t('lists.add.fromCabinet')}
         />
       )}
       <QuestionDialog {...question} />

@@ -11,6 +11,7 @@ import ActionButton from '../../../components/ActionButton';
 import Banner from '../../../components/Banner';
 import Chip from '../../../components/Chip';
 import SectionTitle from '../../../components/SectionTitle';
+import StoredPending from '../../../components/StoredPending';
 import { reportingFailure } from '../../../components/ToastHost';
 import Typography from '../../../components/Typography';
 import {
@@ -23,7 +24,6 @@ import ListChips from './ListChips';
 import ListNameDialog from './ListNameDialog';
 import PackCounter from './PackCounter';
 import PackLine from './PackLine';
-import StoredPending from './StoredPending';
 
 const AddToListForm = ({ product, packs, packId, onAdded }) => {
   const { t } = useTranslation();

@@ -1,7 +1,5 @@
-import ProblemState, {
-  STORAGE_PROBLEM,
-} from '../../../components/ProblemState';
-import SkeletonCards from '../../../components/SkeletonCards';
+import ProblemState, { STORAGE_PROBLEM } from './ProblemState';
+import SkeletonCards from './SkeletonCards';
 
 /** What to show for a collection that is not ready. */
 const StoredPending = ({ collection: { status, retry } }) =>
