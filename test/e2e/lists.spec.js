@@ -3,12 +3,12 @@ import { inSofia } from '@neven/domain/sofiaTime';
 import { bruteForce, pairTotal } from '../support/baskets.js';
 import { findPack, getJson } from '../support/catalogue.js';
 import { cabinetItem, field } from './support/cabinet.js';
+import { evictCache } from './support/cache.js';
 import { expect, IN_SOFIA, test } from './support/fixtures.js';
 import {
   addToList,
   ANALGIN,
   changeOffers,
-  evictCache,
   NUROFEN,
   openList,
   openLists,

@@ -1,5 +1,6 @@
 import { announceChange } from '../../server/database/changes.js';
 import { findPack } from '../support/catalogue.js';
+import { untilCached } from './support/cache.js';
 import { expect, IN_SOFIA, test } from './support/fixtures.js';
 import { openApp } from './support/openApp.js';
 import {
@@ -65,6 +66,8 @@ test('Acceptance 12: offline, Medicines shows cached results under the label', a
   const [price] = (await shown(page, 'best-offer').innerText()).match(
     /\d+,\d\d\s€/,
   );
+  await untilCached(page, '/offers');
+  await untilCached(page, '/pharmacies{}');
   await page.reload();
   await openTab(page, 'Лекарства');
   await context.setOffline(true);

@@ -65,16 +65,3 @@ export const changeOffers = async ({ db }, pack, assignments) => {
   );
   await announceChange(db, 'offers');
 };
-
-/** Drops the cached answers, as a full cache would. The browser's key-value store is in IndexedDB. */
-export const evictCache = page =>
-  page.evaluate(async () => {
-    const settled = request =>
-      new Promise(resolve =>
-        request.addEventListener('success', () => resolve(request.result)),
-      );
-    const database = await settled(indexedDB.open('neven'));
-    const [name] = database.objectStoreNames;
-    const store = database.transaction(name, 'readwrite').objectStore(name);
-    await settled(store.delete(IDBKeyRange.bound('cache:', 'cache;')));
-  });

@@ -14,7 +14,7 @@ import SegmentTabs from '../../../components/SegmentTabs';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { selectPosition } from '../../../redux/slices/locationSlice';
-import { layout, space } from '../../../styles/layout';
+import { space } from '../../../styles/layout';
 import AddToCabinetButton from '../../cabinet/components/AddToCabinetButton';
 import AtHomeNotice from '../../cabinet/components/AtHomeNotice';
 import AddToListButton from '../../lists/components/AddToListButton';
@@ -158,13 +158,13 @@ const MedicineOverview = ({
               <AddToListButton
                 productId={product.id}
                 packId={pack.id}
-                style={layout.fill}
+                style={styles.button}
               />
             )}
             <AddToCabinetButton
               product={product}
               pack={pack}
-              style={layout.fill}
+              style={styles.button}
             />
           </View>
           <Disclaimer style={styles.disclaimer} />
@@ -193,6 +193,7 @@ const MedicineOverview = ({
 const styles = StyleSheet.create({
   header: { gap: space.s, marginBottom: space.m },
   buttons: { flexDirection: 'row', gap: space.s },
+  button: { flexGrow: 1, flexShrink: 1 },
   disclaimer: { paddingVertical: 0 },
 });
 

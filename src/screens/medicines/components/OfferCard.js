@@ -28,7 +28,6 @@ const OfferCard = ({ offer, pack, highlights, isFiltered, now }) => {
   const bestTitle = t(
     isFiltered ? 'prices.filters.best' : 'medicines.offers.best',
   );
-  const ago = format.ago(offer.updatedAt, now);
 
   return (
     <Card
@@ -68,17 +67,15 @@ const OfferCard = ({ offer, pack, highlights, isFiltered, now }) => {
         {offer === highlights.nearest && (
           <Badge title={t('medicines.offers.nearest')} />
         )}
-        <Typography
-          kind="detail"
-          align="right"
-          color={isStale(offer, now) ? colors.brandText : undefined}
-          style={styles.age}
-        >
-          {isStale(offer, now)
-            ? `${t('medicines.offers.stale')} · ${ago}`
-            : ago}
+        <Typography kind="detail" align="right" style={styles.age}>
+          {format.ago(offer.updatedAt, now)}
         </Typography>
       </View>
+      {isStale(offer, now) && (
+        <Typography kind="detail" color={colors.brandText}>
+          {t('medicines.offers.stale')}
+        </Typography>
+      )}
     </Card>
   );
 };
