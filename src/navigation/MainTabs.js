@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { screensEnabled } from 'react-native-screens';
 import { KEEPERS, SCREENS } from '../screens';
 import { colors } from '../styles/colors';
 import { layout } from '../styles/layout';
@@ -20,13 +25,21 @@ const THEME = {
   },
 };
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: layout.fill };
+// Only native screens are detached. In a browser a detached list has no size, so it would draw
+// all its thousands of rows. There a tab that is not in front is made invisible instead.
+const DETACHES = screensEnabled();
+const BEHIND_OPTIONS = {
+  ...SCREEN_OPTIONS,
+  cardStyle: [layout.fill, { visibility: 'hidden' }],
+};
 const KEEP_PAGE_TITLE = { enabled: false };
 
 // Every tab can open every screen, so Back always returns to where the user came from.
 const TabStack = ({ route }) => (
   <Stack.Navigator
     initialRouteName={TABS.find(({ name }) => name === route.name).firstScreen}
-    screenOptions={SCREEN_OPTIONS}
+    detachInactiveScreens={DETACHES}
+    screenOptions={useIsFocused() || DETACHES ? SCREEN_OPTIONS : BEHIND_OPTIONS}
   >
     {Object.entries(SCREENS).map(([name, getComponent]) => (
       <Stack.Screen key={name} name={name} getComponent={getComponent} />
@@ -44,7 +57,11 @@ const MainTabs = () => {
       documentTitle={KEEP_PAGE_TITLE}
       onReady={() => setIsReady(true)}
     >
-      <Tabs.Navigator tabBar={renderTabStrip} screenOptions={SCREEN_OPTIONS}>
+      <Tabs.Navigator
+        detachInactiveScreens={DETACHES}
+        tabBar={renderTabStrip}
+        screenOptions={SCREEN_OPTIONS}
+      >
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} component={TabStack} />
         ))}

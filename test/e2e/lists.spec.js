@@ -238,6 +238,8 @@ test('a medicine goes from the cabinet to a list once its pack is chosen', async
   await press(page, 'Запази');
   await openTab(page, 'Аптечка');
   await cabinetItem(page, 'Парацетамол').getByRole('button').first().click();
+  // The covered screen must not draw its thousands of offers.
+  expect(await page.getByTestId('offer').count()).toBeLessThan(50);
   await press(page, 'Добави в списък за пазаруване');
   const add = page.getByRole('button', { name: 'Добави', exact: true });
   await expect(add).toBeDisabled();
