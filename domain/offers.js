@@ -1,13 +1,29 @@
 import { createReach, metresToPharmacy } from './distance.js';
 
 export const NEARBY_METRES = 5000;
-const STALE_AFTER_MS = 24 * 60 * 60 * 1000;
+export const OFFER_MAX_AGE_DAYS = 14;
+const DAY_MS = 24 * 60 * 60 * 1000;
 
-export const isStale = (offer, now) =>
-  now - Date.parse(offer.updatedAt) > STALE_AFTER_MS;
+const daysOld = (offer, now) => (now - Date.parse(offer.updatedAt)) / DAY_MS;
+
+export const isStale = (offer, now) => daysOld(offer, now) > 1;
 export const isObtainable = offer => offer.stock !== 'out';
 export const isConfirmed = offer =>
   offer.stock === 'in_stock' || offer.stock === 'low';
+
+/**
+ * Kept offers without those that a server would have stopped serving: the same array if that is
+ * none, and null if it is all, since no offers would say that nobody sells the pack.
+ */
+export const unexpiredOffers = (offers, now) => {
+  const left = offers.filter(
+    offer => daysOld(offer, now) <= OFFER_MAX_AGE_DAYS,
+  );
+  if (left.length === offers.length) {
+    return offers;
+  }
+  return left.length > 0 ? left : null;
+};
 
 /** Adds `pharmacy` (null if not in the Map) and `metres`, which the rules below read. */
 export const locateOffers = (offers, pharmaciesById, position) =>

@@ -4,19 +4,30 @@ import { OFFLINE_PROBLEM, problemOf } from './http';
 export const selectIsOnline = state => state.backend.config.online;
 export const selectIsInForeground = state => state.backend.config.focused;
 
-/** Sends an axios request, and holds its answer to `schema`. */
+const UNCHANGED = { data: null, meta: { isUnchanged: true } };
+
+/** Sends an axios request, and holds its answer to `schema`, unless its ETag is still `knownTag`. */
 const baseQuery = async (
-  { schema, ...request },
+  { schema, knownTag, ...request },
   { extra, getState, signal },
 ) => {
   if (!selectIsOnline(getState())) {
     return { error: OFFLINE_PROBLEM };
   }
   try {
-    const { data } = await extra.http.request({ signal, ...request });
-    return { data: schema.parse(data) };
+    const { data, headers } = await extra.http.request({
+      signal,
+      ...request,
+      headers: { ...request.headers, 'if-none-match': knownTag },
+    });
+    // The system's own HTTP cache may have turned a 304 into a 200.
+    return knownTag && headers.etag === knownTag
+      ? UNCHANGED
+      : { data: schema.parse(data), meta: { etag: headers.etag } };
   } catch (error) {
-    return { error: problemOf(error) };
+    return knownTag && error.response?.status === 304
+      ? UNCHANGED
+      : { error: problemOf(error) };
   }
 };
 

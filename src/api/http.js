@@ -6,6 +6,9 @@ export const createHttp = baseURL =>
 
 export const OFFLINE_PROBLEM = { kind: 'offline' };
 
+/** Only our API's own word counts: a proxy or a hotel's Wi-Fi may answer 404 too. */
+export const isNotFound = problem => problem?.code === 'not_found';
+
 /**
  * Every failure as `{kind, status, code, message}`. The kind is `offline`, `timeout`, `unreachable`,
  * `cancelled`, `refused` (4xx), `server` (5xx) or `malformed`.

@@ -1,3 +1,4 @@
+import { unexpiredOffers } from '@neven/domain/offers';
 import {
   offerSchema,
   packSchema,
@@ -35,7 +36,9 @@ export const {
       cachedQuery(products, id => ({ url: `/products/${id}/same-substance` })),
     ),
     getOffers: build.query(
-      cachedQuery(offerSchema.array(), id => ({ url: `/packs/${id}/offers` })),
+      cachedQuery(offerSchema.array(), id => ({ url: `/packs/${id}/offers` }), {
+        stillValid: unexpiredOffers,
+      }),
     ),
     getHistory: build.query(
       cachedQuery(pricePointSchema.array(), id => ({

@@ -3,10 +3,16 @@ import { settlementSchema } from '@neven/domain/records/settlement';
 import { backend } from './backend';
 import { cachedQuery } from './cachedQuery';
 
+// The map and every price wait for these, and they seldom change, so a kept copy steps in early.
+const PATIENCE_MS = 700;
+
 const pharmacies = pharmacySchema.array();
 
 const countryQuery = (schema, url) => ({
-  ...cachedQuery(schema, () => ({ url }), { isLasting: true }),
+  ...cachedQuery(schema, () => ({ url }), {
+    isLasting: true,
+    patienceMs: PATIENCE_MS,
+  }),
   keepUnusedDataFor: 24 * 60 * 60,
 });
 
@@ -14,12 +20,11 @@ export const { getAllPharmacies, getAreaPharmacies, getSettlements } =
   backend.injectEndpoints({
     endpoints: build => ({
       getAllPharmacies: build.query(countryQuery(pharmacies, '/pharmacies')),
-      // This is what the first screen waits for, so a kept copy steps in early.
       getAreaPharmacies: build.query(
         cachedQuery(
           pharmacies,
           bbox => ({ url: '/pharmacies', params: { bbox } }),
-          { patienceMs: 700 },
+          { patienceMs: PATIENCE_MS },
         ),
       ),
       getSettlements: build.query(

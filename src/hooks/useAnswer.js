@@ -5,12 +5,13 @@ export const toAnswer = (
   { currentData, error, isFetching, refetch },
   isOnline,
 ) => {
-  const isOutdated =
-    currentData && (currentData.isFromCache || !isOnline || Boolean(error));
+  // A query fails only when its last answer may not stand in.
+  const data = error ? undefined : currentData;
+  const isOutdated = data && (data.isFromCache || !isOnline);
   return {
-    value: currentData?.value,
-    offlineSince: isOutdated ? currentData.savedAt : null,
-    problem: currentData || isFetching ? null : (error ?? null),
+    value: data?.value,
+    offlineSince: isOutdated ? data.savedAt : null,
+    problem: isFetching ? null : (error ?? null),
     isFetching,
     retry: refetch,
   };

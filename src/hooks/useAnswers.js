@@ -1,11 +1,19 @@
 import { useEffect, useMemo } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { selectIsOnline } from '../api/backend';
+import { isNotFound } from '../api/http';
 import { toAnswer } from './useAnswer';
 
 const NOTHING = [];
 
-const isGone = ({ data, error }) => !data && error?.status === 404;
+const isGone = ({ error }) => isNotFound(error);
+
+const valueOf = query => {
+  if (query.error) {
+    return isGone(query) ? NOTHING : undefined;
+  }
+  return query.data?.value;
+};
 
 /**
  * `useAnswer` for any number of ids, at an endpoint that gives lists. `values` is in their order, and
@@ -27,10 +35,7 @@ export const useAnswers = (endpoint, ids) => {
 
   const selectQueries = state => selectors.map(select => select(state));
   const values = useSelector(
-    state =>
-      selectQueries(state).map(query =>
-        isGone(query) ? NOTHING : query.data?.value,
-      ),
+    state => selectQueries(state).map(valueOf),
     shallowEqual,
   );
   const answers = useSelector(selectQueries, shallowEqual)

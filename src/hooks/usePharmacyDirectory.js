@@ -14,7 +14,6 @@ export const usePharmacyDirectory = ({ skip = false } = {}) => {
   const answer = useAnswer(getAllPharmacies, undefined, {
     skip,
     refetchOnMountOrArgChange: REFRESH_AFTER_SECONDS,
-    refetchOnFocus: false,
   });
   return { ...answer, byId: indexById(answer.value) };
 };

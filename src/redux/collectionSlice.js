@@ -4,6 +4,7 @@ import {
   createSlice,
 } from '@reduxjs/toolkit';
 import { COLLECTIONS } from '../storage/collections';
+import { createThunkTurns } from './createThunkTurns';
 
 /** `[collectionName, record]` pairs that have reached the phone's storage. */
 export const recordsSaved = createAction('storage/saved');
@@ -49,6 +50,18 @@ const createCollectionSlice = collection => {
   });
   const selectors = adapter.getSelectors(state => state[name]);
 
+  const inChangesTurn = createThunkTurns();
+  // Whoever asks during a read waits for that one, and finds the collection ready.
+  const read = createThunkTurns()(async (dispatch, getState, { storage }) => {
+    if (getState()[name].status !== 'ready') {
+      await storage.loadRecords(collection).then(
+        loaded => dispatch(actions.loaded(loaded)),
+        () => dispatch(actions.failed()),
+      );
+    }
+    return getState()[name].status === 'ready';
+  });
+
   return {
     reducer,
     actions,
@@ -57,17 +70,18 @@ const createCollectionSlice = collection => {
     selectDamagedCount: state => state[name].damagedCount,
 
     /** Reads the collection unless that is done. Resolves to whether it is ready. */
-    load:
-      () =>
-      async (dispatch, getState, { storage }) => {
-        if (getState()[name].status !== 'ready') {
-          await storage.loadRecords(collection).then(
-            loaded => dispatch(actions.loaded(loaded)),
-            () => dispatch(actions.failed()),
-          );
+    load: () => read,
+    /**
+     * Wraps a thunk that changes records. It runs after the changes asked for before it, and only
+     * once the collection is read, so that it starts from what is stored. Rejects if that can't be.
+     */
+    changing: thunk =>
+      inChangesTurn(async dispatch => {
+        if (!(await dispatch(read))) {
+          throw new Error(`${name} could not be read`);
         }
-        return getState()[name].status === 'ready';
-      },
+        return dispatch(thunk);
+      }),
     save: (...records) =>
       saveTogether(records.map(record => [collection, record])),
     remove:

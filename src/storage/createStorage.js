@@ -4,18 +4,27 @@ import { createResponseCache } from './responseCache';
 
 /** The app's one way to the phone's storage. */
 export const createStorage = keyValueStore => {
-  const cache = createResponseCache(keyValueStore);
-  const records = createRecordStore(keyValueStore, cache.clear);
+  // Operations run in the order asked, so that none sees half of another. The cache has its own
+  // queue, so that the user's records never wait behind megabytes of answers.
+  const inRecordsTurn = createTurns();
+  const inCacheTurn = createTurns();
 
-  // One operation at a time, in the order asked, so that none sees half of another.
-  const inTurn = createTurns();
+  const cache = createResponseCache(keyValueStore);
+  const records = createRecordStore(
+    keyValueStore,
+    inCacheTurn(write => cache.clear().then(write)),
+  );
+  // A cache that fails is only a cache that misses.
+  const orMiss = operation =>
+    inCacheTurn((...args) => operation(...args).catch(() => null));
 
   return {
-    loadRecords: inTurn(records.load),
-    saveRecords: inTurn(records.save),
-    removeRecords: inTurn(records.remove),
-    // A cache that fails is only a cache that misses.
-    readCached: inTurn(key => cache.read(key).catch(() => null)),
-    writeCached: inTurn((...args) => cache.write(...args).catch(() => {})),
+    loadRecords: inRecordsTurn(records.load),
+    saveRecords: inRecordsTurn(records.save),
+    removeRecords: inRecordsTurn(records.remove),
+    readCached: orMiss(cache.read),
+    readCachedTag: orMiss(cache.readTag),
+    writeCached: orMiss(cache.write),
+    removeCached: orMiss(cache.remove),
   };
 };

@@ -92,3 +92,30 @@ test("the cache gives way to the user's own record", async () => {
   expect((await storage.loadRecords(notes)).records).toHaveLength(3);
   expect(await storage.readCached('/prices')).toBeNull();
 });
+
+test('a large answer that no longer fits takes no small ones with it', async () => {
+  const large = 'x'.repeat(CACHE_CHARACTERS * 0.6);
+  await storage.writeCached('small', 'x');
+  await storage.writeCached('old', large);
+  await storage.writeCached('new', large);
+  expect(await storage.readCached('old')).toBeNull();
+  expect((await storage.readCached('small')).value).toBe('x');
+});
+
+test("another release's answer has no tag, and must fit today's schema", async () => {
+  await storage.writeCached('/count', 7, { etag: 'seven' });
+  const [entry] = JSON.parse(phone.values.get('cache:index'));
+  phone.values.set('cache:index', JSON.stringify([{ ...entry, release: '0' }]));
+
+  const later = createStorage(phone);
+  expect(await later.readCachedTag('/count')).toBeNull();
+  expect((await later.readCached('/count', z.number())).value).toBe(7);
+  expect(await later.readCached('/count', z.string())).toBeNull();
+});
+
+test("the user's records do not wait for the cache", async () => {
+  jest.spyOn(phone, 'getItem').mockReturnValue(new Promise(() => {}));
+  storage.writeCached('/prices', []);
+  await storage.saveRecords([[notes, note('c')]]);
+  expect((await storage.loadRecords(notes)).records).toHaveLength(3);
+});

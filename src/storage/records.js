@@ -1,7 +1,11 @@
+import chunk from 'lodash/chunk';
 import { upgradeRecord } from './defineCollection';
 
 // Android can't read back a value of 2 MB, and a character takes up to three bytes.
 export const LONGEST_VALUE = 256 * 1024;
+
+// Touches are answered between two reads, so a long collection doesn't freeze the screen.
+const RECORDS_A_READ = 50;
 
 const prefixOf = collection => `record:${collection.name}:`;
 
@@ -24,17 +28,19 @@ const encode = (collection, record) => {
   return text;
 };
 
-/** Each record has its own key, so one that is damaged costs no other. `makeRoom` is tried when a write fails. */
-export const createRecordStore = (keyValueStore, makeRoom) => ({
+/** Each record has its own key, so one that is damaged costs no other. A write that fails is tried again through `withRoom`. */
+export const createRecordStore = (keyValueStore, withRoom) => ({
   /** Rejects if the phone's storage can't be read: that is not an empty collection. */
   load: async collection => {
     const keys = (await keyValueStore.getAllKeys()).filter(key =>
       key.startsWith(prefixOf(collection)),
     );
-    const texts =
-      keys.length > 0 ? Object.values(await keyValueStore.getMany(keys)) : [];
-    const records = texts.map(text => decode(collection, text)).filter(Boolean);
-    return { records, damagedCount: texts.length - records.length };
+    const records = [];
+    for (const some of chunk(keys, RECORDS_A_READ)) {
+      const texts = Object.values(await keyValueStore.getMany(some));
+      records.push(...texts.flatMap(text => decode(collection, text) ?? []));
+    }
+    return { records, damagedCount: keys.length - records.length };
   },
 
   /** Writes `[collection, record]` pairs, all or none, and gives the records as stored. */
@@ -53,10 +59,8 @@ export const createRecordStore = (keyValueStore, makeRoom) => ({
         entries[`unreadable:${key}:${Date.now()}`] = present[key];
       }
     }
-    await keyValueStore.setMany(entries).catch(async () => {
-      await makeRoom();
-      await keyValueStore.setMany(entries);
-    });
+    const write = () => keyValueStore.setMany(entries);
+    await write().catch(() => withRoom(write));
     return checked.map(({ record }) => record);
   },
 

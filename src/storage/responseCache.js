@@ -1,7 +1,11 @@
+import difference from 'lodash/difference';
+import { APP_VERSION } from '../version';
 import { LONGEST_VALUE } from './records';
 
 export const CACHE_CHARACTERS = 5 * 1000 * 1000;
 export const CACHE_ANSWERS = 300;
+// An answer's time is shown to the minute, so polls need not each rewrite the index.
+const RENEW_AFTER_MS = 60 * 1000;
 const PREFIX = 'cache:';
 const INDEX_KEY = `${PREFIX}index`;
 
@@ -11,22 +15,19 @@ const chunkKeysOf = ({ key, length }) =>
     (_, at) => `${PREFIX}${at}:${key}`,
   );
 
-/** Splits the index, newest first, into what fits and what doesn't. Lasting answers are placed first. */
+/** What fits of an index that has the newest first. Lasting answers are placed before the others. */
 const fit = entries => {
-  const kept = [];
-  const evicted = [];
   let characters = 0;
-  for (const entry of [
+  return [
     ...entries.filter(({ isLasting }) => isLasting),
     ...entries.filter(({ isLasting }) => !isLasting),
-  ]) {
-    characters += entry.length;
-    (characters <= CACHE_CHARACTERS && kept.length < CACHE_ANSWERS
-      ? kept
-      : evicted
-    ).push(entry);
-  }
-  return { kept, evicted };
+  ]
+    .filter(({ length }) => {
+      const fits = characters + length <= CACHE_CHARACTERS;
+      characters += fits ? length : 0;
+      return fits;
+    })
+    .slice(0, CACHE_ANSWERS);
 };
 
 /** The API's last answers, in chunks, within a fixed size. It can always be thrown away. */
@@ -56,62 +57,91 @@ export const createResponseCache = keyValueStore => {
     return index;
   };
 
+  const find = async key =>
+    (await loadIndex()).find(entry => entry.key === key);
+  const allBut = async key =>
+    (await loadIndex()).filter(entry => entry.key !== key);
+
+  /** Makes `entries` the index, writes `chunks`, and removes the chunks that no entry has any more. */
+  const replaceIndex = async (entries, chunks = []) => {
+    await keyValueStore.removeMany(
+      difference(index.flatMap(chunkKeysOf), entries.flatMap(chunkKeysOf)),
+    );
+    index = index.filter(entry => entries.includes(entry));
+    await keyValueStore.setMany({
+      ...Object.fromEntries(chunks),
+      [INDEX_KEY]: JSON.stringify(entries),
+    });
+    index = entries;
+  };
+
+  const remove = async key => replaceIndex(await allBut(key));
+
+  const readTag = async key => {
+    const entry = await find(key);
+    return entry?.release === APP_VERSION ? entry.etag : null;
+  };
+
   return {
     clear,
+    remove,
 
-    /** `{value, savedAt}`, or null. Rejects if the answer is damaged. */
-    read: async key => {
-      const entry = (await loadIndex()).find(
-        candidate => candidate.key === key,
-      );
+    /** The ETag of an answer that this release kept. An earlier one may have left out fields. */
+    readTag,
+
+    /** `{value, etag, savedAt}`, or null. What this release kept was held to `schema` as it came. */
+    read: async (key, schema) => {
+      const entry = await find(key);
       if (!entry) {
         return null;
       }
       const chunkKeys = chunkKeysOf(entry);
       const chunks = await keyValueStore.getMany(chunkKeys);
-      return {
-        value: JSON.parse(chunkKeys.map(chunkKey => chunks[chunkKey]).join('')),
-        savedAt: entry.savedAt,
-      };
+      try {
+        const { release, etag, savedAt } = entry;
+        const value = JSON.parse(chunkKeys.map(at => chunks[at]).join(''));
+        return release === APP_VERSION
+          ? { value, etag, savedAt }
+          : { value: schema.parse(value), savedAt };
+      } catch {
+        await remove(key);
+        return null;
+      }
     },
 
-    write: async (key, value, { isLasting = false } = {}) => {
+    write: async (key, value, { etag, isLasting = false } = {}) => {
+      const savedAt = Date.now();
+      const others = await allBut(key);
+      if (etag && etag === (await readTag(key))) {
+        const same = await find(key);
+        if (Math.abs(savedAt - same.savedAt) >= RENEW_AFTER_MS) {
+          await replaceIndex([{ ...same, savedAt }, ...others]);
+        }
+        return;
+      }
+
       // Escaped, the halves of an emoji survive a cut between two chunks.
       const text = JSON.stringify(value).replace(
         /[\ud800-\udfff]/g,
         half => `\\u${half.charCodeAt(0).toString(16)}`,
       );
+      const { length } = text;
       const entry = {
         key,
-        length: text.length,
-        savedAt: Date.now(),
+        length,
+        savedAt,
         isLasting,
+        etag,
+        release: APP_VERSION,
       };
-      const before = await loadIndex();
-      const others = before.filter(other => other.key !== key);
-      const { kept, evicted } = fit(
-        text.length > CACHE_CHARACTERS ? others : [entry, ...others],
+      const kept = fit(length > CACHE_CHARACTERS ? others : [entry, ...others]);
+      await replaceIndex(
+        kept,
+        (kept.includes(entry) ? chunkKeysOf(entry) : []).map((chunkKey, at) => [
+          chunkKey,
+          text.slice(at * LONGEST_VALUE, (at + 1) * LONGEST_VALUE),
+        ]),
       );
-      const chunks = kept.includes(entry)
-        ? chunkKeysOf(entry).map((chunkKey, at) => [
-            chunkKey,
-            text.slice(at * LONGEST_VALUE, (at + 1) * LONGEST_VALUE),
-          ])
-        : [];
-      const written = Object.fromEntries(chunks);
-
-      const outdated = [
-        ...evicted,
-        ...before.filter(other => other.key === key),
-      ]
-        .flatMap(chunkKeysOf)
-        .filter(chunkKey => !written[chunkKey]);
-      await keyValueStore.removeMany(outdated);
-      await keyValueStore.setMany({
-        ...written,
-        [INDEX_KEY]: JSON.stringify(kept),
-      });
-      index = kept;
     },
   };
 };

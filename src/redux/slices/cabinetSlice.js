@@ -4,9 +4,8 @@ import {
   planReminders,
   unscheduled,
 } from '@neven/domain/cabinet/reminders';
-import { createSlice, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { cabinetItems } from '../../storage/collections/cabinet';
-import { createTurns } from '../../utils/createTurns';
 import { reminderContent } from '../../utils/reminderContent';
 import { sliceOf } from '../collectionSlice';
 import { allSlices } from '../rootReducer';
@@ -23,17 +22,8 @@ const scheduler = createSlice({
 export const selectReminderProblem = state =>
   scheduler.selectSlice(state).problem;
 
-// Edits and reminders both rewrite items, so they take turns, and each starts from what is stored.
-const turnsOf = weakMapMemoize(() => createTurns());
-const inTurn =
-  thunk =>
-  (dispatch, getState, { storage }) =>
-    turnsOf(storage)(async () => {
-      if (!(await dispatch(items.load()))) {
-        throw new Error('The cabinet could not be read');
-      }
-      return dispatch(thunk);
-    })();
+// Edits and reminders both rewrite items, so they take turns.
+const inTurn = items.changing;
 
 const wordingOf = ({ title, body, itemIds }) =>
   JSON.stringify([title, body, itemIds]);

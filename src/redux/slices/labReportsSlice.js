@@ -1,10 +1,7 @@
 import { labReports } from '../../storage/collections/lab';
-import { createTurns } from '../../utils/createTurns';
 import { sliceOf } from '../collectionSlice';
 
 const stored = sliceOf(labReports);
-// Each change starts from the one before it, however quickly they are tapped.
-const inTurn = createTurns();
 
 export const AS_DRAFT = { status: 'draft', error: null, errorPage: null };
 
@@ -13,7 +10,7 @@ export const AS_DRAFT = { status: 'draft', error: null, errorPage: null };
  * One left with no files is deleted. A report that doesn't exist starts from `blank`, or else stays so.
  */
 export const changeReport = (id, change, blank) =>
-  inTurn(async (dispatch, getState, { labFiles }) => {
+  stored.changing(async (dispatch, getState, { labFiles }) => {
     const before = stored.selectById(getState(), id) ?? blank;
     if (!before) {
       return;

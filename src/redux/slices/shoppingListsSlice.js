@@ -3,13 +3,10 @@ import { NEARBY_METRES } from '@neven/domain/offers';
 import { createSelector } from '@reduxjs/toolkit';
 import { nanoid } from 'nanoid/non-secure';
 import { comparisons, shoppingLists } from '../../storage/collections/lists';
-import { createTurns } from '../../utils/createTurns';
 import { sliceOf } from '../collectionSlice';
 import { saveSetting, selectSetting } from './settingsSlice';
 
 const slice = sliceOf(shoppingLists);
-// Each change starts from the one before it, however fast the taps come.
-const inTurn = createTurns();
 
 export const selectLists = createSelector(slice.selectAll, lists =>
   [...lists].sort((a, b) => a.name.localeCompare(b.name)),
@@ -41,7 +38,7 @@ export const createList =
 
 /** `change` gives the fields to replace, from the list as it then is. */
 export const changeList = (id, change) =>
-  inTurn((dispatch, getState) => {
+  slice.changing((dispatch, getState) => {
     const list = slice.selectById(getState(), id);
     return list && dispatch(save({ ...list, ...change(list) }));
   });
@@ -50,7 +47,7 @@ export const changeItems = (id, change) =>
   changeList(id, ({ items }) => ({ items: change(items) }));
 
 export const deleteList = id =>
-  inTurn(async dispatch => {
+  slice.changing(async dispatch => {
     await dispatch(sliceOf(comparisons).remove(id));
     await dispatch(slice.remove(id));
   });
