@@ -13,7 +13,10 @@ module.exports = {
       files: ['server/**', 'dev/**', 'test/**', 'bench/**'],
       env: { node: true },
     },
-    { files: ['dev/browser/**', 'test/e2e/**'], env: { browser: true } },
+    {
+      files: ['dev/browser/**', 'test/e2e/**', 'bench/**'],
+      env: { browser: true },
+    },
     {
       files: ['src/**', 'native/**'],
       rules: { 'react-native/no-color-literals': 'error' },
