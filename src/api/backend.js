@@ -1,4 +1,5 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
+import { compiled } from '../utils/compiled';
 import { OFFLINE_PROBLEM, problemOf } from './http';
 
 export const selectIsOnline = state => state.backend.config.online;
@@ -23,7 +24,7 @@ const baseQuery = async (
     // The system's own HTTP cache may have turned a 304 into a 200.
     return knownTag && headers.etag === knownTag
       ? UNCHANGED
-      : { data: schema.parse(data), meta: { etag: headers.etag } };
+      : { data: compiled(schema).parse(data), meta: { etag: headers.etag } };
   } catch (error) {
     return knownTag && error.response?.status === 304
       ? UNCHANGED

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { screensEnabled } from 'react-native-screens';
-import { KEEPERS, SCREENS } from '../screens';
+import { KEEPERS, LISTENERS, SCREENS } from '../screens';
 import { colors } from '../styles/colors';
 import { layout } from '../styles/layout';
 import TabStrip from './TabStrip';
@@ -33,6 +33,8 @@ const BEHIND_OPTIONS = {
   cardStyle: [layout.fill, { visibility: 'hidden' }],
 };
 const KEEP_PAGE_TITLE = { enabled: false };
+// Keepers read the cabinet, the reports and every watched price, none of which the map needs.
+const MAP_HEAD_START_MS = 2000;
 
 // Every tab can open every screen, so Back always returns to where the user came from.
 const TabStack = ({ route }) => (
@@ -49,8 +51,17 @@ const TabStack = ({ route }) => (
 
 const renderTabStrip = props => <TabStrip {...props} />;
 
+const mount = parts => parts.map((Part, at) => <Part key={at} />);
+
 const MainTabs = () => {
   const [isReady, setIsReady] = useState(false);
+  const [areKeepersDue, setAreKeepersDue] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(setAreKeepersDue, MAP_HEAD_START_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <NavigationContainer
       theme={THEME}
@@ -60,13 +71,15 @@ const MainTabs = () => {
       <Tabs.Navigator
         detachInactiveScreens={DETACHES}
         tabBar={renderTabStrip}
+        screenListeners={{ blur: () => setAreKeepersDue(true) }}
         screenOptions={SCREEN_OPTIONS}
       >
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} component={TabStack} />
         ))}
       </Tabs.Navigator>
-      {isReady && KEEPERS.map((Keeper, at) => <Keeper key={at} />)}
+      {isReady && mount(LISTENERS)}
+      {isReady && areKeepersDue && mount(KEEPERS)}
     </NavigationContainer>
   );
 };

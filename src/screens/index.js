@@ -12,5 +12,8 @@ const AREAS = [map, medicines, lists, cabinet, backup, lab, more, symptoms];
 /** Each route's name, with a function that loads its screen when first shown. */
 export const SCREENS = Object.assign({}, ...AREAS.map(area => area.screens));
 
-/** Components that draw nothing, and keep something up to date while the app runs. */
+/** Components that draw nothing, and act on what opens the app. */
+export const LISTENERS = AREAS.flatMap(area => area.listeners ?? []);
+
+/** Components that draw nothing, and keep something up to date once the map has had its start. */
 export const KEEPERS = AREAS.flatMap(area => area.keepers ?? []);

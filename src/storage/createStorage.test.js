@@ -67,7 +67,8 @@ test('a large answer is kept in small values', async () => {
   const answer = 'аптека 💊'.repeat(150000);
   await storage.writeCached('/pharmacies', answer);
   expect(
-    (await createStorage(phone).readCached('/pharmacies')).value === answer,
+    (await createStorage(phone).readCached('/pharmacies', z.string())).value ===
+      answer,
   ).toBe(true);
   expect(
     Math.max(...[...phone.values.values()].map(text => text.length)),
@@ -80,7 +81,7 @@ test('the cache evicts its oldest answers, and lasting ones last', async () => {
   await storage.writeCached('old', answer);
   await storage.writeCached('new', answer);
   const kept = await Promise.all(
-    ['lasting', 'old', 'new'].map(key => storage.readCached(key)),
+    ['lasting', 'old', 'new'].map(key => storage.readCached(key, z.string())),
   );
   expect(kept.map(Boolean)).toEqual([true, false, true]);
 });
@@ -90,7 +91,7 @@ test("the cache gives way to the user's own record", async () => {
   phone.capacity = 5000;
   await storage.saveRecords([[notes, note('c')]]);
   expect((await storage.loadRecords(notes)).records).toHaveLength(3);
-  expect(await storage.readCached('/prices')).toBeNull();
+  expect(await storage.readCached('/prices', z.string())).toBeNull();
 });
 
 test('a large answer that no longer fits takes no small ones with it', async () => {
@@ -98,8 +99,8 @@ test('a large answer that no longer fits takes no small ones with it', async () 
   await storage.writeCached('small', 'x');
   await storage.writeCached('old', large);
   await storage.writeCached('new', large);
-  expect(await storage.readCached('old')).toBeNull();
-  expect((await storage.readCached('small')).value).toBe('x');
+  expect(await storage.readCached('old', z.string())).toBeNull();
+  expect((await storage.readCached('small', z.string())).value).toBe('x');
 });
 
 test("another release's answer has no tag, and must fit today's schema", async () => {

@@ -1,3 +1,5 @@
+import { compiled } from '../utils/compiled';
+
 /**
  * A kind of record kept on the phone. Each record has a text `id`.
  * - `schema` checks a record on every read and write.
@@ -29,7 +31,7 @@ export const upgradeRecord = (collection, version, record) => {
   ) {
     throw new RangeError(`${collection.name} has no version ${version}`);
   }
-  return collection.schema.parse(
+  return compiled(collection.schema).parse(
     collection.migrations
       .slice(version - 1)
       .reduce((older, migrate) => migrate(older), record),

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import { compiled } from '../utils/compiled';
 import { upgradeRecord } from './defineCollection';
 
 // Android can't read back a value of 2 MB, and a character takes up to three bytes.
@@ -48,7 +49,7 @@ export const createRecordStore = (keyValueStore, withRoom) => ({
     const checked = pairs.map(([collection, record]) => ({
       collection,
       key: prefixOf(collection) + record.id,
-      record: collection.schema.parse(record),
+      record: compiled(collection.schema).parse(record),
     }));
     const present = await keyValueStore.getMany(checked.map(({ key }) => key));
     const entries = {};

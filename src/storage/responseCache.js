@@ -1,4 +1,5 @@
 import difference from 'lodash/difference';
+import { compiled } from '../utils/compiled';
 import { APP_VERSION } from '../version';
 import { LONGEST_VALUE } from './records';
 
@@ -89,7 +90,7 @@ export const createResponseCache = keyValueStore => {
     /** The ETag of an answer that this release kept. An earlier one may have left out fields. */
     readTag,
 
-    /** `{value, etag, savedAt}`, or null. What this release kept was held to `schema` as it came. */
+    /** `{value, etag, savedAt}`, or null. An answer that doesn't fit `schema` is thrown away. */
     read: async (key, schema) => {
       const entry = await find(key);
       if (!entry) {
@@ -98,11 +99,9 @@ export const createResponseCache = keyValueStore => {
       const chunkKeys = chunkKeysOf(entry);
       const chunks = await keyValueStore.getMany(chunkKeys);
       try {
-        const { release, etag, savedAt } = entry;
-        const value = JSON.parse(chunkKeys.map(at => chunks[at]).join(''));
-        return release === APP_VERSION
-          ? { value, etag, savedAt }
-          : { value: schema.parse(value), savedAt };
+        const text = chunkKeys.map(chunkKey => chunks[chunkKey]).join('');
+        const value = compiled(schema).parse(JSON.parse(text));
+        return { value, etag: await readTag(key), savedAt: entry.savedAt };
       } catch {
         await remove(key);
         return null;

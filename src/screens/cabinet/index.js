@@ -1,4 +1,5 @@
 import ReminderKeeper from './ReminderKeeper';
+import ReminderListener from './ReminderListener';
 
 export const screens = {
   Cabinet: () => require('./CabinetScreen').default,
@@ -6,4 +7,5 @@ export const screens = {
   Household: () => require('./HouseholdScreen').default,
 };
 
+export const listeners = [ReminderListener];
 export const keepers = [ReminderKeeper];

@@ -1,4 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { CAPITAL } from '@neven/domain/country';
 import { AREA_REACH_METRES } from '@neven/domain/pharmacies/area';
@@ -28,10 +34,10 @@ import { useMapStart } from './useMapStart';
 
 // A minute in which nothing opens or closes gives the same array, so nothing is clustered or sorted again.
 const filterPharmacies = lruMemoize(
-  (pharmacies, filters, now) =>
-    (pharmacies ?? []).filter(pharmacy =>
-      passesFilters(pharmacy, filters, now),
-    ),
+  (pharmacies = [], filters, now) =>
+    filters.length > 0
+      ? pharmacies.filter(pharmacy => passesFilters(pharmacy, filters, now))
+      : pharmacies,
   { resultEqualityCheck: shallowEqual },
 );
 
@@ -53,7 +59,12 @@ const MapScreen = ({ navigation, route: { params } }) => {
   const showsList = prefersList || !hasMap;
 
   const answer = useMapPharmacies(origin);
-  const pharmacies = filterPharmacies(answer.value, filters, now);
+  // A chip shows its tap at once, and the pins follow.
+  const pharmacies = filterPharmacies(
+    answer.value,
+    useDeferredValue(filters),
+    now,
+  );
   const reach = answer.isWhole ? Infinity : AREA_REACH_METRES;
   const nearest = useMemo(
     () => place && nearestOpen(pharmacies, place, now, reach),
@@ -68,8 +79,10 @@ const MapScreen = ({ navigation, route: { params } }) => {
   const { follow } = view;
   useEffect(follow, [follow, town]);
 
-  const open = ({ id }) =>
-    navigation.push('PharmacyDetail', { pharmacyId: id });
+  const open = useCallback(
+    ({ id }) => navigation.push('PharmacyDetail', { pharmacyId: id }),
+    [navigation],
+  );
   const find = () => navigation.push('PharmacyFinder');
   const showList = () => setPrefersList(true);
   const leaveTown = () => navigation.setParams({ town: undefined });
@@ -162,7 +175,7 @@ const MapScreen = ({ navigation, route: { params } }) => {
         <>
           {controls}
           <PharmacyList
-            key={[town?.ekatte, ...filters].join()}
+            topic={[town?.ekatte, ...filters].join()}
             pharmacies={rows}
             position={position}
             onOpen={open}

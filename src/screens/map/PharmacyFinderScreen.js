@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { CAPITAL } from '@neven/domain/country';
 import { createPharmacyFinder } from '@neven/domain/pharmacies/find';
@@ -39,10 +39,13 @@ const PharmacyFinderScreen = ({ navigation }) => {
     [directory.value, query, position],
   );
 
-  const open = ({ id }) => {
-    Keyboard.dismiss();
-    navigation.push('PharmacyDetail', { pharmacyId: id });
-  };
+  const open = useCallback(
+    ({ id }) => {
+      Keyboard.dismiss();
+      navigation.push('PharmacyDetail', { pharmacyId: id });
+    },
+    [navigation],
+  );
 
   const renderNothing = () => {
     if (!directory.value) {
@@ -71,7 +74,7 @@ const PharmacyFinderScreen = ({ navigation }) => {
         <OfflineLabel answers={[directory]} />
       </View>
       <PharmacyList
-        key={query}
+        topic={query}
         pharmacies={pharmacies}
         position={position}
         onOpen={open}

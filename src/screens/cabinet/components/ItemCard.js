@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   daysLeftOf,
@@ -135,4 +136,4 @@ const styles = StyleSheet.create({
   stepper: { ...layout.row, gap: 0, marginLeft: -space.s },
 });
 
-export default ItemCard;
+export default memo(ItemCard);

@@ -9,15 +9,17 @@ import { useToday } from '../useToday';
 import DeleteDialog from './DeleteDialog';
 import ItemCard from './ItemCard';
 
-const rowsOf = (items, today) =>
-  STATUSES.flatMap(status => {
+const rowsOf = (items, today) => {
+  const statuses = items.map(item => statusOf(item, today));
+  return STATUSES.flatMap(status => {
     const group = soonestFirst(
-      items.filter(item => statusOf(item, today) === status),
+      items.filter((_, at) => statuses[at] === status),
     );
     return group.length > 0
       ? [{ id: status, total: group.length }, ...group]
       : [];
   });
+};
 
 const ItemGroups = ({ items, header }) => {
   const { t } = useTranslation();

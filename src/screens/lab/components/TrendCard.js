@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import Card from '../../../components/Card';
@@ -30,4 +31,4 @@ const styles = StyleSheet.create({
   foot: { ...layout.wrap, justifyContent: 'space-between' },
 });
 
-export default TrendCard;
+export default memo(TrendCard);

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { openState } from '@neven/domain/pharmacies/openStatus';
 import { useIsFocused } from '@react-navigation/native';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectIsInForeground, selectIsOnline } from '../../../api/backend';
@@ -15,6 +16,9 @@ import MarkerFace from '../markers/MarkerFace';
 import PharmacyCard from './PharmacyCard';
 
 const LAYERS = { town: 1, cluster: 2, pin: 3, featured: 4, user: 5 };
+
+// The country's clusters outlast a filter, and a look at the list.
+const clustersOf = weakMapMemoize(createClusters);
 
 const selectCanLoad = state =>
   selectIsOnline(state) && selectIsInForeground(state);
@@ -50,7 +54,7 @@ const MapCanvas = ({
     () => rankTowns(settlements ?? [], answer.value ?? []),
     [settlements, answer.value],
   );
-  const clusters = useMemo(() => createClusters(pharmacies), [pharmacies]);
+  const clusters = clustersOf(pharmacies);
   const laidOut = useMemo(
     () => layOutMarkers({ clusters, towns, featured, position, camera, size }),
     [clusters, towns, featured, position, camera, size],

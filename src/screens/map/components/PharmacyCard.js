@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { metresToPharmacy } from '@neven/domain/distance';
 import { fullAddress } from '@neven/domain/pharmacies/links';
@@ -40,4 +41,4 @@ const PharmacyCard = ({ pharmacy, position, onOpen, style }) => {
   );
 };
 
-export default PharmacyCard;
+export default memo(PharmacyCard);

@@ -8,6 +8,8 @@ export const createClusters = pharmacies => {
   const index = new Supercluster({
     radius: 60,
     extent: 256,
+    // With no JIT, small leaves build a third sooner than the default 64.
+    nodeSize: 8,
     minZoom: LEAST_ZOOM,
     maxZoom: MOST_ZOOM,
   }).load(

@@ -136,6 +136,11 @@ export const rankTowns = (settlements, pharmacies) => {
   for (const { ekatte } of pharmacies) {
     counts.set(ekatte, (counts.get(ekatte) ?? 0) + 1);
   }
-  const weightOf = town => (counts.get(town.ekatte) ?? 0) + town.isTown;
-  return [...settlements].sort((a, b) => weightOf(b) - weightOf(a));
+  return settlements
+    .map(town => ({
+      town,
+      weight: (counts.get(town.ekatte) ?? 0) + town.isTown,
+    }))
+    .sort((a, b) => b.weight - a.weight)
+    .map(({ town }) => town);
 };

@@ -70,7 +70,7 @@ const MedicineOverview = ({
 
   const header = (
     <View style={styles.header}>
-      <OfflineLabel answers={[...answers, offers.answer]} />
+      <OfflineLabel answers={[...answers, offers.answer, offers.directory]} />
       <MedicineHeading product={product} pack={pack} />
       <AtHomeNotice product={product} />
       <PackPicker packs={packs} selected={pack} onSelect={setPackId} />

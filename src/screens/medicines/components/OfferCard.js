@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isStale, NEARBY_METRES } from '@neven/domain/offers';
 import { useNavigation } from '@react-navigation/native';
@@ -86,4 +87,4 @@ const styles = StyleSheet.create({
   age: { flexGrow: 1, flexShrink: 1 },
 });
 
-export default OfferCard;
+export default memo(OfferCard);
