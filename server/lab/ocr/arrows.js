@@ -1,8 +1,22 @@
-import { overlap, sum } from '../numbers.js';
+import { median, overlap, sum } from '../numbers.js';
 import { heightOf, widthOf } from './blobs.js';
 
+/** By the ink in each row of pixels, which blur spreads but does not change. */
+const startsWithHead = masses => {
+  const { length } = masses;
+  const head = Math.max(...masses);
+  const tail = masses.slice(0.62 * length);
+  const place = masses.indexOf(head) / length;
+  return (
+    place > 0.13 &&
+    place < 0.45 &&
+    head > 1.4 * median(tail) &&
+    Math.max(...tail) < 1.3 * median(tail)
+  );
+};
+
 /** `↑` or `↓` for a glyph of that shape, otherwise null. Both engines take an arrow for a 1, which would join the result. */
-export const readArrow = (glyph, size) => {
+export const readArrow = (glyph, size, page) => {
   const [width, height] = [widthOf(glyph), heightOf(glyph)];
   if (
     height < 0.5 * size ||
@@ -12,34 +26,35 @@ export const readArrow = (glyph, size) => {
   ) {
     return null;
   }
-  const rows = Array.from({ length: height }, () => ({ x0: Infinity, x1: 0 }));
-  for (const [x, y] of glyph.points) {
-    const row = rows[y - glyph.y0];
-    row.x0 = Math.min(row.x0, x);
-    row.x1 = Math.max(row.x1, x + 1);
-  }
-  const offsets = rows.map(
-    ({ x0, x1 }) => Math.abs(x0 + x1 - glyph.x0 - glyph.x1) / 2,
-  );
-  const pointsFirst = widths => {
-    const head = widths.findIndex(own => own >= 0.85 * width);
-    return (
-      head >= 0.12 * height &&
-      head < 0.45 * height &&
-      widths[Math.round(head / 2)] > 1.15 * widths[Math.round(0.8 * height)] &&
-      widths.slice(0.62 * height).every(own => own < 0.55 * width)
-    );
-  };
   const middle = Math.floor((glyph.x0 + glyph.x1) / 2);
-  const stem = glyph.points.filter(([x]) => x === middle).length;
-  if (stem < 0.85 * height || sum(offsets) / height > 0.075 * width) {
+  if (glyph.points.filter(([x]) => x === middle).length < 0.85 * height) {
     return null;
   }
-  const widths = rows.map(widthOf);
-  if (pointsFirst(widths)) {
+  const rows = Array.from({ length: height }, (_, row) => {
+    const start = (glyph.y0 + row) * page.width + glyph.x0;
+    const ink = [...page.data.subarray(start - 1, start + width + 1)].map(
+      shade => 255 - shade,
+    );
+    return {
+      mass: sum(ink),
+      centre: sum(ink.map((own, x) => own * x)) / sum(ink),
+    };
+  });
+  const quarters = [0, 1, 2, 3].map(i =>
+    median(
+      rows
+        .slice((i * height) / 4, ((i + 1) * height) / 4)
+        .map(({ centre }) => centre),
+    ),
+  );
+  if (Math.max(...quarters) - Math.min(...quarters) > 0.04 * size) {
+    return null;
+  }
+  const masses = rows.map(({ mass }) => mass);
+  if (startsWithHead(masses)) {
     return '↑';
   }
-  return pointsFirst(widths.reverse()) ? '↓' : null;
+  return startsWithHead(masses.reverse()) ? '↓' : null;
 };
 
 /** A letter that looks like an arrow, such as a blurred t, nearly touches its neighbours. */
@@ -50,5 +65,5 @@ export const standsAlone = (glyph, glyphs, size) =>
       other.y0 < glyph.y1 &&
       other.y1 > glyph.y0 &&
       overlap(other, glyph) > -0.13 * size &&
-      !readArrow(other, size),
+      !other.sign,
   );

@@ -3,7 +3,12 @@ import { partsOfWord } from '../report/lines.js';
 import { widthOf } from './blobs.js';
 import { SURE, readTokens, spacedLike, spell } from './characters.js';
 import { stripOf } from './layout.js';
-import { fromLookAlikes, isReportWord, mayBeCyrillic } from './lexicon.js';
+import {
+  fromLookAlikes,
+  isLatinWord,
+  isReportWord,
+  mayBeCyrillic,
+} from './lexicon.js';
 
 const isBulgarian = (word, rivals) => {
   const letters = word.text.match(/[а-яѝ№]+/gi);
@@ -12,10 +17,11 @@ const isBulgarian = (word, rivals) => {
   }
   return (
     letters.some(isReportWord) ||
-    (!rivals.some(
-      ({ text, confidence }) =>
-        /^[\d.,()<>-]+$/.test(text) && confidence > SURE,
-    ) &&
+    (!rivals.some(({ text }) => text.length > 2 && isLatinWord(text)) &&
+      !rivals.some(
+        ({ text, confidence }) =>
+          /^[\d.,()<>-]+$/.test(text) && confidence > SURE,
+      ) &&
       word.confidence >
         Math.min(
           0.85,

@@ -1,4 +1,4 @@
-import { median } from '../numbers.js';
+import { median, sum } from '../numbers.js';
 import { readArrow, standsAlone } from './arrows.js';
 import { blobsOf, boundsOf, heightOf, pointsOf, widthOf } from './blobs.js';
 
@@ -7,6 +7,7 @@ import { gapsOf, phrasesOf, typeSizeOf } from './phrases.js';
 import { warp } from './warp.js';
 
 const SMALLEST_GLYPH = 6;
+const PALE = 165;
 
 /** The last row of pixels that is still well inked, which leaves out descenders. */
 const baselineOf = phrase => {
@@ -18,24 +19,39 @@ const baselineOf = phrase => {
   return phrase.y0 + rows.findLastIndex(count => count >= 0.6 * usual) + 1;
 };
 
+/** What is left of a rule or a crease is pale, and too little of it stands in a row to be grey type. */
+const isSmudge = ({ glyphs }, size) =>
+  glyphs.every(({ isPale }) => isPale) &&
+  glyphs.filter(glyph => heightOf(glyph) > 0.4 * size).length < 3;
+
 /** A whitened page's type size, its phrases, and its arrows. */
-export const findLayout = ({ ink, width }) => {
-  const glyphs = blobsOf({ data: ink.slice(), width })
+export const findLayout = page => {
+  const { data, ink, width } = page;
+  const found = blobsOf({ data: ink.slice(), width })
     .filter(({ length }) => length >= SMALLEST_GLYPH)
-    .map(pixels => pointsOf(pixels, width))
-    .map(points => ({ ...boundsOf(points), points }));
-  const size = typeSizeOf(glyphs);
-  const signs = glyphs
-    .map(glyph => readArrow(glyph, size))
-    .map((sign, i) => sign && standsAlone(glyphs[i], glyphs, size) && sign);
-  const phrases = phrasesOf(
-    glyphs.filter((_, i) => !signs[i]),
-    size,
-  ).map(phrase => ({
-    ...phrase,
-    gaps: gapsOf(phrase),
-    baseline: baselineOf(phrase),
+    .map(pixels => {
+      const points = pointsOf(pixels, width);
+      const isPale = sum(pixels.map(at => data[at])) > PALE * pixels.length;
+      return { ...boundsOf(points), points, isPale };
+    });
+  const size = typeSizeOf(found.filter(({ isPale }) => !isPale));
+  const glyphs = found.map(glyph => ({
+    ...glyph,
+    sign: !glyph.isPale && readArrow(glyph, size, page),
   }));
+  const arrows = glyphs.filter(
+    glyph => glyph.sign && standsAlone(glyph, glyphs, size),
+  );
+  const phrases = phrasesOf(
+    glyphs.filter(glyph => !arrows.includes(glyph)),
+    size,
+  )
+    .filter(phrase => !isSmudge(phrase, size))
+    .map(phrase => ({
+      ...phrase,
+      gaps: gapsOf(phrase),
+      baseline: baselineOf(phrase),
+    }));
   // A typewriter's letters stand apart.
   const letterGap =
     Math.max(
@@ -45,11 +61,15 @@ export const findLayout = ({ ink, width }) => {
 
   return {
     size,
-    arrows: glyphs.flatMap(({ x0, x1, y0, y1 }, i) =>
-      signs[i]
-        ? { text: signs[i], x0, x1, y0, y1, y: (y0 + y1) / 2, size }
-        : [],
-    ),
+    arrows: arrows.map(({ sign, x0, x1, y0, y1 }) => ({
+      text: sign,
+      x0,
+      x1,
+      y0,
+      y1,
+      y: (y0 + y1) / 2,
+      size,
+    })),
     phrases: phrases.map(phrase => ({
       ...phrase,
       size,

@@ -28,12 +28,13 @@ export const isReportWord = text => {
 
 /** Whether Paddle could have written this for Cyrillic, as `Ha` for `на` or `6pon` for `брой`. */
 export const mayBeCyrillic = text =>
-  /^[aeopcxyrnuk036AEOPCXYHTBMKN.,]+$|[a-z][A-Z]/.test(text);
+  /^[aeopcxyrnuk036AEOPCXYHTBMKN.,]+$|[a-z][A-Z]|JI/.test(text) ||
+  fromLookAlikes(text) !== null;
 
 /** Whether a token is a flag, a part of a unit or a word of a marker's name. */
 export const isLatinWord = text =>
-  /^[A-Z]$|^[munpμ]?(mol|g|I?U)$|^[mdu]?[lL]$/.test(text) ||
-  (isMarkerWord(keyWordsOf(text).join('')) &&
+  /^[A-Z]$|^[munpμ]mo|^HbA|^[munpμ]?(mol|g|I?U)$|^[mdu]?[lL]$/.test(text) ||
+  (isMarkerWord(keyWordsOf(text.replace(/^l(?=[rg])/, 'I')).join('')) &&
     (/^[A-Z\d]+$|[bf]/.test(text) ||
       SPELLINGS.has(text) ||
       !mayBeCyrillic(text)));
@@ -42,10 +43,10 @@ const LOOK_ALIKES = {
   а: '[aа]',
   б: '[6бb]',
   в: '[bв]',
-  г: '[rtfг]',
+  г: '[rtfiг]',
   д: '[aniд]',
   е: '[eе]',
-  ж: '[x*kж]',
+  ж: '\\)?[x*kж]',
   з: '[3з]',
   и: '[unmhwи]',
   й: '[unmhwiй]?',

@@ -21,7 +21,15 @@ const SAME_AS = {
   '〉': '>',
 };
 // Hesitating between these changes no number.
-const LOOK_ALIKES = { '.': ',', ',': '.', 0: 'Oo' };
+const LOOK_ALIKES = {
+  '.': ',',
+  ',': '.',
+  0: 'Oo',
+  '<': '≤',
+  '≤': '<',
+  '>': '≥',
+  '≥': '>',
+};
 const PRINTABLE = /^[ -~÷×μ≤≥‰↑↓αβ]$/;
 
 const run = async (session, { data, width, height }) => {

@@ -99,24 +99,20 @@ const readCloser = async (context, figures) => {
   );
 };
 
+const isMisspelt = ({ text, isBulgarian }) =>
+  isBulgarian && !text.match(/[\p{L}№]+/gu).every(isReportWord);
+
 const isCut = word =>
   word.length > 1 &&
-  word.some(
-    ({ text, isBulgarian }) =>
-      isBulgarian && !text.match(/[\p{L}№]+/gu).every(isReportWord),
-  );
+  (word.some(isMisspelt) || /^\p{L}+\)\p{L}/u.test(spell(word)));
 
-const transliterated = token => {
-  const text = fromLookAlikes(token.text);
-  return (
-    text && {
-      ...token,
-      text,
-      isSettled: true,
-      isBulgarian: true,
-      isDoubted: false,
-    }
-  );
+/** Where Tesseract finds no word that we know, Paddle's look-alikes may spell one. */
+const readOpen = async (context, run) => {
+  const read = await readAsBulgarian(context, run);
+  const text = (!read || read.some(isMisspelt)) && fromLookAlikes(spell(run));
+  return text
+    ? spacedLike(run[0], [{ text, ...spanOf(run), isBulgarian: true }])
+    : read;
 };
 
 const replaceRuns = async (runs, replace) => {
@@ -134,6 +130,10 @@ const runsBy = (tokens, test) =>
 export const readPhrase = async context => {
   const { phrase } = context;
   const read = await readTokens(context, phrase);
+  // With no digit beside it, Paddle cannot tell a zero from an O.
+  if (/^o$/i.test(spell(read)) && !read[0].hasSpareInk) {
+    Object.assign(read[0], { text: '0', isDoubted: true });
+  }
   const isOneLetter = widthOf(phrase) < 0.7 * phrase.size;
   const isFigure = ({ text }) => FIGURES.test(text);
   const isOpen = ({ isSettled }) => isSettled === false;
@@ -148,14 +148,11 @@ export const readPhrase = async context => {
   );
   tokens = await replaceRuns(
     runsBy(tokens, isOpen),
-    run => isOpen(run[0]) && !isOneLetter && readAsBulgarian(context, run),
+    run => isOpen(run[0]) && !isOneLetter && readOpen(context, run),
   );
   tokens = await replaceRuns(
     wordsOf(tokens),
     word => isCut(word) && readWholeWord(context, word),
-  );
-  tokens = tokens.map(
-    token => (isOpen(token) && transliterated(token)) || token,
   );
   tokens = await replaceRuns(
     wordsOf(tokens),

@@ -5,6 +5,11 @@ import { TYPE_SIZE } from './straighten.js';
 const ACROSS = 4 * TYPE_SIZE;
 const DOWN = 2 * TYPE_SIZE;
 const BLOCKS_IN_RUN = 9;
+const TILE_HEIGHT = TYPE_SIZE / 3;
+
+// Shares of the contrast between paper and ink.
+const FAINTEST_INK = 0.2;
+const INK_SHARE = 0.37;
 
 /** The negative of the brightest among each block and its neighbours, which lie `step` apart. */
 const invertedPeaks = (blocks, step) => {
@@ -47,6 +52,33 @@ const levelAt = (counts, share) => {
   return counts.findIndex(count => (left -= count) <= 0);
 };
 
+const tilesIn = pixels => Math.ceil(pixels / TYPE_SIZE);
+
+const eachPixel = ({ width, height }, visit) => {
+  const columns = Int32Array.from({ length: width }, (_, x) => x / TYPE_SIZE);
+  for (let y = 0, i = 0; y < height; y++) {
+    const row = Math.floor(y / TILE_HEIGHT) * tilesIn(width);
+    for (let x = 0; x < width; x++, i++) {
+      visit(i, row + columns[x]);
+    }
+  }
+};
+
+/** The darkest shade in and around each tile, so that grey or coloured type is judged by its own ink. */
+const localBlacks = shades => {
+  const stride = tilesIn(shades.width);
+  const darkest = new Uint8Array(
+    stride * Math.ceil(shades.height / TILE_HEIGHT),
+  ).fill(255);
+  eachPixel(shades, (i, tile) => {
+    darkest[tile] = Math.min(darkest[tile], shades.data[i]);
+  });
+  const around = [-stride, 0, stride].flatMap(row => [row - 1, row, row + 1]);
+  return darkest.map((_, tile) =>
+    Math.min(...around.map(step => darkest[tile + step] ?? 255)),
+  );
+};
+
 /** Black text on white: without shadows, stripes or a table's rules. */
 export const whiten = async image => {
   const { width, height } = image;
@@ -63,13 +95,20 @@ export const whiten = async image => {
   }
   const white = levelAt(counts, 0.4);
   const black = levelAt(counts.subarray(0, white * 0.8), 0.15);
-  const threshold = white - 0.37 * (white - black);
+  const contrast = white - black;
+  const thresholds = localBlacks({ data: shades, width, height }).map(
+    darkest => {
+      const own = white - darkest;
+      const isGreyType = own > FAINTEST_INK * contrast && own < 0.6 * contrast;
+      return white - (isGreyType ? own / 2 : INK_SHARE * contrast);
+    },
+  );
   const data = new Uint8ClampedArray(paper.length);
   const ink = new Uint8Array(paper.length);
-  for (let i = 0; i < data.length; i++) {
+  eachPixel(image, (i, tile) => {
     const shade = (255 * (image.data[i] + 1)) / (paper[i] + 1);
-    data[i] = 30 + (225 * (shade - black)) / (white - black);
-    ink[i] = shades[i] < threshold ? 1 : 0;
-  }
+    data[i] = 255 - (225 * (white - shade)) / contrast;
+    ink[i] = shades[i] < thresholds[tile] ? 1 : 0;
+  });
   return { data, ink, width, height };
 };

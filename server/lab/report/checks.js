@@ -1,4 +1,5 @@
 import { flagOf } from '@neven/domain/lab/flag';
+import { readUnit } from '@neven/domain/lab/units';
 import { isPlausible, usualUnitOf } from './identify.js';
 import { readFlag } from './pieces.js';
 import { labelsRange } from './ranges.js';
@@ -56,7 +57,7 @@ const partIsUnread = ({ row, known, measured }) =>
   (measured.value !== null &&
     measured.refText !== null &&
     !labelsRange(measured.refText)) ||
-  (known && !known.unit && measured.unit !== '') ||
+  (measured.unit !== '' && !readUnit(measured.unit)) ||
   (known && row.lacksUnit && usualUnitOf(known.marker) !== '');
 
 const ALWAYS = [rowIsAmbiguous, flagDisagrees, isImplausible, rangeIsBackwards];

@@ -21,8 +21,9 @@ const isSampling = hasWord(
 /** From the surest label of the sample's date to the weakest. */
 const LABELS = [
   isSampling,
+  hasWord('от_дата'),
   hasWord(`визита посещен регистр прием приет получ постъп заявк поръчк изследван
-    от_дата visit regist receiv order test`),
+    visit regist receiv order test`),
   label => /(дата|date)( и час|\/час| and time|\/time)?\P{L}*$/u.test(label),
 ];
 

@@ -19,6 +19,9 @@ const roleOf = (piece, column, columns) => {
   if (OWN_ROLES.includes(piece.kind)) {
     return piece.kind;
   }
+  if (piece.kind === 'heading') {
+    return 'name';
+  }
   if (piece.kind === 'text') {
     return roleOfText(piece, column, columns);
   }

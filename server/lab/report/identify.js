@@ -77,6 +77,10 @@ export const identify = row => {
   markers = narrowed(markers, marker =>
     isPlausible(marker, value, unitFor(marker, row)),
   );
+  markers = narrowed(
+    markers,
+    ({ units }) => name.includes('/') || !units.ratio,
+  );
   // Latin `TP` is total protein, and Cyrillic `Тр` platelets.
   markers = narrowed(markers, ({ names }) => names.includes(name));
   const [marker] = markers;

@@ -80,7 +80,8 @@ const gluedWordsIn = word =>
     [word.slice(first.length), word.slice(first.length + 1)]
       .filter(
         second =>
-          second.length >= 2 && (WORDS.has(second) || FILLERS.has(second)),
+          (first.length >= 4 && /^л.{1,4}$/.test(second)) ||
+          (second.length >= 2 && (WORDS.has(second) || FILLERS.has(second))),
       )
       .flatMap(second => [first, second]),
   );

@@ -21,7 +21,8 @@ const statements = (letter, word) =>
 
 const SEXES = Object.entries({
   male: statements('[мm]', 'мъж|мъжки|male'),
-  female: statements('[жf]', 'жена|женски|female'),
+  // An engine may read Ж as K or X.
+  female: statements('[жfkx]', 'жена|женски|female'),
 });
 
 /** The sex that the report prints for its patient, or null. A personal number is never decoded for it. */

@@ -93,6 +93,10 @@ const measuresOf = words => {
   if (isRangeText(text)) {
     return rangeWithUnit(words);
   }
+  // A result and its norm may stand close together.
+  if (words.length === 2 && words.every(word => isWordResult(word.text))) {
+    return words.map(word => pieceOf('word', [word]));
+  }
   return isWord(text, words) ? [pieceOf('word', words)] : null;
 };
 

@@ -15,7 +15,7 @@ const LIMITS = new RegExp(
 
 const SEXES = {
   male: hasWord('мъж м$ m$ men$ man$ male'),
-  female: hasWord('жен ж$ f$ w$ wom[ae]n female'),
+  female: hasWord('жен ж$ x: f$ w$ wom[ae]n female'),
 };
 const isAbnormal = hasWord(`
   токси интокси дефицит недост недоим риск гранич висок повиш нисък ниск(?!.*риск) умерен диабет
@@ -68,20 +68,19 @@ const alternativesIn = part => {
   }));
 };
 
-const suits = (label, sex) => {
-  const named = Object.keys(SEXES).filter(key => SEXES[key](label));
-  return named.length !== 1 || named[0] === sex;
-};
+const sexesIn = label => Object.keys(SEXES).filter(sex => SEXES[sex](label));
 
 /**
  * The printed `{low, high}` that apply to a person of `sex`, each possibly absent. Null when
  * the choice depends on what we don't know, such as smoking, age or the phase of a cycle.
  */
 export const chooseRange = (text, sex) => {
-  const offered = foldText(text)
+  const alternatives = foldText(text)
     .split(/;|(?<!\d),|,(?!\d)/)
-    .flatMap(alternativesIn)
-    .filter(({ label }) => suits(label, sex))
+    .flatMap(alternativesIn);
+  const isBySex = alternatives.some(({ label }) => sexesIn(label).length === 1);
+  const offered = alternatives
+    .filter(({ label }) => !isBySex || sexesIn(label).includes(sex))
     .filter(({ label }) => isNormal(label) || !isAbnormal(label));
   if (offered.length !== 1) {
     return null;

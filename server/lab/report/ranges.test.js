@@ -26,6 +26,7 @@ for (const [printed, sex, expected] of [
   ['фоликулна фаза 2-12; лутеална фаза 1-9', 'female', null],
   ['до 50 г. <2.5; над 50 г. <3.5', 'male', null],
   ['18-60 г. 3-5', 'male', null],
+  ['Mb)ke: до 41 жени: до 33', null, null],
   ['3.5.10.5', null, null],
   ['3.5.1-10', null, null],
   ['3-10.5.1', null, null],

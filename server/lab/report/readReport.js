@@ -29,6 +29,11 @@ const resultRows = (pages, lines) =>
 
 /** Text is copied from the page only for what is surely a test's row. */
 const isTestRow = (row, marker, isPersonal) => {
+  if (
+    row.line.words.some(({ text }) => text.endsWith(':') && isPaperwork(text))
+  ) {
+    return false;
+  }
   if (marker.code !== UNKNOWN_CODE) {
     return row.value.kind !== 'text' || !isPersonal(row.value.text);
   }

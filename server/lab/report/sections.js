@@ -1,8 +1,14 @@
 import { readUnit } from '@neven/domain/lab/units';
 import { runsOf } from '../numbers.js';
 import { textOf } from './lines.js';
-import { matchName } from './names.js';
-import { hasWord, isPaperwork, namesOtherFluid } from './vocabulary.js';
+import { matchName, namesMarker } from './names.js';
+import {
+  DATE,
+  hasWord,
+  isPaperwork,
+  isWordResult,
+  namesOtherFluid,
+} from './vocabulary.js';
 
 const namesBloodSection = hasWord(`
   хематолог кръвна_картина пкк$ дкк$ диференциал биохим клинична_химия хормон коагул хемостаз
@@ -24,7 +30,10 @@ const namesTreatment = hasWord(
 export const sectionOf = ({ text, words }) => {
   const namesMaterial =
     /^(от дата|материал|проба|specimen|material|sample)/i.test(text);
-  if (words.length > 9 || (isPaperwork(text) && !namesMaterial)) {
+  if (
+    words.length > 9 ||
+    (isPaperwork(text) && !namesMaterial && !namesOtherFluid(text))
+  ) {
     return null;
   }
   if (namesOtherFluid(text)) {
@@ -38,6 +47,16 @@ export const sectionOf = ({ text, words }) => {
   }
   return continuesFluid(text) ? null : 'unsure';
 };
+
+/** Whether a line is a section's name and nothing more, wherever on the page it stands. */
+export const isHeading = line =>
+  line.cells.length === 1 &&
+  ['blood', 'other'].includes(sectionOf(line)) &&
+  !/\d/.test(
+    line.text.replace(DATE, '').replace(/24\W*[чh]|№ ?\d+|^\d+\./, ''),
+  ) &&
+  !isWordResult(line.text) &&
+  !namesMarker(line.text);
 
 const ALSO_IN_URINE = new Set(
   `wbc rbc haemoglobin glucose creatinine creatinine_clearance urea uric_acid total_protein albumin

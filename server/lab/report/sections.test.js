@@ -82,3 +82,25 @@ test('no name or personal number is copied', () => {
     'urea 4 mmol/L 3.2..7.4 normal',
   ]);
 });
+
+test('a heading counts wherever it stands', () => {
+  for (const heading of [
+    '           Урина - общо изследване',
+    'Урина 24 ч.',
+    'Урина      Резултат     Норма',
+  ]) {
+    const row = 'Глюкоза    5.0  mmol/l  3.3-6.1';
+    assert.deepEqual(
+      rowsIn([row, heading, row].join('\n')),
+      ['glucose 5 mmol/L 3.3..6.1 normal', '[Глюкоза] 5 mmol/L 3.3..6.1'],
+      heading,
+    );
+  }
+});
+
+test('a misread letterhead is no row', () => {
+  const rows = rowsIn(`
+    Пол:   K   Възраст:   46
+    СУЕ                   18   mm/h   <15 m; <20 f`);
+  assert.deepEqual(rows, ['esr 18 mm/h ..20 normal']);
+});

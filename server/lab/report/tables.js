@@ -2,15 +2,20 @@ import { median, runsOf } from '../numbers.js';
 import { findColumns } from './columns.js';
 import { fieldsOf } from './fields.js';
 import { readHeader } from './headers.js';
-import { lineOf } from './lines.js';
+import { lineOf, spanOf } from './lines.js';
 import { isValue, piecesOf } from './pieces.js';
 import { findProse } from './prose.js';
 import { withSecondScales } from './scales.js';
+import { isHeading } from './sections.js';
 import { joinWrapped } from './wrapped.js';
 
 export const describeLine = line => {
   const header = readHeader(line);
-  return { ...line, header, pieces: header ? [] : piecesOf(line) };
+  const pieces =
+    header || isHeading(line)
+      ? [{ ...spanOf(line.words), kind: 'heading' }]
+      : piecesOf(line);
+  return { ...line, header, pieces };
 };
 
 /** Where a second name follows a result and has a result of its own. */
@@ -56,7 +61,14 @@ const withStanding = (rows, isListed) => {
 };
 
 const rowsOfTable = (lines, header) => {
-  const body = lines.filter(line => !line.header);
+  // A section's name may stand in place of the first column's title.
+  const body = lines.flatMap(line => {
+    const title = lineOf(line.cells[0].words);
+    if (!line.header) {
+      return line;
+    }
+    return isHeading(title) ? describeLine(title) : [];
+  });
   const columns = findColumns(body, header);
   return withStanding(
     withSecondScales(joinWrapped(body.map(line => fieldsOf(line, columns)))),

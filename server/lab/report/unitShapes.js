@@ -7,12 +7,11 @@ import { isMarkerWord, keyWordsOf } from './nameIndex.js';
 export const shapeOfUnit = text =>
   toLatinTwins(text.toLowerCase())
     .replace(/[\s^~*°'"×.,]|^x/g, '')
-    .replace(/\/[tn]?$/, '/l')
+    .replace(/\/[tna]?$/, '/l')
     .replace(/[1i|!\]/]/g, 'l')
     .replace(/0/g, 'o')
     .replace(/²/g, '2')
-    .replace(/[µμ]/g, 'u')
-    .replace(/^ul$/, 'lul');
+    .replace(/[µμ]/g, 'u');
 
 const SHAPES = [
   'G/L',
@@ -23,7 +22,7 @@ const SHAPES = [
   'sec',
   ...UNITS.keys(),
 ].map(spelling => [shapeOfUnit(spelling), readUnit(spelling)]);
-const BY_SHAPE = new Map(SHAPES);
+const BY_SHAPE = new Map(SHAPES.toReversed());
 
 // The thin strokes of `l/l` melt into one another, or into one letter.
 const withoutStrokes = shape => shape.replace(/[lnwvuaилмп]+$/, '');

@@ -25,13 +25,8 @@ const isUnfinished = text =>
 
 const isTail = text => /^([(/)]|\p{Ll}{2,}( |$)|[вс] )/u.test(text);
 
-const isHeading = group =>
-  group.length === 1 &&
-  !group[0].value &&
-  group[0].range.length === 0 &&
-  !isTail(group[0].line.text) &&
-  !namesMarker(group[0].line.text) &&
-  ['blood', 'other'].includes(sectionOf(group[0].line));
+const isHeading = ([{ name, line }]) =>
+  name[0]?.kind === 'heading' && !isTail(line.text);
 
 /** How strongly their words say that two neighbours are one row. Negative when they say the opposite. */
 const affinity = (above, below) => {
