@@ -18,8 +18,9 @@ const spanOf = tokens => ({ x0: tokens[0].x0, x1: tokens.at(-1).x1 });
 const wordsOf = tokens => runsOf(tokens, (_, { isSpaced }) => !isSpaced);
 const hasDoubt = tokens => tokens.some(({ isDoubted }) => isDoubted);
 
-/** Paddle reads `до 55` as `1055` or `055`. A gap after the 0 gives it away. */
+/** Paddle reads `общ` as `06`, and `до 55` as `1055` or `055`. A gap after the 0 gives it away. */
 const mayHideWord = (token, next, { gaps, size, letterGap }) =>
+  token.text === '06' ||
   (/^\d?0$/.test(token.text) && /^\d/.test(next?.text)) ||
   (/^\d?0\d/.test(token.text) &&
     gaps.some(

@@ -14,6 +14,7 @@ import { warp } from './warp.js';
 export const TYPE_SIZE = 30;
 
 const FEWEST_GLYPHS = 12;
+const MOST_GLYPHS = 20000;
 const INK_SAMPLES = 5000;
 const INK_CONTRAST = 0.87;
 const LARGEST_GLYPH = 8000;
@@ -50,6 +51,9 @@ export const straighten = async (image, paddle) => {
   const found = await findGlyphs(image, text);
   if (found.length < FEWEST_GLYPHS) {
     return null;
+  }
+  if (found.length > MOST_GLYPHS) {
+    return { typeSize: 0 };
   }
   const length = Math.max(image.width, image.height);
   const middle = [0, 1].map(axis =>

@@ -29,11 +29,13 @@ const flagDisagrees = ({ row, measured, printsFlags }) => {
   );
 };
 
-const isImplausible = ({ known, measured: { value, unit, comparator } }) =>
-  known &&
-  value !== null &&
-  !comparator &&
-  !isPlausible(known.marker, value, unit);
+const isImplausible = ({
+  known,
+  measured: { value, unit, comparator, refLow },
+}) =>
+  known
+    ? value !== null && !comparator && !isPlausible(known.marker, value, unit)
+    : value < 0 && !(refLow < 0);
 
 const rangeIsBackwards = ({ measured: { refLow, refHigh } }) =>
   refLow !== null && refHigh !== null && refLow > refHigh;

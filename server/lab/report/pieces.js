@@ -1,7 +1,7 @@
 import { readUnit } from '@neven/domain/lab/units';
 import { overlap, runsOf } from '../numbers.js';
 import { partsOfWord, spanOf, textOf } from './lines.js';
-import { isWholeName, namesMarker } from './names.js';
+import { isWholeName, matchName, namesMarker } from './names.js';
 import { NUMBER, hasLimits, labelsRange, startsWithLimits } from './ranges.js';
 import { DATE, isMaterial, isWordResult } from './vocabulary.js';
 
@@ -122,10 +122,18 @@ const piecesOfCell = ({ words, text }) => {
   return measures && !opensWithName ? measures : [asText];
 };
 
+/** In `GLU -0.6` the dash parts name from result, unless that marker can be negative. */
+const followsSeparator = ({ text }, before) =>
+  /^-[<>]?\d/.test(text) &&
+  !/[-:=]$|(^| )[(<>-]*[\d.,]+( |$)/.test(textOf(before)) &&
+  !matchName(textOf(before)).markers.some(({ plausible }) => plausible[0] < 0);
+
 /** `Глюкоза: 5,4 mmol/L (3,3-6,1)` as a name and its measures, or null when no result follows a name. */
 export const splitPhrase = phrase => {
-  const words = phrase.flatMap(word =>
-    partsOfWord(word, /.*?[\p{L}%#)](?:\d*[:=]|\d*-(?=[<>]?\d))|.+/gu),
+  const words = phrase.flatMap((word, i) =>
+    followsSeparator(word, phrase.slice(0, i))
+      ? partsOfWord(word, /^-|.+/g)
+      : partsOfWord(word, /.*?[\p{L}%#)](?:\d*[:=]|\d*-(?=[<>]?\d))|.+/gu),
   );
   if (words.length > LONGEST_CELL || isWholeName(textOf(words))) {
     return null;

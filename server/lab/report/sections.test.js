@@ -104,3 +104,10 @@ test('a misread letterhead is no row', () => {
     СУЕ                   18   mm/h   <15 m; <20 f`);
   assert.deepEqual(rows, ['esr 18 mm/h ..20 normal']);
 });
+
+test('a dash before a listed result is no minus sign', () => {
+  assert.deepEqual(
+    rowsIn('Глюкоза -5.4 mmol/l; BE -3.1 mmol/l; Витамин B12 -300;'),
+    ['glucose 5.4 mmol/L', 'base_excess -3.1 mmol/L', 'vitamin_b12 300'],
+  );
+});

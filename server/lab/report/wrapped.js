@@ -2,7 +2,7 @@ import { median } from '../numbers.js';
 import { textOf } from './lines.js';
 import { isWholeName, namesMarker } from './names.js';
 import { labelsRange } from './ranges.js';
-import { sectionOf } from './sections.js';
+
 import { isPaperwork } from './vocabulary.js';
 
 // In type sizes. Lines closer than `OVERLAID` can only be cells centred in one row.
