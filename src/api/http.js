@@ -2,7 +2,13 @@ import axios from 'axios';
 import { errorSchema } from '@neven/domain/records/error';
 
 export const createHttp = baseURL =>
-  axios.create({ baseURL, timeout: 15000, withCredentials: false });
+  axios.create({
+    baseURL,
+    timeout: 15000,
+    withCredentials: false,
+    // A copy in the system's own cache would outlive "Delete all my data".
+    headers: { 'cache-control': 'no-store' },
+  });
 
 export const OFFLINE_PROBLEM = { kind: 'offline' };
 

@@ -147,3 +147,26 @@ test.each([
     expect(phone.stored()).toEqual({});
   },
 );
+
+test('an edit that is being saved during a restore is not replaced by the older record', async () => {
+  const phone = newPhone();
+  const { parts } = fromSnapshot(JSON.parse(plainV1.content));
+  const { collection, records } = parts.find(
+    part => part.collection.name === 'cabinetItems',
+  );
+  const old = { ...records[0], updatedAt: '2020-01-01T00:00:00.000Z' };
+  const { setMany } = phone.keyValueStore;
+  let restoring;
+  phone.keyValueStore.setMany = async entries => {
+    restoring ??= phone.dispatch(restore([{ collection, records: [old] }]));
+    await new Promise(resolve => setTimeout(resolve));
+    return setMany(entries);
+  };
+
+  await phone.dispatch(readPersonalData());
+  await phone.dispatch(saveItem(itemFields(old.id, { note: 'нова' })));
+  await restoring;
+  expect(phone.stored()[`record:cabinetItems:${old.id}`].record.note).toBe(
+    'нова',
+  );
+});

@@ -78,8 +78,7 @@ export const previewRestore = parts => async (dispatch, getState) => {
   }));
 };
 
-/** Merges the parts in one write, all or none. It never removes anything. */
-export const restore = parts => async dispatch => {
+const merge = parts => async dispatch => {
   const preview = await dispatch(previewRestore(parts));
   await dispatch(
     saveTogether(
@@ -89,3 +88,10 @@ export const restore = parts => async dispatch => {
     ),
   );
 };
+
+/** Merges the parts in one write, all or none, while nothing else changes their collections. It never removes anything. */
+export const restore = parts =>
+  PERSONAL.reduce(
+    (thunk, collection) => sliceOf(collection).changing(thunk),
+    merge(parts),
+  );

@@ -20,13 +20,24 @@ export const startWatch = ({ product, pack, town, offers }, checkedAt) => {
   );
 };
 
-export const markSeen = watch => slice.save({ ...watch, seen: watch.latest });
+export const stopWatch = id => slice.changing(slice.remove(id));
+
+/** Marks what the user was shown, though a check may have found more since. */
+export const markSeen = ({ id, latest }) =>
+  slice.changing((dispatch, getState) => {
+    const watch = slice.selectById(getState(), id);
+    return watch && dispatch(slice.save({ ...watch, seen: latest }));
+  });
 
 /** Notes a pack's located offers. Resolves to its watch if they bring news. */
-export const checkWatch = (id, offers) => async (dispatch, getState) => {
-  const before = slice.selectById(getState(), id);
-  const [after] = await dispatch(
-    save(afterCheck(before, sightingOf(offers, before.town)), Date.now()),
-  );
-  return bringsNews(before, after) ? after : null;
-};
+export const checkWatch = (id, offers) =>
+  slice.changing(async (dispatch, getState) => {
+    const before = slice.selectById(getState(), id);
+    if (!before) {
+      return null;
+    }
+    const [after] = await dispatch(
+      save(afterCheck(before, sightingOf(offers, before.town)), Date.now()),
+    );
+    return bringsNews(before, after) ? after : null;
+  });

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { readPackCode } from '@neven/domain/cabinet/packCode';
 import { useDispatch } from 'react-redux';
 import { findByBarcode } from '../../api/barcodes';
+import { isNotFound } from '../../api/http';
 import { useCollection } from '../../hooks/useCollection';
 import { useFormat } from '../../hooks/useFormat';
 import { sliceOf } from '../../redux/collectionSlice';
@@ -46,7 +47,7 @@ export const usePackScan = ({ startsOpen, fill, getLabel }) => {
     const labelBefore = getLabel();
     const { draft, problem } = await identify(code.barcode).then(
       found => ({ draft: found }),
-      error => ({ problem: error.status === 404 ? 'unknown' : 'unreachable' }),
+      error => ({ problem: isNotFound(error) ? 'unknown' : 'unreachable' }),
     );
     // A slow answer must not overwrite a later scan, or a name typed meanwhile.
     if (barcode.current === code.barcode) {
