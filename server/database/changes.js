@@ -4,7 +4,7 @@ import pg from 'pg';
 const CHANNEL = 'neven_changes';
 const RECONNECT_MS = 500;
 const HEARTBEAT_MS = 1000;
-const PATIENCE_MS = 4000;
+const MOST_MISSED_BEATS = 4;
 
 /** Tells every server, at commit, that `medicines`, `pharmacies` or `offers` changed. */
 export const announceChange = (client, subject, detail) =>
@@ -12,6 +12,25 @@ export const announceChange = (client, subject, detail) =>
     CHANNEL,
     JSON.stringify({ subject, detail }),
   ]);
+
+/**
+ * A connection that died in silence would leave old prices served for good. Beats are counted
+ * rather than timed, so that a pause of our own is not held against the database.
+ */
+const endWhenSilent = client => {
+  let missed = 0;
+  const timer = setInterval(() => {
+    if (missed++ === 0) {
+      client.query('SELECT 1').then(
+        () => (missed = 0),
+        () => {},
+      );
+    } else if (missed > MOST_MISSED_BEATS) {
+      client.end();
+    }
+  }, HEARTBEAT_MS);
+  client.once('end', () => clearInterval(timer));
+};
 
 /**
  * Emits each announced subject with its detail. No detail means that anything may have changed.
@@ -23,24 +42,12 @@ export const watchChanges = async (db, log) => {
   let timer;
   let isClosed = false;
 
-  const later = (step, milliseconds) => {
-    clearTimeout(timer);
-    timer = isClosed ? undefined : setTimeout(step, milliseconds);
+  const reconnectSoon = () => {
+    timer = isClosed ? undefined : setTimeout(reconnect, RECONNECT_MS);
   };
 
-  // A connection that died in silence would leave old prices served for good.
-  const beat = (beating = client) =>
-    beating.query('SELECT 1').then(
-      () => later(beat, HEARTBEAT_MS),
-      () => beating.end(),
-    );
-
-  const listen = async connectionTimeoutMillis => {
-    client = new pg.Client({
-      ...db.options,
-      connectionTimeoutMillis,
-      query_timeout: PATIENCE_MS,
-    });
+  const listen = async () => {
+    client = new pg.Client(db.options);
     client.on('error', () => {});
     client.on('notification', ({ payload }) => {
       const { subject, detail } = JSON.parse(payload);
@@ -48,32 +55,34 @@ export const watchChanges = async (db, log) => {
     });
     await client.connect();
     await client.query(`LISTEN ${CHANNEL}`);
-    client.once('end', () => later(noteLoss, 0));
-    later(beat, HEARTBEAT_MS);
+    endWhenSilent(client);
+    client.once('end', noteLoss);
   };
 
   const noteLoss = () => {
-    log.warn('The connection to the database is lost.');
-    later(reconnect, RECONNECT_MS);
+    if (!isClosed) {
+      log.warn('The connection to the database is lost.');
+      reconnectSoon();
+    }
   };
 
   const reconnect = async () => {
     try {
-      await listen(PATIENCE_MS);
+      await listen();
     } catch (error) {
       client.end();
-      // A database that refuses one more connection still serves those that it has.
-      if (!isClosed && !(error instanceof pg.DatabaseError)) {
+      // A database that is only busy or full still serves the connections that it has.
+      if (!isClosed && !(error instanceof pg.DatabaseError) && db.isSilent) {
         db.markAway();
       }
-      return later(reconnect, RECONNECT_MS);
+      return reconnectSoon();
     }
     db.markBack();
     log.info('The database is back.');
     changes.eventNames().forEach(subject => changes.emit(subject));
   };
 
-  await listen(db.options.connectionTimeoutMillis);
+  await listen();
   return {
     on: (subject, listener) => changes.on(subject, listener),
     close: async () => {

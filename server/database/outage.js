@@ -1,6 +1,8 @@
 import pg from 'pg';
 import { Refusal } from '../refusal.js';
 
+const SILENCE_MS = 10000;
+
 // SQLSTATE classes: a broken connection, a deadlock, no room, a shutdown. 25006 is a standby's answer.
 const PASSING_STATES = /^(08|40|53|57|25006)/;
 const NETWORK_CODES =
@@ -26,14 +28,24 @@ export const databaseDown = () =>
 export class Database extends pg.Pool {
   #inUse = new Set();
   #isAway = false;
+  #answeredAt = performance.now();
 
   constructor(options) {
     super(options);
     this.on('acquire', client => this.#inUse.add(client));
-    this.on('release', (error, client) => this.#inUse.delete(client));
+    this.on('release', (error, client) => {
+      this.#inUse.delete(client);
+      if (!error) {
+        this.#answeredAt = performance.now();
+      }
+    });
     // A broken connection fails its own query and is replaced. Unheard, its event would end the process.
     this.on('error', () => {});
     this.on('connect', client => client.on('error', () => {}));
+  }
+
+  get isSilent() {
+    return performance.now() - this.#answeredAt > SILENCE_MS;
   }
 
   /** Fails the queries under way, and every new one until `markBack`. */
