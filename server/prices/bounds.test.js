@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { priceFile } from '../../dev/demo/prices.js';
 import {
   ANALGIN_20,
+  completeRows,
   createSmallCatalogue,
   LINDEN,
   MINT,
 } from '../../test/support/catalogue.js';
 import { forgetPrices, servedAs } from '../../test/support/feed.js';
+import { importPrices } from '../imports/prices/importPrices.js';
 import { settleHeldListing } from './bounds.js';
 
 test('an outlying price', async t => {
@@ -33,6 +36,29 @@ test('an outlying price', async t => {
         await sell(LINDEN, ...prices);
         assert.deepEqual([await served(), await causes()], [kept, [cause]]);
       }
+    },
+  );
+
+  await t.test(
+    "of a feed gives way to the state's price, but stays out of stock",
+    async () => {
+      await sell(LINDEN, 2, 2.1);
+      const rows = completeRows(
+        ['out', 'in_stock'].map((stock, shop) => ({
+          name: ANALGIN_20,
+          price: 20,
+          shop,
+          stock,
+        })),
+      );
+      await importPrices(db, priceFile(LINDEN, rows), {
+        pricedAt: new Date(),
+        source: 'feed',
+      });
+      assert.deepEqual(await servedAs(db, ANALGIN_20), [
+        '200 out',
+        '210 unknown',
+      ]);
     },
   );
 

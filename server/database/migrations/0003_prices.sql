@@ -118,7 +118,17 @@ LEFT JOIN LATERAL (
 CREATE VIEW pack_offers AS
 SELECT pack_id, pharmacy_id, eik, source, price_minor, stock, updated_at
 FROM judged_listings AS listed, LATERAL (
-  SELECT (SELECT pharmacy_id FROM shops WHERE id = shop_id), price_minor, stock,
+  SELECT (SELECT pharmacy_id FROM shops WHERE id = shop_id), price_minor,
+         -- The state's offer stands in for a feed's held price, but not for its word that none is left.
+         CASE WHEN has_outliers AND source = 'state' AND EXISTS (
+           SELECT FROM current_listings AS fed, LATERAL (
+             SELECT FROM offers AS held
+             WHERE (held.file_id, held.listing_id, held.shop_id) = (fed.file_id, fed.listing_id, offers.shop_id)
+               AND held.stock = 'out' AND NOT allowed @> held.price_minor::bigint
+             OFFSET 0
+           ) AS held
+           WHERE (fed.pack_id, fed.eik, fed.source) = (listed.pack_id, listed.eik, 'feed')
+         ) THEN 'out' ELSE stock END AS stock,
          CASE WHEN has_state_price THEN least(priced_at, stocked_at)
               ELSE greatest(priced_at, stocked_at) END AS updated_at
   FROM offers
