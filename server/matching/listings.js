@@ -143,7 +143,7 @@ export const listListings = async db => {
   const { rows } = await db.query(
     `SELECT listings.id, eik, code, name, pack_id AS "packId", coalesce(facts->'nationalNumbers', '[]') AS "nationalNumbers"
      FROM listings LEFT JOIN packs ON packs.id = pack_id
-     WHERE EXISTS (SELECT FROM current_listings WHERE listing_id = listings.id)
+     WHERE EXISTS (SELECT FROM listing_prices WHERE listing_id = listings.id)
      ORDER BY eik, code, name`,
   );
   return rows;

@@ -172,18 +172,25 @@ test('a price file', async t => {
   await t.test(
     'is held when its prices all move by the rate of the lev',
     async () => {
-      await importRows(LINDEN, range(1));
+      assert.match(
+        (await importRows(MINT, range(1.9))).skipped,
+        /over their legal ceilings/,
+      );
+      await importRows(LINDEN, range(0.6));
       for (const factor of [1.95583, 1 / 1.95583]) {
         assert.match(
-          (await importRows(LINDEN, range(factor))).skipped,
+          (await importRows(LINDEN, range(0.6 * factor))).skipped,
           /leva and euro/,
         );
       }
       assert.match(
-        (await importRows(MINT, range(1.9))).skipped,
+        (await importRows(MINT, range(0.6 * 1.9))).skipped,
         /1\.90 times other pharmacies'/,
       );
-      const someDearer = [...range(1.96).slice(0, 10), ...range(1.1).slice(10)];
+      const someDearer = [
+        ...range(0.6 * 1.96).slice(0, 10),
+        ...range(0.66).slice(10),
+      ];
       assert.equal((await importRows(LINDEN, someDearer)).skipped, undefined);
     },
   );

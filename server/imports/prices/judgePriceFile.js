@@ -16,7 +16,11 @@ const movedByLeva = (ratios, fewest) =>
       ratios.length * LEVA_SHARE,
   );
 
-/** Compares with the company's last prices or, where it has too few, with everyone's. */
+const breaksMostCeilings = ratios =>
+  ratios.length >= FEWEST_COMPARED.market &&
+  ratios.filter(ratio => ratio > 1).length >= ratios.length * LEVA_SHARE;
+
+/** Compares with the company's last prices or, where it has too few, with the ceilings and everyone's prices. */
 const findCurrencyMistake = async (client, file) => {
   const { rows } = await client.query(
     `SELECT fresh.median_minor::float / (
@@ -26,7 +30,10 @@ const findCurrencyMistake = async (client, file) => {
             ) AS own,
             fresh.median_minor::float / (
               SELECT median_minor FROM price_bounds WHERE pack_id = listings.pack_id
-            ) AS market
+            ) AS market,
+            fresh.median_minor::float / (
+              SELECT nullif((facts->>'ceilingMinor')::integer, 0) FROM packs WHERE id = listings.pack_id
+            ) AS ceiling
      FROM listing_prices AS fresh,
           LATERAL (SELECT id, eik, pack_id FROM listings WHERE id = listing_id OFFSET 0) AS listings
      WHERE file_id = $1`,
@@ -35,6 +42,9 @@ const findCurrencyMistake = async (client, file) => {
   const ratiosTo = kind => rows.map(row => row[kind]).filter(Boolean);
   const kind = ratiosTo('own').length >= FEWEST_COMPARED.own ? 'own' : 'market';
   const ratios = ratiosTo(kind).sort((a, b) => a - b);
+  if (kind === 'market' && breaksMostCeilings(ratiosTo('ceiling'))) {
+    return 'nearly all its prices are over their legal ceilings, as if they were in leva';
+  }
   return movedByLeva(ratios, FEWEST_COMPARED[kind])
     ? `its prices are about ${medianOfSorted(ratios).toFixed(2)} times ${kind === 'own' ? 'the last ones' : "other pharmacies'"}, as if leva and euro were mixed up`
     : null;
