@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { colors } from '../styles/colors';
 import { layout, radius, space } from '../styles/layout';
 import Glyph from './icons/Glyph';
@@ -38,6 +39,7 @@ const ActionButton = ({
   ...touchableProps
 }) => {
   const { color, ...surface } = LOOKS[look];
+  const isCramped = useIsCramped();
   return (
     <Touchable
       aria-busy={isBusy}
@@ -48,7 +50,7 @@ const ActionButton = ({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Glyph name={icon} size={20} color={color} />
+        icon && !isCramped && <Glyph name={icon} size={20} color={color} />
       )}
       <Typography
         kind="strong"

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { tones } from '../styles/colors';
 import { layout, radius, space, TOUCH_SIZE } from '../styles/layout';
 import Glyph from './icons/Glyph';
@@ -16,13 +17,14 @@ const Banner = ({
   style,
 }) => {
   const { color, backgroundColor } = tones[tone];
+  const isCramped = useIsCramped();
   const Surface = onPress ? Touchable : View;
   return (
     <Surface
       {...(onPress ? { onPress } : { role: 'status' })}
       style={[styles.banner, { backgroundColor }, style]}
     >
-      <Glyph name={icon} size={20} color={color} />
+      {!isCramped && <Glyph name={icon} size={20} color={color} />}
       <View style={layout.fill}>
         <Typography kind="label" color={color}>
           {title}

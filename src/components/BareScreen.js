@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '../styles/colors';
+import ScrollPage from './ScrollPage';
 
 /** The ground of what is shown outside the navigator. */
 const BareScreen = ({ children }) => (
-  <View style={styles.ground}>{children}</View>
+  <ScrollPage contentContainerStyle={styles.ground}>{children}</ScrollPage>
 );
 
 const styles = StyleSheet.create({
   ground: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.surface,

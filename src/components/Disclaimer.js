@@ -3,10 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { space } from '../styles/layout';
 import Typography from './Typography';
 
-const Disclaimer = ({ text, style }) => {
+/** In a footer it never scrolls away, so it grows only a little with large text. */
+const Disclaimer = ({ text, isInFooter = false }) => {
   const { t } = useTranslation();
   return (
-    <Typography kind="caption" align="center" style={[styles.text, style]}>
+    <Typography
+      kind="caption"
+      align="center"
+      maxFontSizeMultiplier={isInFooter ? 1.2 : undefined}
+      style={!isInFooter && styles.text}
+    >
       {text ?? t('common.disclaimer')}
     </Typography>
   );

@@ -1,24 +1,28 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { space } from '../styles/layout';
 import ActionButton from './ActionButton';
 import GlyphTile from './icons/GlyphTile';
 import Typography from './Typography';
 
 /** `action` holds an ActionButton's props. */
-const EmptyState = ({ icon, title, text, action }) => (
-  <View style={styles.state}>
-    <GlyphTile name={icon} size={72} />
-    <Typography kind="heading" role="heading" align="center">
-      {title}
-    </Typography>
-    {text ? (
-      <Typography kind="detail" align="center">
-        {text}
+const EmptyState = ({ icon, title, text, action }) => {
+  const isCramped = useIsCramped();
+  return (
+    <View style={[styles.state, isCramped && styles.cramped]}>
+      {!isCramped && <GlyphTile name={icon} size={72} />}
+      <Typography kind="heading" role="heading" align="center">
+        {title}
       </Typography>
-    ) : null}
-    {action && <ActionButton style={styles.action} {...action} />}
-  </View>
-);
+      {text ? (
+        <Typography kind="detail" align="center">
+          {text}
+        </Typography>
+      ) : null}
+      {action && <ActionButton style={styles.action} {...action} />}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   state: {
@@ -28,6 +32,7 @@ const styles = StyleSheet.create({
     gap: space.m,
     padding: space.xl,
   },
+  cramped: { padding: space.m },
   action: { marginTop: space.xs, paddingHorizontal: space.xl },
 });
 

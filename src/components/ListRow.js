@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { colors } from '../styles/colors';
 import { layout, space } from '../styles/layout';
 import Glyph from './icons/Glyph';
@@ -8,9 +9,12 @@ import Typography from './Typography';
 /** A row of a RowGroup. Its children stand at the end, in place of the chevron. */
 const ListRow = ({ icon, title, text, color, children, ...props }) => {
   const Surface = props.onPress ? Touchable : View;
+  const isCramped = useIsCramped();
   return (
     <Surface style={styles.row} {...props}>
-      {icon && <Glyph name={icon} color={color ?? colors.brandText} />}
+      {icon && !isCramped && (
+        <Glyph name={icon} color={color ?? colors.brandText} />
+      )}
       <View style={layout.fill}>
         <Typography color={color}>{title}</Typography>
         {text ? <Typography kind="detail">{text}</Typography> : null}

@@ -1,9 +1,4 @@
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import {
   useNavigation,
   useNavigationState,
@@ -14,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../styles/colors';
 import { layout, space } from '../styles/layout';
 import GlyphButton from './GlyphButton';
+import ScrollPage from './ScrollPage';
 import Typography from './Typography';
 
 /**
@@ -61,13 +57,7 @@ const ScreenFrame = ({
         </View>
       </View>
       {scrolls ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={layout.fill}
-          contentContainerStyle={styles.page}
-        >
-          {children}
-        </ScrollView>
+        <ScrollPage>{children}</ScrollPage>
       ) : (
         <View style={layout.fill}>{children}</View>
       )}
@@ -82,11 +72,12 @@ const styles = StyleSheet.create({
   header: { ...layout.row, minHeight: 60, paddingHorizontal: space.xs },
   firstHeader: { paddingLeft: space.l },
   actions: { flexDirection: 'row' },
-  page: { ...layout.page, flexGrow: 1 },
   footer: {
     gap: space.s,
     paddingHorizontal: space.l,
     paddingVertical: space.m,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
   },
 });
 

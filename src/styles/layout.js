@@ -14,6 +14,8 @@ export const layout = {
     flexWrap: 'wrap',
     gap: space.s,
   },
+  /** One of two buttons in a `wrap`. They share a line while their titles fit. */
+  paired: { flexGrow: 1, minWidth: '40%', paddingHorizontal: space.xs },
   stack: { gap: space.m },
   /** A scrolling page of cards. */
   page: { padding: space.l, gap: space.m },

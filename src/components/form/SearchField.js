@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../styles/colors';
@@ -8,8 +9,9 @@ import { inputStyle } from './inputStyle';
 
 const SearchField = ({ label, value, onChangeText, style, ...inputProps }) => {
   const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.field, style]}>
+    <View style={[styles.field, isFocused && styles.focused, style]}>
       <Glyph name="magnify" size={22} color={colors.secondary} />
       <TextInput
         role="searchbox"
@@ -18,10 +20,13 @@ const SearchField = ({ label, value, onChangeText, style, ...inputProps }) => {
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
+        maxFontSizeMultiplier={1.3}
         style={styles.input}
         {...inputProps}
       />
@@ -43,9 +48,12 @@ const styles = StyleSheet.create({
     ...layout.row,
     paddingLeft: space.m,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
-  input: { ...inputStyle, minHeight: 48 },
+  focused: { borderColor: colors.brandText },
+  input: { ...inputStyle, minHeight: 46 },
 });
 
 export default SearchField;

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
-import { layout, space } from '../../styles/layout';
+import { layout } from '../../styles/layout';
 import { formatPhone } from '../../utils/formatPhone';
 import ActionButton from '../ActionButton';
 import { showToast } from '../ToastHost';
@@ -31,21 +31,17 @@ const PharmacyActions = ({ pharmacy }) => {
           icon="phone-outline"
           title={t('pharmacies.call')}
           onPress={call}
-          style={styles.action}
+          style={layout.paired}
         />
       ) : null}
       <ActionButton
         icon="navigation-variant-outline"
         title={t('pharmacies.navigate')}
         onPress={navigate}
-        style={styles.action}
+        style={layout.paired}
       />
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1, minWidth: '45%', paddingHorizontal: space.xs },
-});
 
 export default PharmacyActions;

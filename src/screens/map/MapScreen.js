@@ -24,6 +24,7 @@ import { useNow } from '../../hooks/useNow';
 import { selectPosition } from '../../redux/slices/locationSlice';
 import { layout, space } from '../../styles/layout';
 import MapControls from './components/MapControls';
+import MapNotices from './components/MapNotices';
 import MapPane from './components/MapPane';
 import NearestCard from './components/NearestCard';
 import NoPharmacies from './components/NoPharmacies';
@@ -94,15 +95,23 @@ const MapScreen = ({ navigation, route: { params } }) => {
     }
   };
 
-  const controls = (
-    <MapControls
+  const notices = (
+    <MapNotices
       answer={answer}
       mapStart={mapStart}
+      town={town}
+      style={showsList ? styles.listed : layout.floating}
+    />
+  );
+  const controls = (
+    <MapControls
       town={town}
       onLeaveTown={leaveTown}
       filters={filters}
       onFilter={setFilters}
-    />
+    >
+      {!showsList && notices}
+    </MapControls>
   );
   const nearestCard = nearest && (
     <NearestCard
@@ -179,7 +188,12 @@ const MapScreen = ({ navigation, route: { params } }) => {
             pharmacies={rows}
             position={position}
             onOpen={open}
-            ListHeaderComponent={nearestCard}
+            ListHeaderComponent={
+              <>
+                {notices}
+                {nearestCard}
+              </>
+            }
             ListEmptyComponent={nothing}
           />
         </>

@@ -10,6 +10,7 @@ import Marigold from '../../components/icons/Marigold';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Typography from '../../components/Typography';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useSetting } from '../../hooks/useSetting';
 import { DEFAULT_LANGUAGE, LANGUAGE_NAMES } from '../../locales';
 import { locate } from '../../redux/slices/locationSlice';
@@ -31,7 +32,9 @@ const Onboarding = ({ onDone }) => {
   const [hasAccepted, setHasAccepted] = useState(false);
   const [language, saveLanguage] = useSetting('language', DEFAULT_LANGUAGE);
   const otherLanguage = language === 'bg' ? 'en' : 'bg';
-  const pictureSize = useWindowDimensions().height < SHORT_SCREEN ? 64 : 136;
+  const isCramped = useIsCramped();
+  const pictureSize =
+    useWindowDimensions().height < SHORT_SCREEN || isCramped ? 64 : 136;
 
   // The map opens at once, since a position can take many seconds.
   const askAndFinish = () => {
@@ -79,7 +82,8 @@ const Onboarding = ({ onDone }) => {
       }
       picture={<Marigold size={pictureSize} />}
       title={t('onboarding.name')}
-      text={t('onboarding.promise')}
+      // Large text would push the disclaimer out of sight.
+      text={!isCramped && t('onboarding.promise')}
       action={{
         title: t('onboarding.disclaimer.accept'),
         onPress: () => setHasAccepted(true),

@@ -1,11 +1,12 @@
 import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import Disclaimer from '../../components/Disclaimer';
 import Passage from '../../components/Passage';
 import ScreenFrame from '../../components/ScreenFrame';
+import ScrollPage from '../../components/ScrollPage';
 import SectionTitle from '../../components/SectionTitle';
 import Typography from '../../components/Typography';
 import { symptomPagesIn } from '../../content/symptoms';
@@ -27,7 +28,7 @@ const SymptomScreen = ({ navigation, route }) => {
 
   return (
     <ScreenFrame title={page.title}>
-      <ScrollView ref={scroller} contentContainerStyle={layout.page}>
+      <ScrollPage ref={scroller}>
         <Banner
           icon="stethoscope"
           actionIcon="arrow-down"
@@ -53,7 +54,7 @@ const SymptomScreen = ({ navigation, route }) => {
           <WarningSigns page={page} />
         </View>
         <Disclaimer />
-      </ScrollView>
+      </ScrollPage>
     </ScreenFrame>
   );
 };

@@ -14,14 +14,16 @@ import { useDispatch } from 'react-redux';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Chip from '../../../components/Chip';
-import GlyphButton from '../../../components/GlyphButton';
+import Stepper from '../../../components/form/Stepper';
 import { useMembers } from '../../../components/household/useMembers';
 import Glyph from '../../../components/icons/Glyph';
 import GlyphTile from '../../../components/icons/GlyphTile';
+import SplitLine from '../../../components/SplitLine';
 import { reportingFailure } from '../../../components/ToastHost';
 import Touchable from '../../../components/Touchable';
 import Typography from '../../../components/Typography';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { changeQuantity } from '../../../redux/slices/cabinetSlice';
 import { colors } from '../../../styles/colors';
 import { layout, space } from '../../../styles/layout';
@@ -40,11 +42,30 @@ const ICONS = {
   dose: 'spray',
 };
 
+const StatusMark = ({ item, status, today }) => {
+  const { t } = useTranslation();
+  if (status === 'expired') {
+    return <Badge tone="bad" title={t('cabinet.expired')} />;
+  }
+  if (status === 'expiring') {
+    const count = daysLeftOf(item, today);
+    return <Badge tone="caution" title={t('cabinet.days', { count })} />;
+  }
+  return (
+    item.remind && (
+      <View role="img" aria-label={t('cabinet.hasReminder')}>
+        <Glyph name="bell-outline" size={20} color={colors.secondary} />
+      </View>
+    )
+  );
+};
+
 const ItemCard = ({ item, today, onUsedUp }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const { nameOf } = useMembers();
   const { id, label, quantity, opened } = item;
   const status = statusOf(item, today);
@@ -64,47 +85,30 @@ const ItemCard = ({ item, today, onUsedUp }) => {
         style={styles.summary}
         onPress={() => navigation.push('CabinetItem', { itemId: id })}
       >
-        <GlyphTile name={ICONS[item.unit] ?? 'pill'} />
-        <View style={layout.fill}>
+        {!isCramped && <GlyphTile name={ICONS[item.unit] ?? 'pill'} />}
+        <SplitLine
+          style={layout.fill}
+          end={<StatusMark item={item} status={status} today={today} />}
+        >
           <Typography kind="strong">{label}</Typography>
           <Typography kind="detail">
             {details.filter(Boolean).join(' · ')}
           </Typography>
-        </View>
-        {status === 'expired' && (
-          <Badge tone="bad" title={t('cabinet.expired')} />
-        )}
-        {status === 'expiring' && (
-          <Badge
-            tone="caution"
-            title={t('cabinet.days', { count: daysLeftOf(item, today) })}
-          />
-        )}
-        {status === 'ok' && item.remind && (
-          <View role="img" aria-label={t('cabinet.hasReminder')}>
-            <Glyph name="bell-outline" size={20} color={colors.secondary} />
-          </View>
-        )}
+        </SplitLine>
       </Touchable>
       <View style={styles.controls}>
-        <View style={styles.stepper}>
-          <GlyphButton
-            icon="minus-circle-outline"
-            color={colors.brandText}
-            label={t('cabinet.less', { label })}
-            onPress={() => (quantity > 1 ? step(-1) : onUsedUp(item))}
-          />
-          <Typography kind="label" aria-live="polite">
-            {format.amount(quantity, item.unit)}
-          </Typography>
-          <GlyphButton
-            icon="plus-circle-outline"
-            color={colors.brandText}
-            label={t('cabinet.more', { label })}
-            disabled={quantity + 1 > MOST_QUANTITY}
-            onPress={() => step(1)}
-          />
-        </View>
+        <Stepper
+          text={format.amount(quantity, item.unit)}
+          less={{
+            label: t('cabinet.less', { label }),
+            onPress: () => (quantity > 1 ? step(-1) : onUsedUp(item)),
+          }}
+          more={{
+            label: t('cabinet.more', { label }),
+            disabled: quantity + 1 > MOST_QUANTITY,
+            onPress: () => step(1),
+          }}
+        />
         {status !== 'ok' && (
           <Chip
             title={t('cabinet.replace')}
@@ -133,7 +137,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
-  stepper: { ...layout.row, gap: 0, marginLeft: -space.s },
 });
 
 export default memo(ItemCard);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import SplitLine from '../../../components/SplitLine';
 import Typography from '../../../components/Typography';
 import { layout, space } from '../../../styles/layout';
 import { useMarkerText } from '../markerText';
@@ -12,14 +13,9 @@ const MarkerLine = ({ marker, heading, figureKind = 'price' }) => {
   const range = text.range(marker);
   return (
     <View style={styles.lines}>
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          {heading ?? (
-            <Typography kind="strong">{text.name(marker)}</Typography>
-          )}
-        </View>
-        <FlagBadge marker={marker} />
-      </View>
+      <SplitLine end={<FlagBadge marker={marker} />}>
+        {heading ?? <Typography kind="strong">{text.name(marker)}</Typography>}
+      </SplitLine>
       <View style={styles.figures}>
         <Typography
           kind={marker.value === null ? 'strong' : figureKind}

@@ -8,6 +8,7 @@ import Glyph from '../../../components/icons/Glyph';
 import GlyphTile from '../../../components/icons/GlyphTile';
 import Typography from '../../../components/Typography';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { colors } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { isOutOfRange } from '../markerText';
@@ -40,6 +41,7 @@ const ReportCard = ({ report, showsMember }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const { nameOf } = useMembers();
   const badges = badgesOf(report, t);
   const isDone = report.status === 'done';
@@ -58,11 +60,15 @@ const ReportCard = ({ report, showsMember }) => {
       }
     >
       <View style={[layout.row, layout.stack]}>
-        <GlyphTile
-          name={
-            report.source === 'pdf' ? 'file-document-outline' : 'camera-outline'
-          }
-        />
+        {!isCramped && (
+          <GlyphTile
+            name={
+              report.source === 'pdf'
+                ? 'file-document-outline'
+                : 'camera-outline'
+            }
+          />
+        )}
         <View style={layout.fill}>
           <Typography kind="strong">
             {report.testDate ? format.date(report.testDate) : undatedTitle}

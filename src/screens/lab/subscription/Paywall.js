@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -9,8 +9,6 @@ import RowGroup from '../../../components/RowGroup';
 import ScreenFrame from '../../../components/ScreenFrame';
 import Typography from '../../../components/Typography';
 import { selectBillingObstacle } from '../../../redux/slices/entitlementSlice';
-import { colors } from '../../../styles/colors';
-import { space } from '../../../styles/layout';
 import LabDisclaimer from '../components/LabDisclaimer';
 import ExampleReport from './ExampleReport';
 import RestoreRow from './RestoreRow';
@@ -68,7 +66,7 @@ const Paywall = () => {
       scrolls
       title={t('common.tabs.lab')}
       footer={
-        <View style={styles.offer}>
+        <>
           {offer && !isUnsettled && (
             <Typography kind="strong" align="center">
               {offer.hasFreeMonth
@@ -77,7 +75,7 @@ const Paywall = () => {
             </Typography>
           )}
           <ActionButton disabled={billing.isBlocked} {...mainAction()} />
-        </View>
+        </>
       }
     >
       {obstacle && (
@@ -120,19 +118,5 @@ const Paywall = () => {
     </ScreenFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  // Fills the footer, to set the price apart from the text that scrolls under it.
-  offer: {
-    gap: space.s,
-    marginHorizontal: -space.l,
-    marginVertical: -space.m,
-    paddingHorizontal: space.l,
-    paddingVertical: space.m,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-});
 
 export default Paywall;

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { openState } from '@neven/domain/pharmacies/openStatus';
 import { useIsFocused } from '@react-navigation/native';
 import { weakMapMemoize } from '@reduxjs/toolkit';
@@ -10,6 +11,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useSettlements } from '../../../hooks/useSettlements';
 import { selectPosition } from '../../../redux/slices/locationSlice';
 import { useServices } from '../../../services/context';
+import { colors } from '../../../styles/colors';
 import { createClusters } from '../markers/clusters';
 import { layOutMarkers, rankTowns } from '../markers/layOutMarkers';
 import MarkerFace from '../markers/MarkerFace';
@@ -114,6 +116,7 @@ const MapCanvas = ({
           <PharmacyCard
             key={pharmacy.id}
             pharmacy={pharmacy}
+            style={styles.neighbour}
             onOpen={() => {
               setNeighbours(null);
               onOpen(pharmacy);
@@ -124,5 +127,7 @@ const MapCanvas = ({
     </>
   );
 };
+
+const styles = StyleSheet.create({ neighbour: { borderColor: colors.border } });
 
 export default MapCanvas;

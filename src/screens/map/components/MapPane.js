@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import Chip from '../../../components/Chip';
@@ -68,16 +68,21 @@ const MapPane = ({
         style={styles.nearMe}
         onPress={onNearMe}
       />
-      <View style={styles.foot} onLayout={measure(setFoot)}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.foot}
+        contentContainerStyle={styles.footContent}
+        onLayout={measure(setFoot)}
+      >
         {children}
-      </View>
+      </ScrollView>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   pane: { flex: 1, overflow: 'hidden' },
-  head: { flex: 1, pointerEvents: 'box-none' },
+  head: { flexGrow: 1, pointerEvents: 'box-none' },
   unplaced: { alignSelf: 'center' },
   nearMe: {
     ...layout.floating,
@@ -86,11 +91,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.surface,
   },
-  foot: {
-    paddingHorizontal: space.l,
-    paddingVertical: space.m,
-    pointerEvents: 'box-none',
-  },
+  // It scrolls only when large text leaves it too little room.
+  foot: { flexGrow: 0 },
+  footContent: { paddingHorizontal: space.l, paddingVertical: space.m },
 });
 
 export default MapPane;

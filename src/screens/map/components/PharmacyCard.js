@@ -12,7 +12,13 @@ import { layout } from '../../../styles/layout';
 
 const FEATURES = ['nhifContract', 'greenRx'];
 
-const PharmacyCard = ({ pharmacy, position, onOpen, style }) => {
+const PharmacyCard = ({
+  pharmacy,
+  position,
+  onOpen,
+  isBrief = false,
+  style,
+}) => {
   const { t } = useTranslation();
   const format = useFormat();
   const metres = metresToPharmacy(position, pharmacy);
@@ -33,9 +39,11 @@ const PharmacyCard = ({ pharmacy, position, onOpen, style }) => {
       </View>
       <View style={layout.wrap}>
         <OpenBadge pharmacy={pharmacy} />
-        {FEATURES.filter(feature => pharmacy[feature]).map(feature => (
-          <Badge key={feature} title={t(`pharmacies.filters.${feature}`)} />
-        ))}
+        {FEATURES.filter(feature => !isBrief && pharmacy[feature]).map(
+          feature => (
+            <Badge key={feature} title={t(`pharmacies.filters.${feature}`)} />
+          ),
+        )}
       </View>
     </Card>
   );

@@ -7,6 +7,7 @@ import Card from '../../../components/Card';
 import GlyphTile from '../../../components/icons/GlyphTile';
 import OpenBadge from '../../../components/pharmacy/OpenBadge';
 import Typography from '../../../components/Typography';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { useNow } from '../../../hooks/useNow';
 import { tones } from '../../../styles/colors';
 import { layout, space } from '../../../styles/layout';
@@ -14,12 +15,15 @@ import { useWeekHours } from '../useWeekHours';
 
 const PharmacyHeading = ({ pharmacy }) => {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const isClosed = openState(pharmacy, useNow()) === 'closed';
   const today = useWeekHours(pharmacy).find(({ isToday }) => isToday);
   return (
     <Card testID="pharmacy-heading" style={layout.stack}>
       <View style={styles.place}>
-        <GlyphTile name="plus-thick" size={48} {...tones.good} />
+        {!isCramped && (
+          <GlyphTile name="plus-thick" size={48} {...tones.good} />
+        )}
         <View style={layout.fill}>
           <Typography kind="strong" selectable>
             {fullAddress(pharmacy)}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../../components/Badge';
 import Sheet from '../../../components/modals/Sheet';
+import SplitLine from '../../../components/SplitLine';
 import Touchable from '../../../components/Touchable';
 import Typography from '../../../components/Typography';
 import { useFormat } from '../../../hooks/useFormat';
@@ -33,14 +34,15 @@ const MedicineHeading = ({ product, pack }) => {
 
   return (
     <View>
-      <View style={layout.row}>
-        <Typography kind="detail" numberOfLines={3} style={layout.fill}>
+      <SplitLine
+        end={<Badge tone={rxRequired ? 'caution' : 'neutral'} title={supply} />}
+      >
+        <Typography kind="detail" numberOfLines={3}>
           {[format.substance(product), format.formAndStrength(product)]
             .filter(Boolean)
             .join(' · ')}
         </Typography>
-        <Badge tone={rxRequired ? 'caution' : 'neutral'} title={supply} />
-      </View>
+      </SplitLine>
       <View style={styles.links}>
         <SheetLink icon="text-box-outline" title={t('medicines.leaflet.title')}>
           <LeafletSummary product={product} supply={supply} />

@@ -14,7 +14,7 @@ import SegmentTabs from '../../../components/SegmentTabs';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { selectPosition } from '../../../redux/slices/locationSlice';
-import { space } from '../../../styles/layout';
+import { layout, space } from '../../../styles/layout';
 import AddToCabinetButton from '../../cabinet/components/AddToCabinetButton';
 import AtHomeNotice from '../../cabinet/components/AtHomeNotice';
 import AddToListButton from '../../lists/components/AddToListButton';
@@ -153,21 +153,21 @@ const MedicineOverview = ({
       }
       footer={
         <>
-          <View style={styles.buttons}>
+          <View style={layout.wrap}>
             {pack && (
               <AddToListButton
                 productId={product.id}
                 packId={pack.id}
-                style={styles.button}
+                style={layout.paired}
               />
             )}
             <AddToCabinetButton
               product={product}
               pack={pack}
-              style={styles.button}
+              style={layout.paired}
             />
           </View>
-          <Disclaimer style={styles.disclaimer} />
+          <Disclaimer isInFooter />
         </>
       }
     >
@@ -192,9 +192,6 @@ const MedicineOverview = ({
 
 const styles = StyleSheet.create({
   header: { gap: space.s, marginBottom: space.m },
-  buttons: { flexDirection: 'row', gap: space.s },
-  button: { flexGrow: 1, flexShrink: 1 },
-  disclaimer: { paddingVertical: 0 },
 });
 
 export default MedicineOverview;

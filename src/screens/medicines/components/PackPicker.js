@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Chip from '../../../components/Chip';
 import ChipRow from '../../../components/ChipRow';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 
 const MOST_WRAPPED = 6;
 
@@ -9,6 +10,7 @@ const MOST_WRAPPED = 6;
 const PackPicker = ({ packs, selected, onSelect }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const ordered = [
     ...packs.filter(pack => pack.pharmacyCount > 0),
     ...packs.filter(pack => pack.pharmacyCount === 0),
@@ -16,7 +18,7 @@ const PackPicker = ({ packs, selected, onSelect }) => {
 
   return (
     <ChipRow
-      scrolls={packs.length > MOST_WRAPPED}
+      scrolls={isCramped || packs.length > MOST_WRAPPED}
       role="radiogroup"
       aria-label={t('medicines.packSize')}
     >

@@ -1,36 +1,47 @@
 import { StyleSheet, View } from 'react-native';
+import SplitLine from '../../../components/SplitLine';
 import Typography from '../../../components/Typography';
-import { layout, space } from '../../../styles/layout';
+import { useIsCramped } from '../../../hooks/useIsCramped';
+import { layout } from '../../../styles/layout';
 
 /** A name with its details, and a price with its notes beside them. */
-const PricedLine = ({ title, details, price, notes = [] }) => (
-  <View style={styles.line}>
-    <View style={layout.fill}>
+const PricedLine = ({ title, details, price, notes = [] }) => {
+  const isCramped = useIsCramped();
+  const align = isCramped ? 'left' : 'right';
+  const figures = price ? (
+    <View style={isCramped ? styles.below : styles.beside}>
+      <Typography kind="price" align={align}>
+        {price}
+      </Typography>
+      {notes.filter(Boolean).map(note => (
+        <Typography key={note} kind="detail" align={align}>
+          {note}
+        </Typography>
+      ))}
+    </View>
+  ) : null;
+
+  return (
+    <SplitLine end={figures} style={styles.line}>
       <Typography kind="strong">{title}</Typography>
       {details.filter(Boolean).map((detail, at) => (
         <Typography key={at} kind="detail" numberOfLines={3}>
           {detail}
         </Typography>
       ))}
-    </View>
-    {price ? (
-      <View style={styles.price}>
-        <Typography kind="price" align="right">
-          {price}
-        </Typography>
-        {notes.filter(Boolean).map(note => (
-          <Typography key={note} kind="detail" align="right">
-            {note}
-          </Typography>
-        ))}
-      </View>
-    ) : null}
-  </View>
-);
+    </SplitLine>
+  );
+};
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: space.m },
-  price: { maxWidth: '48%' },
+  line: { alignItems: 'flex-start' },
+  beside: { maxWidth: '48%' },
+  below: {
+    ...layout.wrap,
+    alignSelf: 'stretch',
+    alignItems: 'baseline',
+    rowGap: 0,
+  },
 });
 
 export default PricedLine;

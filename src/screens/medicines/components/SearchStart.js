@@ -1,19 +1,15 @@
-import { ScrollView } from 'react-native';
 import Disclaimer from '../../../components/Disclaimer';
-import { layout } from '../../../styles/layout';
+import ScrollPage from '../../../components/ScrollPage';
 import SymptomTiles from '../../symptoms/components/SymptomTiles';
 import RecentSearches from './RecentSearches';
 
 /** What the tab shows before anything is typed. */
 const SearchStart = ({ onSearch }) => (
-  <ScrollView
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={layout.page}
-  >
+  <ScrollPage>
     <RecentSearches onSearch={onSearch} />
     <SymptomTiles />
     <Disclaimer />
-  </ScrollView>
+  </ScrollPage>
 );
 
 export default SearchStart;

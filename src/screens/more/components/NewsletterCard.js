@@ -7,6 +7,7 @@ import ProblemState, {
   STORAGE_PROBLEM,
 } from '../../../components/ProblemState';
 import Typography from '../../../components/Typography';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { layout } from '../../../styles/layout';
 import { useSubscription } from '../useSubscription';
 import SubscribeForm from './SubscribeForm';
@@ -16,11 +17,12 @@ const TONES = { pending: 'caution', subscribed: 'good' };
 
 const NewsletterCard = () => {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const { status, retry, subscription, isActive } = useSubscription();
   return (
     <Card testID="newsletter" style={layout.stack}>
       <View style={[layout.row, layout.stack]}>
-        <GlyphTile name="email-outline" />
+        {!isCramped && <GlyphTile name="email-outline" />}
         <View style={[layout.fill, layout.wrap]}>
           <Typography kind="strong" role="heading" aria-level={2}>
             {t('more.newsletter.title')}

@@ -20,9 +20,11 @@ const OnboardingPage = ({ corner, picture, title, text, action, children }) => (
         >
           {title}
         </Typography>
-        <Typography align="center" color={colors.secondary}>
-          {text}
-        </Typography>
+        {text ? (
+          <Typography align="center" color={colors.secondary}>
+            {text}
+          </Typography>
+        ) : null}
       </View>
       {children}
     </ScrollView>
