@@ -64,6 +64,16 @@ export const labRoutes = async (app, parts) => {
     clock: parts.clock,
   });
   let reportsInHand = 0;
+  app.metrics.gauge({
+    name: 'neven_lab_reports_in_hand',
+    help: 'Reports being received, waiting or being read',
+    read: () => reportsInHand,
+  });
+  app.metrics.gauge({
+    name: 'neven_lab_reports_limit',
+    help: 'Reports in hand at which the next is refused',
+    read: () => settings.LAB_MOST_REPORTS,
+  });
 
   app.addHook('onClose', reader.close);
   app.setErrorHandler(sendRefusal);

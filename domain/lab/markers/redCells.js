@@ -24,7 +24,7 @@ export default {
   },
   mcv: {
     names:
-      'Среден обем на еритроцитите (MCV); Mean cell volume (MCV); Среден еритроцитен обем; Mean corpuscular volume',
+      'Среден обем на еритроцитите (MCV); Mean cell volume (MCV); Среден еритроцитен обем; Среден обем на Ер; Mean corpuscular volume',
     units: { fL: 1 },
     plausible: [45, 150],
     bg: 'Средният размер на една червена кръвна клетка. Разглежда се заедно с хемоглобина, желязото и витамин B12.',

@@ -1,7 +1,7 @@
 export default {
   tsh: {
     names:
-      'Тиреотропен хормон (TSH); Thyroid-stimulating hormone (TSH); ТСХ; ТТХ; Тиреостимулиращ хормон; Тиреоид-стимулиращ хормон; Тиреотропин; Thyrotropin; hTSH',
+      'Тиреотропен хормон (TSH); Thyroid-stimulating hormone (TSH); ТСХ; ТТХ; Тиреостимулиращ хормон; Тиреоид-стимулиращ хормон; Тиреотропин; Thyrotropin; hTSH; TSH 3rd generation; TSH ultrasensitive; TSH ултрасензитивен',
     units: { 'mIU/L': 1 },
     plausible: [0, 300],
     bg: 'Хормон на хипофизата, който управлява щитовидната жлеза. Той е основният показател за работата ѝ.',

@@ -13,7 +13,9 @@ const engineDoubts = ({ row }) =>
 const rowIsAmbiguous = ({ row, known }) =>
   row.rivals.some(
     ({ column }) => column?.isTitled || !row.value.column?.isTitled,
-  ) || known?.isAmbiguous;
+  ) ||
+  row.isAside ||
+  known?.isAmbiguous;
 
 const flagDisagrees = ({ row, measured, printsFlags }) => {
   const flag = flagOf(measured);

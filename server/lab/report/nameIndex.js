@@ -29,7 +29,8 @@ export const FILLERS = new Set(
     венозна капилярна пълна общ обща общо общи тотален брой бр абс абсолютен абсолютни процент
     отн относителен количествено количествен гладно ниво концентрация изчислен изчислена тест
     стойност in of the serum plasma blood whole venous total count abs absolute percent relative
-    quantitative fasting level concentration calculated calc test edta`),
+    quantitative fasting level concentration calculated calc test edta метод method ензимен
+    ензимно enzymatic jaffe яфе вестергрен westergren автоматично ise eclia clia cmia elisa hplc`),
 );
 
 /** `Mean cell volume (MCV)` is two spellings, and each may be written without its spaces. */

@@ -11,7 +11,7 @@ const LONGEST_CELL = 40;
 const BARE_NUMBER = new RegExp(`^[+-]?${NUMBER}$`);
 const BOUND = new RegExp(`^(?:[<>]=?|под|над) ?${NUMBER}$`, 'i');
 const PLAIN_RANGE = new RegExp(
-  String.raw`^[([]? ?(-?${NUMBER} ?[-÷] ?[+-]?|до ?)${NUMBER} ?[)\]]?$`,
+  String.raw`^[([]? ?(-?${NUMBER} ?([-÷]|до|to) ?[+-]?|до ?)${NUMBER} ?[)\]]?$`,
   'i',
 );
 const FLAGS = {

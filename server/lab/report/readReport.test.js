@@ -107,3 +107,10 @@ test('any jumble of what reports hold gives a valid answer or a refusal', () => 
     }),
   );
 });
+
+test('a figure in a note under the table is not taken for a sure result', () => {
+  assert.deepEqual(
+    rowsIn(`${TABLE}\nHbA1c > 6.5 %\nГлюкоза: 7.0 mmol/l`).slice(3),
+    ['glucose 7 mmol/L ?'],
+  );
+});

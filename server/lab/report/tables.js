@@ -70,8 +70,18 @@ const rowsOfTable = (lines, header) => {
     return isHeading(title) ? describeLine(title) : [];
   });
   const columns = findColumns(body, header);
+  const hasColumns = columns.some(({ pieces }) => pieces.length >= 3);
+  // Beside a table, `HbA1c > 6.5 %` is advice, and any other figure in a sentence may be.
+  const rows = withSecondScales(
+    joinWrapped(body.map(line => fieldsOf(line, columns))),
+  )
+    .map(row => ({
+      ...row,
+      isAside: hasColumns && row.line.pieces.every(({ isInline }) => isInline),
+    }))
+    .filter(({ isAside, value }) => !(isAside && value?.kind === 'bound'));
   return withStanding(
-    withSecondScales(joinWrapped(body.map(line => fieldsOf(line, columns)))),
+    rows,
     ({ value }, hasBegun) =>
       (hasBegun || Boolean(lines[0].header)) && !value?.isInline,
   );

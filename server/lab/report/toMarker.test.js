@@ -42,7 +42,7 @@ test('an unknown heading or a remark spoils no row', () => {
 
 test('a unit may stand in the name, the result or the range', () => {
   const rows = rowsIn(`
-    Глюкоза (mmol/l)    5.4           3.3-6.1
+    Глюкоза (mmol/l)    5.4           3.3 to 6.1
     Урея, mmol/l        8.0H          3.2-7.4
     Левкоцити           ↑↑ 14.0G/l    3.5-10.5
     Тромбоцити          109 х109/L    130-440
