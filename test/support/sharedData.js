@@ -11,15 +11,13 @@ export const sharedPath = (...parts) =>
 export const WITHOUT_SHARED =
   !existsSync(sharedPath('data')) && 'the real files are not in ../shared';
 
-export const importSharedRegisters = url =>
-  runCatalogue(
-    url,
-    'import',
-    'medicines',
-    ...readdirSync(sharedPath('data/registers')).map(name =>
-      sharedPath('data/registers', name),
-    ),
+export const sharedRegisterPaths = () =>
+  readdirSync(sharedPath('data/registers')).map(name =>
+    sharedPath('data/registers', name),
   );
+
+export const importSharedRegisters = url =>
+  runCatalogue(url, 'import', 'medicines', ...sharedRegisterPaths());
 
 /** Imports the real files as an operator would, with the prices dated today. Gives each command's result. */
 export const importSharedData = async url => [
