@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import Card from '../../src/components/Card';
+import Chip from '../../src/components/Chip';
 import TextField from '../../src/components/form/TextField';
 import { implementScanner } from '../../src/services/scanner';
 import { layout } from '../../src/styles/layout';
 import { showPanel } from './panels';
+
+const DEMO_CODE = '010380000000001017270700';
 
 const Viewfinder = ({ onCode }) => {
   const [text, setText] = useState('');
@@ -12,11 +15,12 @@ const Viewfinder = ({ onCode }) => {
       <TextField
         autoFocus
         label="Code in front of the camera"
-        hint="Type it and press Enter, with | for a group separator. Try 010380000000001017270700."
+        hint="Type | for a group separator."
         value={text}
         onChangeText={setText}
         onSubmitEditing={() => onCode(text.replaceAll('|', '\u001d'))}
       />
+      <Chip title="Scan a demo pack" onPress={() => onCode(DEMO_CODE)} />
     </Card>
   );
 };

@@ -39,7 +39,9 @@ const styles = StyleSheet.create({
   target: { maxWidth: '100%', minHeight: TOUCH_SIZE, justifyContent: 'center' },
   chip: {
     ...layout.row,
+    justifyContent: 'center',
     gap: space.xs,
+    minWidth: TOUCH_SIZE,
     paddingHorizontal: 14,
     paddingVertical: space.s,
     borderRadius: radius.sheet,

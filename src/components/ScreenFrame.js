@@ -47,8 +47,8 @@ const ScreenFrame = ({
           <Typography
             kind="title"
             role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.2}
             style={layout.fill}
           >
             {title}
@@ -68,8 +68,12 @@ const ScreenFrame = ({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  top: { backgroundColor: colors.surface },
-  header: { ...layout.row, minHeight: 60, paddingHorizontal: space.xs },
+  top: {
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  header: { ...layout.row, minHeight: 60, padding: space.xs },
   firstHeader: { paddingLeft: space.l },
   actions: { flexDirection: 'row' },
   footer: {

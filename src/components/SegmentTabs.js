@@ -19,6 +19,7 @@ const SegmentTabs = ({ tabs, selected, onSelect }) => (
           kind={key === selected ? 'strong' : 'body'}
           color={key === selected ? colors.brandText : colors.secondary}
           align="center"
+          maxFontSizeMultiplier={1.3}
         >
           {title}
         </Typography>

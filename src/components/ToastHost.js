@@ -1,4 +1,9 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import i18n from '../locales';
@@ -7,7 +12,8 @@ import { layout, radius, space, TOUCH_SIZE } from '../styles/layout';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
-const ABOVE_TAB_BAR_AND_FOOTER = 180;
+const ABOVE_TAB_BAR_AND_FOOTER = 120;
+const ABOVE_FOOTER_TEXT = 60;
 
 /** `action` is `{title, onPress}`. */
 export const showToast = (text, { action, isError = false } = {}) => {
@@ -62,7 +68,11 @@ const ToastHost = () => (
     type="note"
     config={KINDS}
     position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR_AND_FOOTER}
+    bottomOffset={
+      useSafeAreaInsets().bottom +
+      ABOVE_TAB_BAR_AND_FOOTER +
+      ABOVE_FOOTER_TEXT * useWindowDimensions().fontScale
+    }
   />
 );
 

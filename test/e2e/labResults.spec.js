@@ -53,7 +53,7 @@ test('Acceptance 10: two reports with haemoglobin plot two points against the re
 
   await openTab(page, 'Показатели');
   const trend = shown(page, 'trend').filter({ hasText: 'Хемоглобин' });
-  await expect(trend).toContainText(/135 g\/L.*По-високо от преди/);
+  await expect(trend).toContainText(/135 g\/L.*По-високо отпреди/);
   await trend.click();
   await expect(
     page.getByRole('img', { name: '02.03.2026: 112 g/L; 12.10.2026: 135 g/L' }),

@@ -68,6 +68,8 @@ const Lines = ({ plot, runs }) => {
     dataSet.length > 0 && (
       <View testID="chart-lines" style={styles.layer}>
         <LineChart
+          // It keeps the `x` that it first drew, even when the width or a date has changed.
+          key={dataSet.flatMap(({ data }) => data.map(({ x }) => x)).join()}
           dataSet={dataSet}
           width={plot.right}
           height={plot.bottom - plot.top}

@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { colors } from '../../styles/colors';
 import { radius, space } from '../../styles/layout';
 import ActionButton from '../ActionButton';
@@ -22,6 +23,7 @@ const QuestionDialog = ({
   children,
 }) => {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -32,14 +34,17 @@ const QuestionDialog = ({
       visible={isOpen}
       onRequestClose={onCancel}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isCramped && styles.cramped]}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={[
             styles.dialog,
             { marginTop: top + space.l, marginBottom: bottom + space.l },
           ]}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, isCramped && styles.cramped]}
         >
           <Typography kind="heading" role="heading">
             {title}
@@ -73,6 +78,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { gap: space.m, padding: space.xl, paddingBottom: space.m },
+  cramped: { paddingHorizontal: space.m },
 });
 
 export default QuestionDialog;

@@ -52,7 +52,7 @@ export const watchPack = async (page, medicine) => {
   await expect(page.getByRole('dialog')).toContainText(
     'Проверяваме, когато отворите Невен',
   );
-  await press(page, 'Започни да следиш');
+  await press(page, 'Започни следенето');
   await expect(page.getByRole('dialog')).toBeHidden();
   await press(page, 'Назад');
 };

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
@@ -6,14 +6,13 @@ import GlyphTile from '../../../components/icons/GlyphTile';
 import SectionTitle from '../../../components/SectionTitle';
 import Typography from '../../../components/Typography';
 import { symptomPagesIn } from '../../../content/symptoms';
-import { space } from '../../../styles/layout';
-
-const NARROWEST_TILE = 130;
+import { useIsCramped } from '../../../hooks/useIsCramped';
+import { layout, space } from '../../../styles/layout';
 
 const SymptomTiles = () => {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
   return (
     <>
       <SectionTitle>{t('symptoms.title')}</SectionTitle>
@@ -21,11 +20,13 @@ const SymptomTiles = () => {
         {symptomPagesIn(i18n.language).map(({ slug, icon, title }) => (
           <Card
             key={slug}
-            style={[styles.tile, { flexBasis: NARROWEST_TILE * fontScale }]}
+            style={isCramped ? styles.row : styles.tile}
             onPress={() => navigation.push('Symptom', { slug })}
           >
             <GlyphTile name={icon} />
-            <Typography kind="strong">{title}</Typography>
+            <Typography kind="strong" style={layout.shrink}>
+              {title}
+            </Typography>
           </Card>
         ))}
       </View>
@@ -35,7 +36,8 @@ const SymptomTiles = () => {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
-  tile: { flexGrow: 1, maxWidth: '100%' },
+  tile: { flexGrow: 1, flexBasis: '40%' },
+  row: { ...layout.row, gap: space.m, width: '100%' },
 });
 
 export default SymptomTiles;
