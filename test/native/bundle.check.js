@@ -1,8 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { BYTECODE_BUDGET_MB, compileRelease } from './bytecode.js';
+import { readText } from './project.js';
 
 const STAND_IN = /^(dev|test|bench|server)\/|\/react-native-web\//;
+
+test('both projects minify a release, as the measurement does', () => {
+  assert.match(
+    readText('android/app/build.gradle'),
+    /extraPackagerArgs = \["--minify", "true"\]/,
+  );
+  assert.match(
+    readText('ios/Neven.xcodeproj/project.pbxproj'),
+    /EXTRA_PACKAGER_ARGS = "--minify true"/,
+  );
+});
 
 for (const platform of ['android', 'ios']) {
   test(`the ${platform} release has no stand-in, and its bytecode is within the budget`, t => {

@@ -21,7 +21,7 @@ export const compileRelease = platform => {
     reactNative('bundle', {
       platform,
       dev: false,
-      minify: false,
+      minify: true,
       'entry-file': 'index.js',
       'bundle-output': bundle,
       'sourcemap-output': `${bundle}.map`,
