@@ -162,6 +162,17 @@ test.describe('with a position', () => {
     await page.unrouteAll();
     await context.setOffline(false);
     await expect(shownText(page, 'Офлайн – данни от')).toBeHidden();
+
+    await page.route('**/api/**', route => route.abort());
+    await page.clock.setSystemTime(
+      inSofia(Date.now()).add(13, 'days').valueOf(),
+    );
+    await page.reload();
+    await openList(page);
+    await expect(
+      page.getByRole('button', { name: 'Опитай отново' }),
+    ).toBeVisible();
+    await expect(shown(page, 'cheapest-stop')).toHaveCount(0);
   });
 });
 

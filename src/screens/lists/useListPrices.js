@@ -1,9 +1,14 @@
 import { useMemo } from 'react';
+import { unexpiredOffers } from '@neven/domain/offers';
 import { getOffers } from '../../api/medicines';
 import { useAnswers } from '../../hooks/useAnswers';
 import { useCollection } from '../../hooks/useCollection';
+import { useNow } from '../../hooks/useNow';
 import { usePharmacyDirectory } from '../../hooks/usePharmacyDirectory';
 import { comparisons } from '../../storage/collections/lists';
+
+const keptOffers = ({ offersByPack }, { id }, now) =>
+  offersByPack[id] && unexpiredOffers(offersByPack[id], now);
 
 /**
  * `prices` is `{items, pharmaciesById}`, each item with its `offers`, or null until all are known.
@@ -20,6 +25,8 @@ export const useListPrices = ({ id, items }) => {
     record => record.id === id,
   );
   const kept = answers.some(({ problem }) => problem) ? last : undefined;
+  const now = useNow();
+  const keptAsOf = kept && now;
   const allPharmacies = directory.value && directory.byId;
 
   const prices = useMemo(() => {
@@ -28,12 +35,12 @@ export const useListPrices = ({ id, items }) => {
       : allPharmacies;
     const priced = items.map((item, at) => ({
       ...item,
-      offers: kept ? kept.offersByPack[item.pack.id] : offers.values[at],
+      offers: kept ? keptOffers(kept, item.pack, keptAsOf) : offers.values[at],
     }));
     return pharmaciesById && priced.every(item => item.offers)
       ? { items: priced, pharmaciesById }
       : null;
-  }, [items, offers.values, allPharmacies, kept]);
+  }, [items, offers.values, allPharmacies, kept, keptAsOf]);
 
   const isKept = Boolean(kept && prices);
   const retry = () => answers.forEach(answer => answer.retry());
