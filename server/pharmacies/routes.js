@@ -49,22 +49,9 @@ export const pharmacyRoutes = async (app, parts) => {
       },
       compress: false,
     },
-    async (request, reply) => {
-      const { pharmacies, country } = await currentDirectory();
-      if (!request.query.bbox) {
-        return sendPrepared(reply, country);
-      }
-      const [west, south, east, north] = request.query.bbox;
-      const inside = pharmacies.filter(
-        ({ lat, lng }) =>
-          lng >= west && lng <= east && lat >= south && lat <= north,
-      );
-      return sendPrepared(
-        reply,
-        inside.length === pharmacies.length
-          ? country
-          : await prepareJson(inside),
-      );
+    async ({ query: { bbox } }, reply) => {
+      const { country, inArea } = await currentDirectory();
+      return sendPrepared(reply, bbox ? await inArea(bbox) : country);
     },
   );
 };
