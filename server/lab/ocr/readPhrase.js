@@ -132,8 +132,11 @@ export const readPhrase = async context => {
   const { phrase } = context;
   const read = await readTokens(context, phrase);
   // With no digit beside it, Paddle cannot tell a zero from an O.
-  if (/^o$/i.test(spell(read)) && !read[0].hasSpareInk) {
-    Object.assign(read[0], { text: '0', isDoubted: true });
+  if (/^[o0]$/i.test(spell(read)) && !read[0].hasSpareInk) {
+    const { x0, x1, y, size } = phrase;
+    return [
+      { text: '0', x0, x1, y, size, isDoubted: read[0].confidence < SURE },
+    ];
   }
   const isOneLetter = widthOf(phrase) < 0.7 * phrase.size;
   const isFigure = ({ text }) => FIGURES.test(text);
