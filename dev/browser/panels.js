@@ -20,6 +20,8 @@ export const showPanel = (title, lines) => {
     ),
   );
   if (!panel.isConnected) {
-    frame.getElementById('panels')?.append(panel);
+    // On top, where a dialer or a route is seen as it opens.
+    const panels = frame.getElementById('panels');
+    panels?.insertBefore(panel, panels.querySelector('section'));
   }
 };

@@ -23,13 +23,14 @@ iframe {
 aside {
   display: grid;
   gap: 12px;
-  width: 280px;
+  width: 320px;
   max-height: calc(100vh - 32px);
   overflow: auto;
 }
 section {
-  display: grid;
-  gap: 8px;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6px;
   padding: 12px;
   border-radius: 12px;
   background: #fff;
@@ -37,7 +38,23 @@ section {
 h1,
 h2,
 p {
+  width: 100%;
   margin: 0;
+  overflow-wrap: anywhere;
+}
+button {
+  padding: 5px 10px;
+  border: 1px solid #e0e0e0;
+  border-radius: 8px;
+  background: #f6f6f6;
+  color: inherit;
+  font: inherit;
+  font-size: 13px;
+  text-align: left;
+  cursor: pointer;
+}
+button:hover {
+  border-color: #f7941e;
 }
 h2 {
   font-size: 14px;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsCramped } from '../hooks/useIsCramped';
+import { useIsShort } from '../hooks/useIsCramped';
 import { space } from '../styles/layout';
 import ActionButton from './ActionButton';
 import GlyphTile from './icons/GlyphTile';
@@ -7,10 +7,10 @@ import Typography from './Typography';
 
 /** `action` holds an ActionButton's props. */
 const EmptyState = ({ icon, title, text, action }) => {
-  const isCramped = useIsCramped();
+  const isShort = useIsShort();
   return (
-    <View style={[styles.state, isCramped && styles.cramped]}>
-      {!isCramped && <GlyphTile name={icon} size={72} />}
+    <View style={[styles.state, isShort && styles.tight]}>
+      {!isShort && <GlyphTile name={icon} size={72} />}
       <Typography kind="heading" role="heading" align="center">
         {title}
       </Typography>
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     gap: space.m,
     padding: space.xl,
   },
-  cramped: { padding: space.m },
+  tight: { padding: space.m },
   action: { marginTop: space.xs, paddingHorizontal: space.xl },
 });
 

@@ -48,6 +48,37 @@ test("a pack shows the state's maximum, the fund's range, and a chart with gaps"
   await expect(shownText(page, 'Линията прекъсва')).toBeVisible();
 });
 
+test('when the cheapest pharmacy is closed, one tap shows those that are open', async ({
+  page,
+  site,
+}) => {
+  const { offers } = await findPack(site.api, ANALGIN.query, ANALGIN.size);
+  const dearest = offers
+    .filter(({ stock }) => stock === 'in_stock')
+    .sort((a, b) => b.priceMinor - a.priceMinor)[0];
+  const inThreeDays = {
+    day: (new Date().getDay() + 3) % 7,
+    open: '08:00',
+    close: '09:00',
+  };
+  const json = (await getJson(site.api, '/pharmacies')).map(pharmacy => ({
+    ...pharmacy,
+    hours: [inThreeDays],
+    is24h: pharmacy.id === dearest.pharmacyId,
+  }));
+  await page.route('**/api/pharmacies*', route => route.fulfill({ json }));
+  await page.reload();
+  await openPack(page, ANALGIN);
+
+  const notice = page.getByRole('button', { name: 'Трябва ви сега?' });
+  await notice.click();
+  await expect(shown(page, 'best-offer')).toContainText(
+    euro(dearest.priceMinor),
+  );
+  await expect(shown(page, 'offer')).toHaveCount(0);
+  await expect(notice).toBeHidden();
+});
+
 test('offers are filtered, and the nearest town is named when nothing is near', async ({
   page,
   site,

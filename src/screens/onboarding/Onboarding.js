@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import Card from '../../components/Card';
@@ -10,7 +10,7 @@ import Marigold from '../../components/icons/Marigold';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Typography from '../../components/Typography';
-import { useIsCramped } from '../../hooks/useIsCramped';
+import { useIsCramped, useIsShort } from '../../hooks/useIsCramped';
 import { useSetting } from '../../hooks/useSetting';
 import { DEFAULT_LANGUAGE, LANGUAGE_NAMES } from '../../locales';
 import { locate } from '../../redux/slices/locationSlice';
@@ -18,7 +18,6 @@ import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import OnboardingPage from './components/OnboardingPage';
 
-const SHORT_SCREEN = 640;
 const LOCATION_POINTS = {
   nearest: 'navigation-variant-outline',
   private: 'shield-lock-outline',
@@ -33,8 +32,7 @@ const Onboarding = ({ onDone }) => {
   const [language, saveLanguage] = useSetting('language', DEFAULT_LANGUAGE);
   const otherLanguage = language === 'bg' ? 'en' : 'bg';
   const isCramped = useIsCramped();
-  const pictureSize =
-    useWindowDimensions().height < SHORT_SCREEN || isCramped ? 64 : 136;
+  const pictureSize = useIsShort() ? 64 : 136;
 
   // The map opens at once, since a position can take many seconds.
   const askAndFinish = () => {

@@ -9,12 +9,7 @@ const StopFooter = ({ stop: { pharmacy, totalMinor }, isOnlyStop }) => {
   const format = useFormat();
   return (
     <>
-      <Typography
-        kind="label"
-        align="center"
-        numberOfLines={1}
-        ellipsizeMode="middle"
-      >
+      <Typography kind="label" align="center" maxFontSizeMultiplier={1.3}>
         {`${pharmacy.name} · ${isOnlyStop ? format.money(totalMinor) : t('lists.stop.first')}`}
       </Typography>
       <PharmacyActions pharmacy={pharmacy} />

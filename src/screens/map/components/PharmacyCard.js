@@ -26,14 +26,14 @@ const PharmacyCard = ({
     <Card testID="pharmacy" style={style} onPress={() => onOpen(pharmacy)}>
       <View>
         <View style={layout.row}>
-          <Typography kind="strong" numberOfLines={2} style={layout.fill}>
+          <Typography kind="strong" numberOfLines={3} style={layout.fill}>
             {pharmacy.name}
           </Typography>
           {metres !== null && (
             <Typography kind="label">{format.distance(metres)}</Typography>
           )}
         </View>
-        <Typography kind="detail" numberOfLines={2}>
+        <Typography kind="detail" numberOfLines={3}>
           {fullAddress(pharmacy)}
         </Typography>
       </View>

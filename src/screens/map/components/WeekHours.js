@@ -21,7 +21,7 @@ const WeekHours = ({ pharmacy }) => {
         return (
           <View key={name} accessible style={styles.day}>
             <Typography {...look}>{name}</Typography>
-            <Typography {...look} align="right">
+            <Typography {...look} align="right" style={styles.hours}>
               {lines.join('\n')}
             </Typography>
           </View>
@@ -35,8 +35,9 @@ const styles = StyleSheet.create({
   day: {
     ...layout.wrap,
     alignItems: 'flex-start',
-    justifyContent: 'space-between',
+    rowGap: 0,
   },
+  hours: { flexGrow: 1 },
 });
 
 export default WeekHours;

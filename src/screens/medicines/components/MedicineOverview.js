@@ -21,6 +21,7 @@ import AddToListButton from '../../lists/components/AddToListButton';
 import WatchButton from '../../lists/watches/WatchButton';
 import { countLimits, useOffers } from '../useOffers';
 import Alternatives from './Alternatives';
+import ClosedNotice from './ClosedNotice';
 import MedicineHeading from './MedicineHeading';
 import MissingNotice from './MissingNotice';
 import NearestTown from './NearestTown';
@@ -62,6 +63,9 @@ const MedicineOverview = ({
   const offers = useOffers(pack?.id, tab, scope);
   const isMissing = !product.inCatalogue && !offers.located?.length;
   const rows = tab === 'alternatives' ? [] : (offers.rows ?? []);
+  const likeliest = offers.highlights?.bestNearby ?? offers.highlights?.best;
+  const showOpen = () =>
+    setScope({ ...scope, filters: [...scope.filters, 'openNow'] });
   const openProduct = ({ id, cheapestPack }) =>
     navigation.push('MedicineDetail', {
       productId: id,
@@ -175,13 +179,18 @@ const MedicineOverview = ({
         data={rows}
         keyExtractor={offer => offer.pharmacyId}
         renderItem={({ item }) => (
-          <OfferCard
-            offer={item}
-            pack={pack}
-            highlights={offers.highlights}
-            isFiltered={countLimits(scope) > 0}
-            now={now}
-          />
+          <>
+            <OfferCard
+              offer={item}
+              pack={pack}
+              highlights={offers.highlights}
+              isFiltered={countLimits(scope) > 0}
+              now={now}
+            />
+            {item === likeliest && (
+              <ClosedNotice pharmacy={item.pharmacy} onShowOpen={showOpen} />
+            )}
+          </>
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={renderWithoutOffers()}

@@ -56,7 +56,7 @@ const OfferCard = ({ offer, pack, highlights, isFiltered, now }) => {
       <PharmacyLine
         pharmacy={pharmacy}
         metres={metres}
-        hasAddress={metres === null || metres > NEARBY_METRES}
+        hasAddress={isHighlighted || metres === null || metres > NEARBY_METRES}
         priceMinor={offer.priceMinor}
         notes={[format.unitPrice(offer.priceMinor, pack)]}
       />
