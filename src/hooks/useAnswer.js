@@ -21,5 +21,17 @@ export const toAnswer = (
  * A `cachedQuery` endpoint's answer for exactly this argument, so a slow answer to an
  * earlier one is never shown. `offlineSince` is the time of a value that can't be refreshed.
  */
-export const useAnswer = (endpoint, argument, options) =>
-  toAnswer(endpoint.useQuery(argument, options), useSelector(selectIsOnline));
+export const useAnswer = (endpoint, argument, options) => {
+  const isOnline = useSelector(selectIsOnline);
+  const { refetch, ...answer } = endpoint.useQuery(argument, {
+    ...options,
+    selectFromResult: query => {
+      const told = toAnswer(query, isOnline);
+      // A poll that brings nothing new must not draw the screen again.
+      return options?.pollingInterval && told.value
+        ? { ...told, isFetching: false }
+        : told;
+    },
+  });
+  return { ...answer, retry: refetch };
+};
