@@ -46,6 +46,8 @@ test("the README's picture", async ({ page, site }) => {
     );
   };
 
+  // Most pharmacies are open in the morning.
+  await page.clock.install({ time: new Date().setUTCHours(7, 30) });
   await openApp(page, site);
   await searchMedicine(page, 'paracetamol');
   await shoot('medicine');

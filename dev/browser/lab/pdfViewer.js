@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import once from 'lodash/once';
 import { implementPdfViewer } from '../../../src/services/pdfViewer';
 
+const STILL = { overflow: 'hidden' };
 const SCROLLS = { overflow: 'auto' };
 
 const download = async path =>
@@ -49,7 +50,8 @@ const drawPage = async page => {
   return image;
 };
 
-const PdfView = ({ uri, page = 1, onLoad, onError, style }) => {
+/** With no `page` to open at, it is a still preview. */
+const PdfView = ({ uri, page, onLoad, onError, style }) => {
   const scroller = useRef(null);
   const reportLoad = useEffectEvent(pageCount => onLoad?.(pageCount));
   const reportError = useEffectEvent(({ name }) =>
@@ -76,7 +78,13 @@ const PdfView = ({ uri, page = 1, onLoad, onError, style }) => {
     };
   }, [uri, page]);
 
-  return <View ref={scroller} style={[style, SCROLLS]} />;
+  return (
+    <View
+      ref={scroller}
+      tabIndex={page ? 0 : undefined}
+      style={[style, page ? SCROLLS : STILL]}
+    />
+  );
 };
 
 export const pdfViewer = implementPdfViewer({ PdfView });
