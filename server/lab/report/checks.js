@@ -4,16 +4,31 @@ import { isPlausible, usualUnitOf } from './identify.js';
 import { readFlag } from './pieces.js';
 import { labelsRange } from './ranges.js';
 
+const GROUPED = /(?<!\d)[1-9]\d{0,2}([.,])\d{3}(?!\d)/;
+
 const isOutside = flag => flag === 'low' || flag === 'high';
 
+const figuresOf = ({ value, low, high, range }) =>
+  [value, low, high, ...range].filter(Boolean);
+
+/** The separators that these rows print where they can only be decimal. */
+export const decimalMarksIn = rows =>
+  new Set(
+    rows
+      .flatMap(figuresOf)
+      .flatMap(({ text }) => text.match(/\d+[.,]\d+/g) ?? [])
+      .filter(number => !GROUPED.test(number))
+      .map(number => number.replace(/\d/g, '')),
+  );
+
 const engineDoubts = ({ row }) =>
-  row.isAskew ||
-  [row.value, row.low, row.high, ...row.range].some(piece => piece?.isDoubted);
+  row.isAskew || figuresOf(row).some(({ isDoubted }) => isDoubted);
 
 const rowIsAmbiguous = ({ row, known }) =>
   row.rivals.some(
     ({ column }) => column?.isTitled || !row.value.column?.isTitled,
   ) ||
+  row.value?.column?.isContested ||
   row.isAside ||
   known?.isAmbiguous;
 
@@ -42,6 +57,15 @@ const isImplausible = ({
 const rangeIsBackwards = ({ measured: { refLow, refHigh } }) =>
   refLow !== null && refHigh !== null && refLow > refHigh;
 
+/** `1,250` may be over a thousand, unless the report's other numbers show a decimal comma. */
+const mayBeThousands = ({ row, decimalMarks }) =>
+  figuresOf(row).some(({ text }) => {
+    const mark = GROUPED.exec(text)?.[1];
+    return (
+      mark && !decimalMarks.has(mark) && (mark === ',' || decimalMarks.has(','))
+    );
+  });
+
 /** What a lost decimal point leaves behind: `059`, or `54` beside `3.3 - 6.1`. */
 const pointMayBeLost = ({ row, known, measured }) => {
   const { value, unit, refHigh, decimals } = measured;
@@ -64,7 +88,13 @@ const partIsUnread = ({ row, known, measured }) =>
   (measured.unit !== '' && !readUnit(measured.unit)) ||
   (known && row.lacksUnit && usualUnitOf(known.marker) !== '');
 
-const ALWAYS = [rowIsAmbiguous, flagDisagrees, isImplausible, rangeIsBackwards];
+const ALWAYS = [
+  rowIsAmbiguous,
+  flagDisagrees,
+  isImplausible,
+  rangeIsBackwards,
+  mayBeThousands,
+];
 const WHEN_SCANNED = [engineDoubts, pointMayBeLost, partIsUnread];
 
 /** Whether the user should compare a row with the page. No check ever changes a number. */

@@ -30,6 +30,12 @@ const valueOf = piece => readNumber(piece.text).value;
 const sharesLines = (a, b) =>
   a !== b && [...a.lines].some(line => b.lines.has(line));
 
+const resultLines = ({ pieces }) =>
+  pieces.filter(({ kind }) => kind === 'number').map(({ line }) => line);
+
+const sharesResults = (a, b) =>
+  a !== b && resultLines(a).some(line => resultLines(b).includes(line));
+
 const numbersRows = (column, columns) =>
   column.pieces.every(
     piece => /^\d+(\.\d\d)?$/.test(piece.text) && piece.x0 === piece.line.x0,
@@ -94,6 +100,27 @@ const settleRivals = (columns, header) => {
   }
 };
 
+/** A row left empty today must not pass its earlier result off as today's. */
+const settleLoneResults = (columns, header) => {
+  const values = () => columns.filter(({ role }) => role === 'value');
+  const under = title =>
+    values().filter(column => titleOver(column, header) === title);
+  if (under('value').length > 0) {
+    for (const column of under('previous').filter(own => !own.isTitled)) {
+      column.role = 'previous';
+    }
+  }
+  for (const column of values()) {
+    column.isContested = values().some(
+      other =>
+        sharesResults(column, other) &&
+        (other.isTitled ||
+          (!column.isTitled &&
+            other.pieces.length * 2 >= column.pieces.length)),
+    );
+  }
+};
+
 const isTableRow = ({ pieces }) =>
   pieces.some(piece => isValue(piece) && !piece.isInline) &&
   pieces.some(({ kind }) => kind === 'text') &&
@@ -113,6 +140,7 @@ export const findColumns = (lines, header) => {
     column.role = roleByContent(column, figures);
   }
   settleRivals(figures, header);
+  settleLoneResults(figures, header);
 
   const units = stack(pieces.filter(({ kind }) => kind === 'unit'));
   const texts = stack(pieces.filter(({ kind }) => kind === 'text'));

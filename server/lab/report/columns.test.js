@@ -137,3 +137,22 @@ test('titles may wrap or be in two languages', () => {
     'glucose 5 mmol/L 3.3..6.1 normal',
   ]);
 });
+
+test('an earlier result never passes for one that is left empty', () => {
+  const both = 'Глюкоза    7.0        5.1        mmol/l    3.3-6.1';
+  const today = 'Глюкоза               5.1        mmol/l    3.3-6.1';
+  const lone = 'Урея       4.0                   mmol/l    3.2-7.4';
+  const titled = title =>
+    `Тест       ${title.padEnd(11)}Резултат   Единици   Норма`;
+  const doubted = ['urea 4 mmol/L 3.2..7.4 normal ?'];
+  for (const [header, first, expected] of [
+    [titled('Предх.'), both, []],
+    [titled('Предишен'), today, []],
+    [`           Предишен\n${titled('резултат')}`, both, []],
+    [titled('Архив'), both, doubted],
+    ['', both, doubted],
+  ]) {
+    const rows = rowsIn([header, first, lone].join('\n'));
+    assert.deepEqual(rows.slice(1), expected, header);
+  }
+});

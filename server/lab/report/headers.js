@@ -1,10 +1,15 @@
-import { runsOf } from '../numbers.js';
+import { overlap, runsOf } from '../numbers.js';
 import { readDate } from './dates.js';
 import { spanOf } from './lines.js';
 import { DATE, hasWord } from './vocabulary.js';
 
+// In type sizes.
+const FARTHEST_WRAP = 1.5;
+
 const TITLES = Object.entries({
-  previous: hasWord('предиш предход стар$ previous prior last$ prev$'),
+  previous: hasWord(
+    'предиш предх пред\\. минал стар$ история previous prior earlier history last$ prev$',
+  ),
   low: hasWord('мин$ минимум долна от$ min$ lower low$ from$'),
   high: hasWord('макс горна до$ max upper high$ to$'),
   range: hasWord('реф норм граници интервал обхват ref norm range interval'),
@@ -59,3 +64,27 @@ export const readHeader = line => {
     ? known
     : null;
 };
+
+/** A wrapped title may leave its `Предишен` on the line above or below the other titles. */
+export const withWrappedTitles = lines =>
+  lines.map((line, i) => {
+    if (!line.header) {
+      return line;
+    }
+    const earlier = [lines[i - 1], lines[i + 1]]
+      .filter(
+        other =>
+          other && Math.abs(other.y - line.y) < FARTHEST_WRAP * line.size,
+      )
+      .flatMap(({ cells }) => cells)
+      .filter(({ text, words }) => words.length <= 2 && !text.includes(':'))
+      .map(cell => ({ ...cell, role: roleOf(cell.text) }))
+      .filter(({ role }) => role === 'previous');
+    const header = line.header
+      .filter(title => earlier.every(cell => overlap(cell, title) <= 0))
+      .concat(earlier)
+      .sort((a, b) => a.x0 - b.x0);
+    return header.some(({ role }) => role === 'value')
+      ? { ...line, header }
+      : line;
+  });

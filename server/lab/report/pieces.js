@@ -2,7 +2,14 @@ import { readUnit } from '@neven/domain/lab/units';
 import { overlap, runsOf } from '../numbers.js';
 import { partsOfWord, spanOf, textOf } from './lines.js';
 import { isWholeName, matchName, namesMarker } from './names.js';
-import { NUMBER, hasLimits, labelsRange, startsWithLimits } from './ranges.js';
+import {
+  NUMBER,
+  chooseRange,
+  hasLimits,
+  labelsRange,
+  readNumber,
+  startsWithLimits,
+} from './ranges.js';
 import { DATE, isMaterial, isWordResult } from './vocabulary.js';
 
 const LONGEST_PIECE = 5;
@@ -110,9 +117,6 @@ const piecesOfCell = ({ words, text }) => {
   if (isMaterial(text)) {
     return [pieceOf('material', words)];
   }
-  if (/^\d{1,3}( \d{3})$/.test(text)) {
-    return [{ ...pieceOf('number', words), text: text.replace(' ', '') }];
-  }
   const asText = textPiece(words);
   const measures = measuresOf(words);
   const isLabelled = measures?.[0].kind === 'range' && !startsWithLimits(text);
@@ -177,6 +181,39 @@ const joinSpreadCells = ({ cells, size }) => {
   ).map(run => spanOf(run.flatMap(({ words }) => words)));
 };
 
+const isFigure = ({ kind }) => ['number', 'bound', 'range'].includes(kind);
+
+const runsBackwards = text => {
+  const { low, high } = chooseRange(text) ?? {};
+  return low && high && readNumber(low).value > readNumber(high).value;
+};
+
+/** `1 250 H` and `5 320 - 12 920` hold one figure each, but `99 120 - 160` is a result and its range. */
+const joinThousands = (cell, i, cells) => {
+  const words = runsOf(
+    cell.words,
+    (run, { text }) =>
+      /(^|[-÷<>=([])[1-9]\d{0,2}$/.test(run.at(-1).text) &&
+      /^\d{3}(?!\d)/.test(text),
+  ).map(run => {
+    const { text, x1, isDoubted } = spanOf(run);
+    return { ...run[0], text: text.replaceAll(' ', ''), x1, isDoubted };
+  });
+  if (words.length === cell.words.length || words.length > LONGEST_CELL) {
+    return cell;
+  }
+  const [figure, second] = measuresOf(words)?.filter(isFigure) ?? [];
+  const hasOtherFigure = cells.some(
+    ({ text }, other) => other !== i && /(^|[ <>=([])\d/.test(text),
+  );
+  return figure &&
+    !second &&
+    (figure.kind === 'number' || hasOtherFigure) &&
+    !runsBackwards(figure.text)
+    ? spanOf(words)
+    : cell;
+};
+
 const withoutRowNumber = cell => {
   const [first, second] = cell.words;
   const isNumbered =
@@ -192,6 +229,7 @@ const withoutRowNumber = cell => {
 export const piecesOf = line => {
   const pieces = joinSpreadCells(line)
     .filter(({ text }) => !/^[-.:,]$/.test(text))
+    .map(joinThousands)
     .flatMap((cell, i) =>
       piecesOfCell(i === 0 ? withoutRowNumber(cell) : cell),
     );

@@ -82,7 +82,8 @@ export const chooseRange = (text, sex) => {
   const offered = alternatives
     .filter(({ label }) => !isBySex || sexesIn(label).includes(sex))
     .filter(({ label }) => isNormal(label) || !isAbnormal(label));
-  if (offered.length !== 1) {
+  // In `.5 - 10` the point may be a decimal one or a speck.
+  if (offered.length !== 1 || /(^|[\s<>(-])[.,]\d/.test(text)) {
     return null;
   }
   const [{ label, low, high }] = offered;

@@ -1,6 +1,7 @@
 import { readUnit } from '@neven/domain/lab/units';
 import { UNKNOWN_CODE } from '@neven/domain/records/analysis';
 import { refuse } from '../refusals.js';
+import { decimalMarksIn } from './checks.js';
 import { findTestDate } from './dates.js';
 import { linesOf, textOf } from './lines.js';
 import { namesMarker } from './names.js';
@@ -109,6 +110,7 @@ export const readReport = (pages, { language, today }) => {
     language,
     sex: findSex(lines.flat()),
     printsFlags: rows.flat().some(({ flag }) => flag.length > 0),
+    decimalMarks: decimalMarksIn(rows.flat()),
   };
   const markers = rows.map(own =>
     own.flatMap(row => {

@@ -16,7 +16,7 @@ const splitScales = row => {
   }
   return byPlace([row.value, ...row.rivals]).map((value, i) => ({
     ...row,
-    value,
+    value: { ...value, column: undefined },
     rivals: [],
     unit: [byPlace(row.unit)[i]],
     range: row.range.length === 2 ? [byPlace(row.range)[i]] : [],

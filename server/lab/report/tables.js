@@ -1,7 +1,7 @@
 import { median, runsOf } from '../numbers.js';
 import { findColumns } from './columns.js';
 import { fieldsOf } from './fields.js';
-import { readHeader } from './headers.js';
+import { readHeader, withWrappedTitles } from './headers.js';
 import { lineOf, spanOf } from './lines.js';
 import { isValue, piecesOf } from './pieces.js';
 import { findProse } from './prose.js';
@@ -93,7 +93,7 @@ const rowsOfTable = (lines, header) => {
  */
 export const rowsOfPages = pages => {
   let header = [];
-  return pages.map(lines => {
+  return pages.map(withWrappedTitles).map(lines => {
     const prose = findProse(lines);
     const paragraphOf = line => prose.find(found => found.lines.includes(line));
     return runsOf(

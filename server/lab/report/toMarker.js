@@ -63,7 +63,7 @@ const isBlood = ({ material, isOtherFluid }, name) =>
 const isSediment = ({ unit }, { value }) => unit === '/µL' && !(value >= 1000);
 
 /** A row as the API answers it. */
-export const toMarker = (row, { sex, language, printsFlags }) => {
+export const toMarker = (row, { sex, language, ...habits }) => {
   const rangeText = rangeTextOf(row);
   const label = readLabel(row, rangeText);
   const { decimals, ...result } = readResult(row.value?.text);
@@ -89,7 +89,7 @@ export const toMarker = (row, { sex, language, printsFlags }) => {
     ...measured,
     flag: known ? flagOf(measured) : 'unknown',
     explanation: described?.explanation ?? '',
-    needsCheck: needsCheck({ row, measured, known, printsFlags }),
+    needsCheck: needsCheck({ row, measured, known, ...habits }),
     page: row.page,
   };
 };
