@@ -1,6 +1,6 @@
 import { groupBy } from '../../collections.js';
 import { Refusal } from '../../refusal.js';
-import { compareAddresses } from '../identity/addresses.js';
+import { compareAddresses, indexByDoor } from '../identity/addresses.js';
 import { changePharmacies } from '../store.js';
 import { isOfSameOwner } from './chooseTie.js';
 import { ownPharmacyId, tieAllShops } from './tieShops.js';
@@ -25,6 +25,23 @@ const candidatesFor = (shop, pharmacies) =>
     .slice(0, MOST_CANDIDATES)
     .map(({ pharmacy: { id, name, address } }) => ({ id, name, address }));
 
+/** Gives a function for those of a town's pharmacies that have a shop's owner or door. A capital has millions of pairs. */
+const shortlistIn = pharmacies => {
+  const atDoor = indexByDoor(pharmacies, pharmacy => pharmacy);
+  const namesakes = [
+    ...groupBy(pharmacies, ({ eik, chain, name }) =>
+      [eik, chain, name].join('\n'),
+    ).values(),
+  ];
+  return shop => {
+    const found = new Set([
+      ...atDoor(shop),
+      ...namesakes.filter(([first]) => isOfSameOwner(shop, first)).flat(),
+    ]);
+    return pharmacies.filter(pharmacy => found.has(pharmacy));
+  };
+};
+
 /** Every shop. An untied one has `candidates`: pharmacies of its settlement with its owner or its address. */
 export const listShops = async db => {
   const { rows: shops } = await db.query(
@@ -38,12 +55,17 @@ export const listShops = async db => {
             EXISTS (SELECT FROM shops WHERE pharmacy_id = pharmacies.id) AS "hasShop"
      FROM pharmacies WHERE NOT from_shop AND retired_at IS NULL ORDER BY id`,
   );
-  const byTown = groupBy(listed, ({ ekatte }) => ekatte);
+  const shortlists = new Map(
+    [...groupBy(listed, ({ ekatte }) => ekatte)].map(([ekatte, inTown]) => [
+      ekatte,
+      shortlistIn(inTown),
+    ]),
+  );
   return shops.map(shop => {
     const { id, eik, ekatte, city, label, pharmacyId, isTied } = shop;
     const candidates = isTied
       ? []
-      : candidatesFor(shop, byTown.get(ekatte) ?? []);
+      : candidatesFor(shop, shortlists.get(ekatte)?.(shop) ?? []);
     return { id, eik, city, label, pharmacyId, isTied, candidates };
   });
 };
