@@ -47,7 +47,11 @@ const privacy = {
   ],
   'What Yandex sees': [
     "Yandex draws the map. To do so it receives your IP address, the area that you look at, which is often where you are, and technical data about the device, which may include an identifier of Yandex's own. It handles these under its own policy (yandex.com/legal/confidential), also outside the EU, in Russia among other places. We pass it no searches, medicines or results.",
+    "Yandex's map runs inside the app, so your location permission covers it too. We never hand it your position, but cannot rule out that it reads it.",
     "Navigate hands the pharmacy's position or address to your phone's maps app.",
+  ],
+  'Scanning packs': [
+    "Codes are read on the phone, and no picture leaves it. On Android this is done by Google's ML Kit. We have blocked its channel for usage statistics, but it may still contact Google with technical data about the device and the app (developers.google.com/ml-kit/terms).",
   ],
   'Searches and your IP address': [
     `We count how often each medicine search term is used in a day, to learn what the catalogue lacks. Only the term, the day and the counts are kept, for ${KEPT_DAYS.searchCounts} days.`,
