@@ -22,7 +22,7 @@ const issueKey = async db => {
  */
 export const startDemoChain = async (db, apiUrl) => {
   const key = await issueKey(db);
-  const random = createRandom(key);
+  const random = createRandom('changes');
   const rows = inventPrices(CHAIN, inventPharmacies());
   const bargains = [...groupBy(rows, ({ code }) => code).values()].map(
     ([first]) => first,
@@ -40,7 +40,7 @@ export const startDemoChain = async (db, apiUrl) => {
       shop,
       code,
       price,
-      promotion: (price * random.between(0.7, 0.8)).toFixed(2),
+      promotion: (price * random.between(0.55, 0.65)).toFixed(2),
       stock: 'in_stock',
     })),
   ];
