@@ -28,6 +28,12 @@ export const readPersonalData = () => async (dispatch, getState) => {
   })).filter(({ records }) => records.length > 0);
 };
 
+export const selectDamagedCount = state =>
+  PERSONAL.reduce(
+    (sum, collection) => sum + sliceOf(collection).selectDamagedCount(state),
+    0,
+  );
+
 export const needsPassphrase = parts =>
   parts.some(({ collection }) => collection.isSensitive);
 

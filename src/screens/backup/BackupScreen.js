@@ -4,11 +4,16 @@ import { newPassphraseSchema } from '@neven/domain/passphrase';
 import { useFocusEffect } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { saveBackup } from '../../backup/saveBackup';
-import { needsPassphrase, readPersonalData } from '../../backup/snapshot';
+import {
+  needsPassphrase,
+  readPersonalData,
+  selectDamagedCount,
+} from '../../backup/snapshot';
 import ActionButton from '../../components/ActionButton';
 import Banner from '../../components/Banner';
+import DamagedNotice from '../../components/DamagedNotice';
 import EmptyState from '../../components/EmptyState';
 import ScreenFrame from '../../components/ScreenFrame';
 import { showToast } from '../../components/ToastHost';
@@ -20,6 +25,7 @@ import PassphraseField from './PassphraseField';
 const BackupScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const damagedCount = useSelector(selectDamagedCount);
   const [{ status, parts = [] }, setData] = useState({ status: 'unread' });
   const retry = useCallback(() => {
     dispatch(readPersonalData()).then(
@@ -78,6 +84,7 @@ const BackupScreen = ({ navigation }) => {
     >
       <Typography kind="detail">{t('backup.about')}</Typography>
       <PartRows parts={parts} />
+      <DamagedNotice count={damagedCount} text={t('backup.damagedLeftOut')} />
       <Banner
         icon="lock-outline"
         title={

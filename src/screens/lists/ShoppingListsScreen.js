@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
+import DamagedNotice from '../../components/DamagedNotice';
 import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
@@ -89,6 +90,7 @@ const ShoppingListsScreen = ({ navigation, route: { params } }) => {
         selected={tab}
         onSelect={key => navigation.setParams({ tab: key })}
       />
+      <DamagedNotice count={lists.damagedCount} />
       {tab === 'lists' ? <Lists lists={lists} onOpen={open} /> : <Watches />}
       {isNaming && (
         <ListNameDialog onCreated={open} onClose={() => setIsNaming(false)} />

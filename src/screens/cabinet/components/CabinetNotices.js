@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../../../components/Banner';
+import DamagedNotice from '../../../components/DamagedNotice';
 import {
   reconcileReminders,
   selectReminderProblem,
@@ -34,15 +35,7 @@ const CabinetNotices = ({ cabinet: { records, damagedCount }, style }) => {
           style={style}
         />
       )}
-      {damagedCount > 0 && (
-        <Banner
-          tone="bad"
-          icon="database-alert-outline"
-          title={t('cabinet.notices.damaged', { count: damagedCount })}
-          text={t('cabinet.notices.damagedText')}
-          style={style}
-        />
-      )}
+      <DamagedNotice count={damagedCount} style={style} />
     </>
   );
 };

@@ -9,8 +9,8 @@ import { useNavigation } from '@react-navigation/native';
 import { nanoid } from 'nanoid/non-secure';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../../components/ActionButton';
-import Banner from '../../../components/Banner';
 import CardList from '../../../components/CardList';
+import DamagedNotice from '../../../components/DamagedNotice';
 import EmptyState from '../../../components/EmptyState';
 import MemberFilter from '../../../components/household/MemberFilter';
 import {
@@ -102,12 +102,7 @@ const LabHome = ({ reports: { records, damagedCount }, isEntitled }) => {
         ListHeaderComponent={
           <View style={styles.header}>
             {!isEntitled && <ReadOnlyBanner />}
-            {damagedCount > 0 && (
-              <Banner
-                tone="bad"
-                title={t('lab.home.damaged', { count: damagedCount })}
-              />
-            )}
+            <DamagedNotice count={damagedCount} />
             <SegmentTabs
               tabs={Object.keys(filters).map(key => ({
                 key,
