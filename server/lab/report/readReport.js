@@ -5,7 +5,7 @@ import { decimalMarksIn } from './checks.js';
 import { findTestDate } from './dates.js';
 import { linesOf, textOf } from './lines.js';
 import { namesMarker } from './names.js';
-import { createPersonalTest, findSex } from './patient.js';
+import { createPersonalTest, findSex, looksLikeName } from './patient.js';
 import { withoutRepeats } from './repeats.js';
 import { withSections } from './sections.js';
 import { describeLine, rowsOfPages } from './tables.js';
@@ -27,6 +27,23 @@ const resultRows = (pages, lines) =>
       lacksUnit: printsUnits && !row.value.isInline && !row.unit[0],
     }));
   });
+
+/** `Джон Смит  4471` is a person with an age, a time or a number, unless a unit or a range makes it a test. */
+const mayBePerson = ({ name, value, unit, range }) => {
+  const hasUnit = unit.some(({ text }) => /[/%]/.test(text) && readUnit(text));
+  const isFullName = /\S\s+\p{L}/u.test(textOf(name));
+  const personalFigure = isFullName
+    ? /^\+?[\d-]+$|^[012]?\d\.[0-5]\d$/
+    : /^\+?\d{3}[\d-]*$/;
+  if (hasUnit || range.length > 0 || value.kind === 'word') {
+    return false;
+  }
+  return value.kind === 'text'
+    ? [textOf(name), value.text].some(
+        text => text.includes(' ') && looksLikeName(text),
+      )
+    : personalFigure.test(value.text) && looksLikeName(textOf(name));
+};
 
 /** Text is copied from the page only for what is surely a test's row. */
 const isTestRow = (row, marker, isPersonal) => {
@@ -51,6 +68,7 @@ const isTestRow = (row, marker, isPersonal) => {
     signs.length >= (row.isListed ? 2 : 3) &&
     /\p{L}/u.test(name) &&
     !isPaperwork(name) &&
+    !mayBePerson(row) &&
     ![name, row.value.text].some(isPersonal)
   );
 };

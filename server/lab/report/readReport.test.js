@@ -33,6 +33,8 @@ test('a range by sex follows the printed sex only', () => {
   for (const [heading, rest] of [
     ['Пациент: ТЕСТОВ (Ж, 46 г.)', '..20 normal'],
     ['Пол:   М', '..15 high'],
+    ['Пол    Възраст\nЖ      44', '..20 normal'],
+    ['Пол: М / Ж', '<15 m; <20 f'],
     ['Sex: Female', '..20 normal'],
     ['ж.к. Младост, ЕГН 7503140000', '<15 m; <20 f'],
   ]) {

@@ -111,3 +111,32 @@ test('a dash before a listed result is no minus sign', () => {
     ['glucose 5.4 mmol/L', 'base_excess -3.1 mmol/L', 'vitamin_b12 300'],
   );
 });
+
+test('a name of any origin between results is not copied, and a bare test is', () => {
+  const between = (name, value, rest = '') =>
+    rowsIn(`
+    Глюкоза                   5.0          mmol/l    3.3-6.1
+    ${name.padEnd(26)}${value.padEnd(13)}${rest}
+    Урея                      4.0          mmol/l    3.2-7.4`).slice(1, -1);
+  for (const row of [
+    ['Джон Смит', '4471'],
+    ['MÜLLER, HANS', '20817'],
+    ["S. O'Connor", '12.30'],
+    ['Jan van Dijk', '54', 'г.'],
+    ['Юсуф', '0888-123'],
+    ['Смяна', 'Нина Шварц'],
+  ]) {
+    assert.deepEqual(between(...row), [], row[0]);
+  }
+  for (const row of [
+    ['Индекс Кастели', '4'],
+    ['Specific Gravity', '1020'],
+    ['КРЪВНА ГРУПА', '0'],
+    ['Слуз', '2'],
+    ['Chlamydia Trachomatis', 'negative'],
+    ['Bence Jones', '12', 'mg/l'],
+    ['Киселина хомованилова', '12', 'umol/l    7-45'],
+  ]) {
+    assert.equal(between(...row).length, 1, row[0]);
+  }
+});

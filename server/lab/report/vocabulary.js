@@ -39,6 +39,7 @@ export const isPaperwork = hasWord(`
   пациент име$ имена презиме фамилия егн лнч уин$ рзи$ лекар д-р доктор лаборант възраст години
   пол: роден раждан адрес ул$ бул$ гр\\. тел$ телефон факс страниц стр$ дата номер № баркод заявк
   направлен подпис валидир отпечат извършил изготвил назначил визита ид$ цена сума лв$
+  проверил одобрил утвърдил оператор approved verified operator technician
   patient name$ surname egn$ id$ doctor dr$ physician age$ sex$ gender born birth dob$ address
   phone tel$ fax$ page$ date$ no\\. barcode order signed validated printed accession mr$ mrs$ ms$
 `);
