@@ -32,6 +32,13 @@ const rowIsAmbiguous = ({ row, known }) =>
   row.isAside ||
   known?.isAmbiguous;
 
+/** Where no result is seen at all, the column of ranges is the only one left to take for them. */
+const mayBeRange = ({ row: { value, range, isAmongRanges }, known }) =>
+  known &&
+  range.length === 0 &&
+  ['bound', 'range'].includes(value?.kind) &&
+  isAmongRanges;
+
 const flagDisagrees = ({ row, measured, printsFlags }) => {
   const flag = flagOf(measured);
   const printed = row.flag.flatMap(({ text }) => readFlag(text) ?? []);
@@ -94,6 +101,7 @@ const ALWAYS = [
   isImplausible,
   rangeIsBackwards,
   mayBeThousands,
+  mayBeRange,
 ];
 const WHEN_SCANNED = [engineDoubts, pointMayBeLost, partIsUnread];
 

@@ -11,19 +11,30 @@ import { withSections } from './sections.js';
 import { describeLine, rowsOfPages } from './tables.js';
 import { toMarker } from './toMarker.js';
 import { withSpeltUnit } from './unitShapes.js';
+import {
+  hasResult,
+  withUnseenResult,
+  withoutNeedlessBlanks,
+} from './unseen.js';
 import { isPaperwork } from './vocabulary.js';
 
 const MOST_DOUBTED_SHARE = 0.5;
 
 /** The rows that have a result, each with its page and the section that it stands in. */
 const resultRows = (pages, lines) =>
-  withSections(rowsOfPages(lines)).map((rows, i) => {
+  withSections(
+    rowsOfPages(lines).map((rows, i) =>
+      pages[i].isScanned ? rows.map(withUnseenResult) : rows,
+    ),
+  ).map((rows, i) => {
     const printsUnits =
       rows.filter(({ unit }) => unit[0]).length * 2 > rows.length;
+    const kinds = new Set(rows.map(({ value }) => value.kind));
     return rows.map(row => ({
       ...row,
       page: i + 1,
       isScanned: pages[i].isScanned,
+      isAmongRanges: kinds.has('range') && !kinds.has('number'),
       lacksUnit: printsUnits && !row.value.isInline && !row.unit[0],
     }));
   });
@@ -34,7 +45,7 @@ const mayBePerson = ({ name, value, unit, range }) => {
   const isFullName = /\S\s+\p{L}/u.test(textOf(name));
   const personalFigure = isFullName
     ? /^\+?[\d-]+$|^[012]?\d\.[0-5]\d$/
-    : /^\+?\d{3}[\d-]*$/;
+    : /^\+?\d{3}[\d-]+$/;
   if (hasUnit || range.length > 0 || value.kind === 'word') {
     return false;
   }
@@ -56,16 +67,18 @@ const isTestRow = (row, marker, isPersonal) => {
     return row.value.kind !== 'text' || !isPersonal(row.value.text);
   }
   const name = textOf(row.name);
+  const hasUnit = row.unit.some(({ text }) => readUnit(text));
+  const hasRange = row.range.some(({ kind }) => kind !== 'text');
   const signs = [
     row.isListed,
     row.isBetweenResults && (!row.value.isInline || row.isListed),
     row.value.kind === 'word' || /\d[.,-]\d|[<>]/.test(row.value.text),
-    row.unit.some(({ text }) => readUnit(text)),
-    row.range.some(({ kind }) => kind !== 'text'),
+    hasUnit,
+    hasRange,
     namesMarker(name),
   ].filter(Boolean);
   return (
-    signs.length >= (row.isListed ? 2 : 3) &&
+    ((hasUnit && hasRange) || signs.length >= (row.isListed ? 2 : 3)) &&
     /\p{L}/u.test(name) &&
     !isPaperwork(name) &&
     !mayBePerson(row) &&
@@ -98,9 +111,13 @@ const holdsResults = (markers, lines) =>
 const checkPages = (pages, markers, lines) => {
   const hasResults = markers.map((own, i) => holdsResults(own, lines[i]));
   pages.forEach(({ isScanned, isPhoto, isBlurred }, i) => {
-    const doubted = markers[i].filter(marker => marker.needsCheck).length;
+    // A form may leave most of its rows empty, but not all.
+    const counted = markers[i].some(hasResult)
+      ? markers[i].filter(hasResult)
+      : markers[i];
+    const doubted = counted.filter(marker => marker.needsCheck).length;
     const isMostlyDoubted =
-      doubted > 2 && doubted > MOST_DOUBTED_SHARE * markers[i].length;
+      doubted > 2 && doubted > MOST_DOUBTED_SHARE * counted.length;
     if (isScanned && (isBlurred || isMostlyDoubted)) {
       throw refuse('page_unreadable', i + 1);
     }
@@ -130,7 +147,7 @@ export const readReport = (pages, { language, today }) => {
     printsFlags: rows.flat().some(({ flag }) => flag.length > 0),
     decimalMarks: decimalMarksIn(rows.flat()),
   };
-  const markers = rows.map(own =>
+  const found = rows.map(own =>
     own.flatMap(row => {
       const marker = toMarker(row, report);
       return isTestRow(row, marker, isPersonal)
@@ -138,6 +155,7 @@ export const readReport = (pages, { language, today }) => {
         : [];
     }),
   );
+  const markers = withoutNeedlessBlanks(found);
   checkPages(pages, markers, lines);
   return {
     testDate: findTestDate(lines.flat(), today),

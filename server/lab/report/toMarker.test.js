@@ -160,3 +160,10 @@ test('a percentage and a count may share a row', () => {
     'lymphocytes_abs 2.1 10^9/L 0.6..4.1 normal',
   ]);
 });
+
+test('an unknown test with a unit and a range is kept outside a table too', () => {
+  const rows = rowsIn(`
+    Глюкоза: 5,4 mmol/L (3,3 - 6,1)
+    Зонулин: 38 ng/ml (0 - 48)`);
+  assert.equal(rows[1], '[Зонулин] 38 ng/mL 0..48');
+});
