@@ -1,18 +1,25 @@
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip, gzipSync } from 'node:zlib';
+import { mapInTurns } from '../mapInTurns.js';
 
 const tagOf = plain => `W/"${hash('sha1', plain, 'base64url')}"`;
 
-/** An answer that is serialised, compressed and tagged once, for many requests. */
-export const prepareJson = async value => {
-  const plain = Buffer.from(JSON.stringify(value));
+const prepareText = async text => {
+  const plain = Buffer.from(text);
   return {
     plain,
     gzipped: await promisify(gzip)(plain),
     etag: tagOf(plain),
   };
 };
+
+/** An answer that is serialised, compressed and tagged once, for many requests. */
+export const prepareJson = value => prepareText(JSON.stringify(value));
+
+/** The same for a list of megabytes, which would hold up other requests. */
+export const prepareLongList = async items =>
+  prepareText(`[${await mapInTurns(items, item => JSON.stringify(item))}]`);
 
 /** For routes with `compress: false`. The ETag plugin turns a known tag into a 304. */
 export const sendPrepared = (reply, prepared) => {

@@ -3,6 +3,14 @@ import { databaseDown, isOutage } from '../database/outage.js';
 import { takePriceFile, takeShopList } from '../feeds/uploads.js';
 import { pullAll } from '../pulls/pull.js';
 import { Refusal } from '../refusal.js';
+import { yieldToSearches } from '../yieldToSearches.js';
+
+const NICENESS = 10;
+
+// Only on Linux has a thread a priority of its own.
+if (process.platform === 'linux') {
+  yieldToSearches(NICENESS);
+}
 
 const TASKS = { takePriceFile, takeShopList, pullAll };
 

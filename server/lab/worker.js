@@ -1,4 +1,4 @@
-import { getPriority, setPriority } from 'node:os';
+import { yieldToSearches } from '../yieldToSearches.js';
 import { checkImage, decodeImage } from './pages/image.js';
 import { readPdfText, renderPdfPage } from './pages/pdf.js';
 import { serveTasks } from './pool.js';
@@ -21,8 +21,7 @@ serveTasks({
   },
 
   scan: async ({ kind, file, page }) => {
-    // Searches come first. Only root may raise a priority, so one that is lower already stays.
-    setPriority(Math.max(getPriority(), NICENESS));
+    yieldToSearches(NICENESS);
     // A process that only opens files never loads the engines.
     const { scanPage, startEngines } = await import('./ocr/scanPage.js');
     const isPhoto = kind !== 'pdf';

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { createMirror } from '../database/mirror.js';
-import { prepareJson } from '../http/prepared.js';
+import { prepareLongList } from '../http/prepared.js';
 import { readMaxAgeMs } from '../prices/maxAge.js';
 import { loadPharmacies } from './loadPharmacies.js';
 
@@ -21,7 +21,9 @@ const cacheAreas = (pharmacies, country) => {
       ({ lat, lng }) =>
         lng >= west && lng <= east && lat >= south && lat <= north,
     );
-    return inside.length === pharmacies.length ? country : prepareJson(inside);
+    return inside.length === pharmacies.length
+      ? country
+      : prepareLongList(inside);
   };
   return async bbox => {
     const key = bbox.join();
@@ -43,7 +45,7 @@ export const createDirectory = async (app, { db, clock, env }) => {
       'SELECT min(updated_at) FROM priced_shops WHERE updated_at >= $1',
       [oldest],
     );
-    const country = await prepareJson(pharmacies);
+    const country = await prepareLongList(pharmacies);
     return {
       country,
       inArea: cacheAreas(pharmacies, country),
