@@ -91,12 +91,15 @@ const settleRivals = (columns, header) => {
   const open = rivals.filter(
     ({ role, isTitled }) => ['value', 'range'].includes(role) && !isTitled,
   );
-  const ends = open.findLastIndex(
-    (column, i) => i > 0 && staysBelow(open[i - 1], column),
-  );
+  const mayEndRange = (column, i) => i > 0 && staysBelow(open[i - 1], column);
+  const ends = open.findLastIndex(mayEndRange);
   if (rivals.length >= 3 && ends > 0) {
     open[ends - 1].role = 'low';
     open[ends].role = 'high';
+    // In `3.5  5.1  5.9` the result may be the first number or the last.
+    for (const column of open) {
+      column.isContested = open.findIndex(mayEndRange) !== ends;
+    }
   }
 };
 
@@ -111,13 +114,15 @@ const settleLoneResults = (columns, header) => {
     }
   }
   for (const column of values()) {
-    column.isContested = values().some(
-      other =>
-        sharesResults(column, other) &&
-        (other.isTitled ||
-          (!column.isTitled &&
-            other.pieces.length * 2 >= column.pieces.length)),
-    );
+    column.isContested ||=
+      (!column.isTitled && titleOver(column, header) === 'previous') ||
+      values().some(
+        other =>
+          sharesResults(column, other) &&
+          (other.isTitled ||
+            (!column.isTitled &&
+              other.pieces.length * 2 >= column.pieces.length)),
+      );
   }
 };
 

@@ -156,3 +156,32 @@ test('an earlier result never passes for one that is left empty', () => {
     assert.deepEqual(rows.slice(1), expected, header);
   }
 });
+
+test('a lone result under the last page’s earlier results needs a check', () => {
+  const rows = rowsIn([
+    `Тест     Предишен   Резултат   Единици   Норма\nКалий    4.0        4.4        mmol/l    3.5-5.1`,
+    'АСАТ     45                    U/l       0-32',
+  ]);
+  assert.equal(rows[1], 'ast 45 U/L 0..32 high ?');
+});
+
+test('three rising columns without titles need a check', () => {
+  const rows = rowsIn(`
+    Калий     3.5    5.1    5.9    mmol/l
+    Натрий    136    145    150    mmol/l`);
+  assert.deepEqual(
+    rows.map(row => row.at(-1)),
+    ['?', '?'],
+  );
+});
+
+test('a table beside another may hold one row, and no known name', () => {
+  const rows = rowsIn(`
+    Калий    4.4   mmol/l   3.5-5.1     Зонулин   14   ng/ml   0-48
+    Урея     4.0   mmol/l   3-8`);
+  assert.deepEqual(rows, [
+    'potassium 4.4 mmol/L 3.5..5.1 normal',
+    'urea 4 mmol/L 3..8 normal',
+    '[Зонулин] 14 ng/mL 0..48',
+  ]);
+});

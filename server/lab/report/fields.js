@@ -73,6 +73,12 @@ const continuesName = (piece, before, { pieces, size }, columns) => {
   );
 };
 
+/** `Кръв` is a material beside a name, and a urine test in place of one. */
+const namesRow = (piece, pieces, columns) =>
+  piece.role === 'material' &&
+  touches(piece, columns, 'name') &&
+  !pieces.some(({ role }) => role === 'name');
+
 const surest = values =>
   best(
     values,
@@ -100,7 +106,10 @@ export const fieldsOf = (line, columns) => {
   pieces.forEach((piece, i) => {
     if (piece.isInline && isLabelledRange) {
       piece.role = 'range';
-    } else if (continuesName(piece, pieces[i - 1], line, columns)) {
+    } else if (
+      namesRow(piece, pieces, columns) ||
+      continuesName(piece, pieces[i - 1], line, columns)
+    ) {
       piece.role = 'name';
     }
   });

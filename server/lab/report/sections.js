@@ -7,6 +7,7 @@ import {
   hasWord,
   isPaperwork,
   isWordResult,
+  namesBlood,
   namesOtherFluid,
 } from './vocabulary.js';
 
@@ -74,21 +75,33 @@ const isOnlyInBlood = ({ name }) => {
 const headingOf = ({ value, range, unit, line }) =>
   !value && range.length + unit.length === 0 && sectionOf(line);
 
+/** Inside a urine section, `Кръв` may be a row left empty, and `Електролити` the first of its parts. */
+const mayStayInFluid = ({ text }, hasNoRowsYet) =>
+  /^(кръв|blood)\P{L}*$/iu.test(text) || (hasNoRowsYet && !namesBlood(text));
+
 /**
  * Each page's rows that have a result, with the section that they stand in. After a page break or
  * a heading that we can't read, a urine section goes on unless a row can only be blood.
  */
 export const withSections = pages => {
   let section = 'blood';
+  let hasNoRowsYet = false;
   return pages.map(rows =>
     runsOf(rows, (_, row) => !headingOf(row)).flatMap(run => {
       const results = run.filter(({ value, name }) => value && name.length > 0);
       const heading = headingOf(run[0]) || 'unsure';
-      if (heading !== 'unsure') {
+      const isUnsure =
+        heading === 'unsure' ||
+        (heading === 'blood' &&
+          section === 'other' &&
+          mayStayInFluid(run[0].line, hasNoRowsYet));
+      if (!isUnsure) {
         section = heading;
+        hasNoRowsYet = true;
       } else if (section === 'treatment' || results.some(isOnlyInBlood)) {
         section = 'blood';
       }
+      hasNoRowsYet &&= results.length === 0;
       return results
         .filter(
           ({ unit }) =>

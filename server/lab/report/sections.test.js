@@ -140,3 +140,24 @@ test('a name of any origin between results is not copied, and a bare test is', (
     assert.equal(between(...row).length, 1, row[0]);
   }
 });
+
+test('a urine section outlasts its first subheading and an empty row for blood', () => {
+  const glucose = 'Глюкоза     2.0   mmol/l   0-0.8';
+  for (const start of [
+    'Материал: урина\nКлинична химия',
+    'Урина\nБелтък      отр.\n\nКръв        -',
+  ]) {
+    assert.equal(
+      rowsIn(`${start}\n${glucose}`).at(-1),
+      '[Глюкоза] 2 mmol/L 0..0.8',
+    );
+  }
+});
+
+test('blood in urine is a row, though it names a material', () => {
+  const rows = rowsIn(`
+    Урина
+    Глюкоза     2.0     mmol/l   0-0.8
+    Кръв        следи`);
+  assert.equal(rows[1], '[Кръв] следи');
+});

@@ -3,6 +3,7 @@ import { findColumns } from './columns.js';
 import { fieldsOf } from './fields.js';
 import { readHeader, withWrappedTitles } from './headers.js';
 import { lineOf, spanOf } from './lines.js';
+import { FILLERS, keyWordsOf } from './nameIndex.js';
 import { isValue, piecesOf } from './pieces.js';
 import { findProse } from './prose.js';
 import { withSecondScales } from './scales.js';
@@ -31,14 +32,32 @@ const secondNameIn = ({ pieces }) => {
     : null;
 };
 
+const holdsMeasure = pieces =>
+  ['number', 'unit', 'range'].every(own =>
+    pieces.some(({ kind }) => kind === own),
+  );
+
+/** Where a name, known or not, stands between two results that each have a unit and a range. */
+const secondRowIn = ({ pieces }) =>
+  pieces[0]?.kind === 'text' &&
+  pieces.findLast(
+    ({ kind, text }, i) =>
+      kind === 'text' &&
+      holdsMeasure(pieces.slice(0, i)) &&
+      holdsMeasure(pieces.slice(i)) &&
+      !keyWordsOf(text).every(word => FILLERS.has(word)),
+  );
+
+const secondTableIn = line => secondNameIn(line) ?? secondRowIn(line);
+
 /** Two tables side by side are read one after the other. */
 const unfold = lines => {
-  const doubled = lines.filter(secondNameIn);
-  if (doubled.length < 2) {
+  const doubled = lines.filter(secondTableIn);
+  if (doubled.length < 2 && !doubled.some(secondRowIn)) {
     return [lines];
   }
   const edge =
-    median(doubled.map(line => secondNameIn(line).x0)) - doubled[0].size / 2;
+    median(doubled.map(line => secondTableIn(line).x0)) - doubled[0].size / 2;
   return [word => word.x0 < edge, word => word.x0 >= edge].map(isOnSide =>
     lines
       .map(({ words }) => words.filter(isOnSide))

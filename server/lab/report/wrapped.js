@@ -3,7 +3,7 @@ import { textOf } from './lines.js';
 import { isWholeName, namesMarker } from './names.js';
 import { labelsRange } from './ranges.js';
 
-import { isPaperwork } from './vocabulary.js';
+import { isMaterial, isPaperwork } from './vocabulary.js';
 
 // In type sizes. Lines closer than `OVERLAID` can only be cells centred in one row.
 const OVERLAID = 0.9;
@@ -31,6 +31,9 @@ const isHeading = ([{ name, line }]) =>
 /** How strongly their words say that two neighbours are one row. Negative when they say the opposite. */
 const affinity = (above, below) => {
   const [first, second] = [nameOf(above), nameOf(below)];
+  if (first && second && [first, second].some(isMaterial) && !isTail(second)) {
+    return -1;
+  }
   if (first && second && isWholeName(`${first} ${second}`)) {
     const isFull = group => group.some(({ unit }) => unit.length > 0);
     return isFull(above) && isFull(below) ? -1 : 2;
