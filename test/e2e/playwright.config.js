@@ -9,7 +9,8 @@ export default defineConfig({
   build: { external: ['**/server/**', '**/domain/**', '**/dev/**'] },
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
-  workers: 1,
+  workers: '50%',
+  fullyParallel: true,
   timeout: 180000,
   expect: { timeout: 20000 },
   use: {
