@@ -1,5 +1,7 @@
+import { convertValue } from '@neven/domain/lab/convert';
 import { flagOf } from '@neven/domain/lab/flag';
 import { readUnit } from '@neven/domain/lab/units';
+import { fluidOf } from './fluids.js';
 import { isPlausible, usualUnitOf } from './identify.js';
 import { readFlag } from './pieces.js';
 import { labelsRange } from './ranges.js';
@@ -30,6 +32,7 @@ const rowIsAmbiguous = ({ row, known }) =>
   ) ||
   row.value?.column?.isContested ||
   row.isAside ||
+  row.isUnsettled ||
   known?.isAmbiguous;
 
 /** Where no result is seen at all, the column of ranges is the only one left to take for them. */
@@ -61,6 +64,19 @@ const isImplausible = ({
     ? value !== null && !comparator && !isPlausible(known.marker, value, unit)
     : value < 0 && !(refLow < 0);
 
+/** A urine row may stand under no heading, or one that was not read. */
+const mayBeUrine = ({ row, known, measured }) =>
+  known && measured.value !== null && fluidOf(row) === 'other';
+
+/** `42 %` beside `0.36 - 0.48`, or `9.5 mg/dL` beside `2.1 - 2.6 mmol/L`. */
+const rangeIsOnOtherScale = ({ row, known, measured: { unit, refHigh } }) =>
+  known &&
+  refHigh !== null &&
+  (!isPlausible(known.marker, refHigh, unit) ||
+    row.unit.some(
+      ({ text }) => (convertValue(known.marker.code, 1, text, unit) ?? 1) !== 1,
+    ));
+
 const rangeIsBackwards = ({ measured: { refLow, refHigh } }) =>
   refLow !== null && refHigh !== null && refLow > refHigh;
 
@@ -74,12 +90,11 @@ const mayBeThousands = ({ row, decimalMarks }) =>
   });
 
 /** What a lost decimal point leaves behind: `059`, or `54` beside `3.3 - 6.1`. */
-const pointMayBeLost = ({ row, known, measured }) => {
-  const { value, unit, refHigh, decimals } = measured;
+const pointMayBeLost = ({ row, measured }) => {
+  const { value, refHigh, decimals } = measured;
   const texts = [row.value, ...row.range].map(piece => piece?.text ?? '');
   return (
     texts.some(text => /(?<![\d.,])0\d/.test(text)) ||
-    (known && refHigh !== null && !isPlausible(known.marker, refHigh, unit)) ||
     (row.flag.length === 0 &&
       decimals.value === 0 &&
       decimals.refHigh > 0 &&
@@ -99,6 +114,8 @@ const ALWAYS = [
   rowIsAmbiguous,
   flagDisagrees,
   isImplausible,
+  mayBeUrine,
+  rangeIsOnOtherScale,
   rangeIsBackwards,
   mayBeThousands,
   mayBeRange,

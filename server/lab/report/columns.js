@@ -126,6 +126,21 @@ const settleLoneResults = (columns, header) => {
   }
 };
 
+/** A wrapped method or remark may leave a number alone on its line, as `Cobas` does its `6000`. */
+const settleRemarks = (figures, remarks) => {
+  const values = figures.filter(({ role }) => role === 'value');
+  const results = best(values, ({ pieces }) => pieces.length);
+  const standsAmong = (column, texts) =>
+    texts.pieces.length > column.pieces.length &&
+    overlap(texts, column) > 0 &&
+    overlap(texts, results) <= 0;
+  for (const column of values) {
+    if (remarks.some(texts => standsAmong(column, texts))) {
+      column.role = 'other';
+    }
+  }
+};
+
 const isTableRow = ({ pieces }) =>
   pieces.some(piece => isValue(piece) && !piece.isInline) &&
   pieces.some(({ kind }) => kind === 'text') &&
@@ -151,6 +166,12 @@ export const findColumns = (lines, header) => {
   const texts = stack(pieces.filter(({ kind }) => kind === 'text'));
   const names = ({ pieces: own }) => own.filter(({ isName }) => isName).length;
   const main = best(texts, names);
+  const holdsNames = column =>
+    column === main || names(column) * 2 > Math.max(column.pieces.length, 3);
+  settleRemarks(
+    figures,
+    texts.filter(column => !holdsNames(column)),
+  );
   return [
     ...figures,
     ...stack(pieces.filter(({ kind }) => kind === 'flag'))
@@ -158,10 +179,7 @@ export const findColumns = (lines, header) => {
       .map(column => ({ ...column, role: 'flag' })),
     ...units.map(column => ({ ...column, role: 'unit' })),
     ...texts.flatMap(column => {
-      if (
-        column === main ||
-        names(column) * 2 > Math.max(column.pieces.length, 3)
-      ) {
+      if (holdsNames(column)) {
         return { ...column, role: 'name' };
       }
       const isShared = [...figures, ...units].some(

@@ -185,3 +185,12 @@ test('a table beside another may hold one row, and no known name', () => {
     '[Зонулин] 14 ng/mL 0..48',
   ]);
 });
+
+test('the number of a wrapped method is no result', () => {
+  const rows = rowsIn(`
+    Глюкоза      5.0    mmol/l   3.3-6.1    Хексокиназен
+    Урея         4.0    mmol/l   3.2-7.4    Кинетичен
+    Пикочна      300    umol/l   140-340    Cobas
+    киселина                                311`);
+  assert.deepEqual(rows.slice(2), ['uric_acid 300 µmol/L 140..340 normal']);
+});

@@ -55,6 +55,10 @@ const unitFor = (marker, { unit: printed, value, isScanned }) => {
     : unit;
 };
 
+/** An enzyme's `IU/L` is its `U/L`. A hormone keeps its international units. */
+const spelledFor = ({ units }, unit) =>
+  [unit, unit?.replace('IU/', 'U/')].find(own => own in units) ?? unit;
+
 const narrowed = (markers, test) =>
   markers.some(test) ? markers.filter(test) : markers;
 
@@ -87,7 +91,7 @@ export const identify = row => {
   return marker
     ? {
         marker,
-        unit: unitFor(marker, row),
+        unit: spelledFor(marker, unitFor(marker, row)),
         isAmbiguous: markers.length > 1 || match.mayBeRelative,
       }
     : null;

@@ -10,7 +10,7 @@ test('every spelling of every marker is read as that marker', () => {
       const row = (label, ...cells) =>
         label.padEnd(60) + cells.map(cell => `${cell}`.padEnd(18)).join('');
       const { markers } = readTyped(
-        `${row('Алдолаза', 3, 'U/L', '1 - 7')}\n${row(name, marker.plausible[1], usualUnitOf(marker), '1 - 2')}`,
+        `${row('Алдолаза', 3, 'U/L', '1 - 7')}\n${row(name, marker.plausible[1], usualUnitOf(marker), '> 1')}`,
       );
       return markers[1]?.code !== marker.code || markers[1].needsCheck;
     }),

@@ -1,13 +1,22 @@
+import { readUnit } from '@neven/domain/lab/units';
 import { overlap, runsOf } from '../numbers.js';
 import { fieldsOf } from './fields.js';
 import { lineOf, linesOf, partsOfWord, spanOf, textOf } from './lines.js';
 import { namesMarker } from './names.js';
-import { splitPhrase } from './pieces.js';
-import { DATE } from './vocabulary.js';
+import { isValue, splitPhrase } from './pieces.js';
+import { DATE, namesOtherFluid } from './vocabulary.js';
 
 const WIDEST_SPACE = 2.5;
 const FARTHEST_LINE = 2.2;
+const FEWEST_LISTED = 3;
 const ITEM = /\p{L}[^;]*[-:=]\s*[<>]?\s*\d[^;]*;|^от дата/iu;
+
+const SERIES_STEP = /(,|\.\.|→|->)$/;
+const ITEM_END = /([;,.→]|->)+$/;
+// A word is cut after a semicolon, and after the dots or the arrow of a series.
+const WORD_PART = /.*?(?:;|(?<=^[^(]*\d)(?:\.{2,}|→|->)(?=[<>]?\d))|.+/g;
+
+const startsResult = ({ text }) => /^[<>]?\d/.test(text);
 
 const flows = ({ cells, size }) =>
   cells.every(
@@ -15,6 +24,15 @@ const flows = ({ cells, size }) =>
   );
 
 const isOpenBracket = words => /\([^)]*$/.test(textOf(words));
+
+/** The `Урина -` of `Урина - белтък отр., глюкоза 0`. */
+const isFluidHeading = text =>
+  /^\p{L}+ ?-?$/u.test(text) && namesOtherFluid(text);
+
+/** Dots after a second figure are a range's: `140 mmol/l 136..151`. */
+const endsWithResult = item =>
+  !/\p{L}/u.test(textOf(item)) ||
+  splitPhrase(trimmed(item))?.filter(isValue).length === 1;
 
 const endsItem = (item, next) => {
   const { text, y, size } = item.at(-1);
@@ -25,6 +43,8 @@ const endsItem = (item, next) => {
   }
   return (
     text.endsWith(';') ||
+    (SERIES_STEP.test(text) && startsResult(next) && endsWithResult(item)) ||
+    (startsName && isFluidHeading(textOf(item))) ||
     (DATE.test(textOf(item)) &&
       !/^(г\.?:?|\d\d:\d\d\S*|[-:])$/.test(next.text)) ||
     (text.endsWith(':') && startsName && !namesMarker(textOf(item))) ||
@@ -40,25 +60,97 @@ const trimmed = item =>
   linesOf(
     item.map((word, i) => ({
       ...word,
-      text:
-        i === item.length - 1 ? word.text.replace(/[;,.]+$/, '') : word.text,
+      text: i === item.length - 1 ? word.text.replace(ITEM_END, '') : word.text,
       x0: i,
       x1: i + 1,
       y: 0,
     })),
   )[0]?.words ?? [];
 
-const rowsOf = lines =>
-  runsOf(
+/** `СУЕ - 10/25` and `Глюкоза - 5,4 при приемане` hold no plain result, so their figures are kept as printed. */
+const splitLoosely = words => {
+  const start = words.findIndex(
+    (word, i) =>
+      i > 0 && /[-:=]$/.test(words[i - 1].text) && startsResult(word),
+  );
+  const name = words.slice(0, start);
+  if (
+    start < 0 ||
+    DATE.test(textOf(words.slice(0, start + 1))) ||
+    !namesMarker(textOf(name))
+  ) {
+    return null;
+  }
+  const [figures, [after] = []] = runsOf(
+    words.slice(start),
+    (_, { text }) => !/[\p{L}%(]/u.test(text),
+  );
+  return [
+    { ...spanOf(name), kind: 'text', isName: true },
+    { ...spanOf(figures), kind: 'word', isLoose: true },
+    ...(after && readUnit(after.text)
+      ? [{ ...spanOf([after]), kind: 'unit' }]
+      : []),
+  ].map(piece => ({ ...piece, isInline: true }));
+};
+
+const rowOf = (item, pieces) =>
+  fieldsOf({ ...lineOf(item), ...spanOf(item), pieces: pieces ?? [] }, []);
+
+const readItem = item => {
+  const words = trimmed(item);
+  const pieces = DATE.test(textOf(item)) ? null : splitPhrase(words);
+  return rowOf(
+    item,
+    pieces?.[0].isName ? pieces : (splitLoosely(words) ?? pieces),
+  );
+};
+
+/** The `8,1` of `Левкоцити - 12,3; 8,1` as one more row of that test. Null for any other item. */
+const readNextResult = (item, { name: [name] }) => {
+  const pieces =
+    name &&
+    startsResult(item[0]) &&
+    splitPhrase(trimmed([...name.words, ...item]));
+  return pieces && pieces[0].text === name.text ? rowOf(item, pieces) : null;
+};
+
+/** Nothing says which result of a series belongs to the letter's date. Its unit is often printed once. */
+const rowsOfSeries = series =>
+  series.map(row => ({
+    ...row,
+    unit: [row, ...series].find(({ unit }) => unit.length > 0)?.unit ?? [],
+    isUnsettled: series.length > 1 || row.value?.isLoose,
+  }));
+
+const rowsOf = lines => {
+  const items = runsOf(
     lines.flatMap(({ words }) =>
-      words.flatMap(word => partsOfWord(word, /[^;]+;?|;/g)),
+      words.flatMap(word => partsOfWord(word, WORD_PART)),
     ),
     (item, next) => !endsItem(item, next),
-  ).map(item => {
-    const pieces = DATE.test(textOf(item)) ? null : splitPhrase(trimmed(item));
-    const line = { ...lineOf(item), ...spanOf(item), pieces: pieces ?? [] };
-    return fieldsOf(line, []);
-  });
+  );
+  const series = [];
+  for (const item of items) {
+    const next = series.length > 0 && readNextResult(item, series.at(-1)[0]);
+    if (next) {
+      series.at(-1).push(next);
+    } else {
+      series.push([readItem(item)]);
+    }
+  }
+  return series.flatMap(rowsOfSeries);
+};
+
+/** Without `name - value;`, it takes several markers to tell a list from a sentence. */
+const listsMarkers = line =>
+  line.text.split(/[;,] /).length >= FEWEST_LISTED &&
+  rowsOf([line]).filter(
+    ({ name, value }) => name[0]?.isName && value?.kind === 'number',
+  ).length >= FEWEST_LISTED;
+
+const opensList = line =>
+  flows(line) && (ITEM.test(line.text) || listsMarkers(line));
 
 /**
  * Finds the paragraphs in which a discharge letter lists `name - value;`.
@@ -68,11 +160,10 @@ export const findProse = lines =>
   runsOf(
     lines,
     (run, line) =>
-      flows(run[0]) &&
-      ITEM.test(run[0].text) &&
+      opensList(run[0]) &&
       flows(line) &&
       line.y - run.at(-1).y < FARTHEST_LINE * line.size,
   )
-    .filter(([first]) => flows(first) && ITEM.test(first.text))
+    .filter(([first]) => opensList(first))
     .map(run => ({ lines: run, rows: rowsOf(run) }))
     .filter(({ rows }) => rows.some(({ name }) => name[0]?.isName));

@@ -1,7 +1,7 @@
 import { readUnit } from '@neven/domain/lab/units';
 import { runsOf } from '../numbers.js';
-import { textOf } from './lines.js';
-import { matchName, namesMarker } from './names.js';
+import { fluidOf } from './fluids.js';
+import { namesMarker } from './names.js';
 import {
   DATE,
   hasWord,
@@ -59,55 +59,42 @@ export const isHeading = line =>
   !isWordResult(line.text) &&
   !namesMarker(line.text);
 
-const ALSO_IN_URINE = new Set(
-  `wbc rbc haemoglobin glucose creatinine creatinine_clearance urea uric_acid total_protein albumin
-  bilirubin_total amylase calcium phosphorus magnesium sodium potassium chloride cortisol
-  osmolality copper blood_ph vitamin_c beta2_microglobulin`.split(/\s+/),
-);
-
-const isOnlyInBlood = ({ name }) => {
-  const { markers } = matchName(textOf(name));
-  return (
-    markers.length > 0 && !markers.some(({ code }) => ALSO_IN_URINE.has(code))
-  );
-};
-
 const headingOf = ({ value, range, unit, line }) =>
   !value && range.length + unit.length === 0 && sectionOf(line);
 
-/** Inside a urine section, `Кръв` may be a row left empty, and `Електролити` the first of its parts. */
-const mayStayInFluid = ({ text }, hasNoRowsYet) =>
-  /^(кръв|blood)\P{L}*$/iu.test(text) || (hasNoRowsYet && !namesBlood(text));
+/** Inside a urine section, `Кръв` may be a row left empty, and `Биохимия` one of its parts. */
+const surelyNamesBlood = ({ text }) =>
+  namesBlood(text) && !/^(кръв|blood)\P{L}*$/iu.test(text);
 
 /**
- * Each page's rows that have a result, with the section that they stand in. After a page break or
- * a heading that we can't read, a urine section goes on unless a row can only be blood.
+ * Each page's rows that have a result, with the section that they stand in. A urine section goes on
+ * over page breaks and headings, until a heading names blood or a row after one shows it.
  */
 export const withSections = pages => {
   let section = 'blood';
-  let hasNoRowsYet = false;
   return pages.map(rows =>
     runsOf(rows, (_, row) => !headingOf(row)).flatMap(run => {
       const results = run.filter(({ value, name }) => value && name.length > 0);
       const heading = headingOf(run[0]) || 'unsure';
-      const isUnsure =
-        heading === 'unsure' ||
-        (heading === 'blood' &&
-          section === 'other' &&
-          mayStayInFluid(run[0].line, hasNoRowsYet));
-      if (!isUnsure) {
-        section = heading;
-        hasNoRowsYet = true;
-      } else if (section === 'treatment' || results.some(isOnlyInBlood)) {
-        section = 'blood';
+      const mayStayInFluid =
+        section === 'other' &&
+        (heading === 'unsure' ||
+          (heading === 'blood' && !surelyNamesBlood(run[0].line)));
+      const fluids = mayStayInFluid ? results.map(fluidOf) : [];
+      const firstOfBlood = fluids.indexOf('blood');
+      if (!mayStayInFluid || firstOfBlood >= 0) {
+        section = heading === 'unsure' ? 'blood' : heading;
       }
-      hasNoRowsYet &&= results.length === 0;
       return results
+        .map((row, i) => ({
+          ...row,
+          isOtherFluid:
+            section === 'other' || i < firstOfBlood || fluids[i] === 'other',
+        }))
         .filter(
           ({ unit }) =>
             section !== 'treatment' || unit.some(({ text }) => readUnit(text)),
-        )
-        .map(row => ({ ...row, isOtherFluid: section === 'other' }));
+        );
     }),
   );
 };

@@ -79,6 +79,18 @@ const withStanding = (rows, isListed) => {
   }));
 };
 
+/** In a letter, the first and last items of a list of results belong to it as much as the others. */
+const rowsOfParagraph = ({ rows }) =>
+  runsOf(
+    withStanding(rows, () => true),
+    (list, { value }) =>
+      value && list[0].value && /[;,]$/.test(list.at(-1).line.text),
+  ).flatMap(list =>
+    list.some(isSure)
+      ? list.map(row => ({ ...row, isBetweenResults: true }))
+      : list,
+  );
+
 const rowsOfTable = (lines, header) => {
   // A section's name may stand in place of the first column's title.
   const body = lines.flatMap(line => {
@@ -121,7 +133,7 @@ export const rowsOfPages = pages => {
     ).flatMap(run => {
       const paragraph = paragraphOf(run[0]);
       return paragraph
-        ? withStanding(paragraph.rows, () => true)
+        ? rowsOfParagraph(paragraph)
         : unfold(run).flatMap(table => {
             header = table[0].header ?? header;
             return rowsOfTable(table, header);

@@ -1,10 +1,11 @@
 import { flagOf } from '@neven/domain/lab/flag';
 import { describeMarker } from '@neven/domain/lab/lookup';
-import { readUnit, spellUnit } from '@neven/domain/lab/units';
+import { spellUnit } from '@neven/domain/lab/units';
 import { LONGEST_TEXT, UNKNOWN_CODE } from '@neven/domain/records/analysis';
 import { needsCheck } from './checks.js';
+import { isUrineUnit } from './fluids.js';
 import { identify } from './identify.js';
-import { textOf } from './lines.js';
+import { rangeTextOf, readLabel } from './label.js';
 import { NUMBER, chooseRange, readNumber } from './ranges.js';
 
 import { namesBlood, namesOtherFluid } from './vocabulary.js';
@@ -23,36 +24,8 @@ const readResult = (text = '') => {
   };
 };
 
-/** A row's name without its number, and its unit, which may stand in the name or the range. */
-const readLabel = (row, range) => {
-  const name = textOf(row.name)
-    .replace(/^\d{1,3}[.)]\s*(?=\D|25)/, '')
-    .replace(/^[\s*•·-]+|[\s:=*-]+$|\.{2,}$/g, '');
-  const [, bare, inName] =
-    /^(.+?)\s*[,([]\s*([^,([]+?)\s*[)\]]?$/.exec(name) ?? [];
-  const printed = [textOf(row.unit), ...row.unit.map(({ text }) => text)];
-  if (row.unit.length > 0) {
-    return { name, unit: printed.find(readUnit) ?? printed[0] };
-  }
-  if (inName && readUnit(inName)) {
-    return { name: bare, unit: inName };
-  }
-  const inRange = range.split(/[\s();]/).filter(word => /[/%]/.test(word));
-  return { name, unit: inRange.find(readUnit) ?? '' };
-};
-
-const rangeTextOf = ({ range, low, high }) => {
-  if (low && high) {
-    return `${low.text} - ${high.text}`;
-  }
-  const end = low ?? high;
-  if (end?.kind === 'number') {
-    return `${low ? '>' : '<'} ${end.text}`;
-  }
-  return end?.text ?? textOf(range);
-};
-
-const isBlood = ({ material, isOtherFluid }, name) =>
+const isBlood = ({ material, isOtherFluid }, { name, unit }) =>
+  !isUrineUnit(unit) &&
   !namesOtherFluid(`${name} ${material?.text}`) &&
   !/^d?u-|[(-]\s?u\)?$/i.test(name) &&
   (!isOtherFluid ||
@@ -71,9 +44,7 @@ export const toMarker = (row, { sex, language, ...habits }) => {
   const [low, high] = [readNumber(range?.low), readNumber(range?.high)];
   const found = identify({ ...label, ...result, isScanned: row.isScanned });
   const known =
-    found && isBlood(row, label.name) && !isSediment(found, result)
-      ? found
-      : null;
+    found && isBlood(row, label) && !isSediment(found, result) ? found : null;
   const described = known && describeMarker(known.marker.code, language);
   const measured = {
     ...result,

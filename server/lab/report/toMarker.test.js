@@ -167,3 +167,24 @@ test('an unknown test with a unit and a range is kept outside a table too', () =
     Зонулин: 38 ng/ml (0 - 48)`);
   assert.equal(rows[1], '[Зонулин] 38 ng/mL 0..48');
 });
+
+test('an enzyme is spelled in U/L, and a hormone keeps its IU/L', () => {
+  const rows = rowsIn(`
+    АЛАТ     20     IU/L    0-41
+    FSH      5      IU/L    2-12`);
+  assert.deepEqual(rows, [
+    'alt 20 U/L 0..41 normal',
+    'fsh 5 IU/L 2..12 normal',
+  ]);
+});
+
+test('a range on another scale than its result needs a check', () => {
+  const rows = rowsIn(`
+    Хематокрит   42     %       0.36-0.48
+    Глюкоза      90     mg/dl   3.3-6.1 mmol/l
+    Желязо       90     ug/dl   11-28 umol/l`);
+  assert.deepEqual(
+    rows.map(row => row.at(-1)),
+    ['?', '?', '?'],
+  );
+});

@@ -1,0 +1,31 @@
+import { readUnit } from '@neven/domain/lab/units';
+import { textOf } from './lines.js';
+
+/** A row's name without its number, and its unit, which may stand in the name or the range. */
+export const readLabel = (row, range) => {
+  const name = textOf(row.name)
+    .replace(/^\d{1,3}[.)]\s*(?=\D|25)/, '')
+    .replace(/^[\s*•·-]+|[\s:=*-]+$|\.{2,}$/g, '');
+  const [, bare, inName] =
+    /^(.+?)\s*[,([]\s*([^,([]+?)\s*[)\]]?$/.exec(name) ?? [];
+  const printed = [textOf(row.unit), ...row.unit.map(({ text }) => text)];
+  if (row.unit.length > 0) {
+    return { name, unit: printed.find(readUnit) ?? printed[0] };
+  }
+  if (inName && readUnit(inName)) {
+    return { name: bare, unit: inName };
+  }
+  const inRange = range.split(/[\s();]/).filter(word => /[/%]/.test(word));
+  return { name, unit: inRange.find(readUnit) ?? '' };
+};
+
+export const rangeTextOf = ({ range, low, high }) => {
+  if (low && high) {
+    return `${low.text} - ${high.text}`;
+  }
+  const end = low ?? high;
+  if (end?.kind === 'number') {
+    return `${low ? '>' : '<'} ${end.text}`;
+  }
+  return end?.text ?? textOf(range);
+};
