@@ -38,7 +38,7 @@ const isSameStrength = (figure, strength, content) => {
 };
 
 /** 2 when the figures are a strength's own in its order, 1 in another order, 0 when they are not. */
-const strengthAgreement = (figures, strength, content) => {
+const strengthAgreement = (figures, strength, content, { rxRequired }) => {
   const taken = [];
   for (const figure of figures) {
     const fits = strength.map(each => isSameStrength(figure, each, content));
@@ -49,12 +49,53 @@ const strengthAgreement = (figures, strength, content) => {
     }
     taken.push(Math.max(free, 0));
   }
-  if (taken.every((at, step) => !(at < taken[step - 1]))) {
+  const amounts = strength.map(amountOf);
+  // A combination may go by its first or its largest figure, but Augmentin 125 is not 875/125.
+  const isMinor = at => at > 0 && amounts[at] < Math.max(...amounts);
+  if (rxRequired && taken.length === 1 && !content && isMinor(taken[0])) {
+    return 0;
+  }
+  const swaps = taken.flatMap((at, step) =>
+    taken
+      .slice(0, step)
+      .filter(earlier => earlier > at)
+      .map(earlier => [amounts[earlier], amounts[at]]),
+  );
+  if (swaps.length === 0) {
     return 2;
   }
-  return strength.length === 2 && couldBeSwapped(strength.map(amountOf))
+  return (rxRequired || strength.length === 2) && swaps.some(couldBeSwapped)
     ? 0
     : 1;
+};
+
+/** A listing's figures, with what they imply for this product. */
+const figuresFor = ({ figures }, profile, content) => {
+  const registered = profile.strengths.flat();
+  const states = unit => figures.some(figure => figure.unit === unit);
+  return figures.flatMap(figure => {
+    const { value, unit, per } = figure;
+    // `ЕУТИРОКС 50` is in micrograms.
+    if (
+      !unit &&
+      profile.isInMicrograms &&
+      !states('mg') &&
+      registered.some(each => isClose(each.value, value / 1000))
+    ) {
+      return { value: value / 1000, unit: 'mg', per };
+    }
+    // `2850 IU/0.3 ml` is a syringe of 0.3 ml, unless the register spells the strength so.
+    const isWholeSyringe =
+      profile.isInjected &&
+      content?.unit === 'ml' &&
+      per?.unit === 'ml' &&
+      per.amount !== 1 &&
+      !states('ml') &&
+      !registered.some(each => each.per?.amount === per.amount);
+    return isWholeSyringe
+      ? [figure, { value: per.amount, unit: 'ml', per: null }]
+      : figure;
+  });
 };
 
 /**
@@ -83,7 +124,7 @@ export const compareFigures = (listing, profile, pack) => {
     const isVolume = count === 1 && stated !== 1 && isContent(stated);
     found[isVolume ? 'contents' : 'counts'].push(stated);
   }
-  for (const figure of listing.figures) {
+  for (const figure of figuresFor(listing, profile, content)) {
     const { value, unit, per } = figure;
     const isSize = MEASURED_UNITS.includes(unit) && !per;
     if ((isSize || unit === 'g') && isContent(value)) {
@@ -116,10 +157,13 @@ export const compareFigures = (listing, profile, pack) => {
 
   const agreement = Math.max(
     found.strengths.length > 0 ? 0 : 2,
-    ...strengths.map(each => strengthAgreement(found.strengths, each, content)),
+    ...strengths.map(each =>
+      strengthAgreement(found.strengths, each, content, profile.product),
+    ),
   );
   // A bottle may be given both ways: `800 г/1 л`.
   const isSizeWrong =
+    listing.words.some(({ form }) => form?.units?.test(pack.unit) === false) ||
     found.counts.some(stated => stated !== count) ||
     (found.contents.length > 0 && !found.contents.some(isContent));
   const sizes = count === 1 && content ? found.contents : found.counts;
@@ -130,6 +174,8 @@ export const compareFigures = (listing, profile, pack) => {
       (found.strengths.length > 0 || isNumberedName || null),
     size: !isSizeWrong && (sizes.length > 0 || null),
     isStrained:
-      agreement === 1 || listing.counts.some(stated => stated !== count),
+      agreement === 1 ||
+      (content?.unit !== 'dose' &&
+        listing.counts.some(stated => stated !== count)),
   };
 };

@@ -1,6 +1,5 @@
-import { soundOf } from '@neven/domain/text/sound';
 import { distance } from 'fastest-levenshtein';
-import { VARIANT_MEANINGS } from './vocabulary.js';
+import { looseSoundOf, VARIANT_MEANINGS } from './vocabulary.js';
 
 /** Scripts differ mostly in vowels: Chemax is Химакс. */
 export const skeletonOf = meaning => meaning.replace(/[aeiou]/g, '');
@@ -30,7 +29,7 @@ export const runsOf = words =>
           meaning:
             length === 1
               ? word.meaning
-              : soundOf(members.map(({ text }) => text).join('')),
+              : looseSoundOf(members.map(({ text }) => text).join('')),
         };
       }),
   );

@@ -86,7 +86,8 @@ export const createMatcher = async products => {
       .flatMap(named => weighPacks(named, listing))
       .sort((a, b) => a.faults - b.faults || byDoubt(a, b));
     const faultless = weighed.filter(
-      ({ faults }) => faults === 0 && !listing.isBundle,
+      ({ faults }) =>
+        faults === 0 && !listing.isBundle && !listing.isPartOfPack,
     );
     const fitting = faultless.filter(
       crate => !faultless.some(bottle => isCrateOf(crate, bottle)),
@@ -98,6 +99,9 @@ export const createMatcher = async products => {
       }
       if (listing.isBundle) {
         return 'a bundle, not one pack';
+      }
+      if (listing.isPartOfPack) {
+        return 'a part of a pack';
       }
       return fitting.length > 0
         ? doubtAbout(fitting, weighed)

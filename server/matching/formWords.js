@@ -2,8 +2,8 @@ const LIQUID =
   /solution|suspension|syrup|drop|liquid|emulsion|oil|tincture|wash/;
 
 /**
- * How shops abbreviate forms: `[word, fits, tolerated]`. `fits` and `tolerated` are patterns
- * for a register's form; shops often call a capsule a tablet.
+ * How shops abbreviate forms: `[word, fits, tolerated, units]`. `fits` and `tolerated` are patterns
+ * for a register's form; shops often call a capsule a tablet. `units` is one for the pack's unit.
  */
 export const FORM_WORDS = [
   [
@@ -36,10 +36,18 @@ export const FORM_WORDS = [
   ],
   [/^(капки|drops|гут|гутае)$/, /drop/, /solution/],
   [
-    /^(амп|ампул.*|инж|инжекц.*|инф|инфуз.*|шпр|шприц|спринцовка|банка|pfs|amp|inj)$/,
+    /^(амп|ампул.*|инж|инжекц.*|инф|инфуз.*|шпр|шприц|спринц.*|банка|pfs|amp|inj)$/,
     /injection|infusion/,
-    /solution/,
+    /solution|nebuli/,
   ],
+  [
+    /^(писалк[аи]|пис|солостар|solostar|флекстъч|flextouch|к[ув]икпен|kwikpen)$/,
+    /injection/,
+    undefined,
+    /pen|dose/,
+  ],
+  [/^(патрони?|пълнители?)$/, /injection/, undefined, /cartridge|piece|ml/],
+  [/^(инх|инхал|инхалац.*|inh)$/, /inhal|nebuli/],
   [/^кап$/, /drop|capsule/],
   [/^(пяна)$/, /foam/],
   [/^(спр|спрей|шпрей|spray|аер|аерозол)$/, /spray|pressurised/],
@@ -59,4 +67,4 @@ export const FORM_WORDS = [
   [/^(пудра)$/, /powder/],
   [/^(чай)$/, /tea/],
   [/^(емулс.*)$/, /emulsion/, LIQUID],
-].map(([word, fits, tolerated]) => ({ word, fits, tolerated }));
+].map(([word, fits, tolerated, units]) => ({ word, fits, tolerated, units }));

@@ -7,6 +7,9 @@ import { isAmong, runsOf, skeletonOf } from './compareNames.js';
 import { readWords } from './readWords.js';
 import { VARIANT_MEANINGS } from './vocabulary.js';
 
+// Heparins name their assay inside the unit: `9500 anti-Xa IU/ml`.
+const ASSAY = /(?:iu )?anti-xa (?=iu)/i;
+
 const wordsIn = text => readWords(extractFigures(text).rest);
 const meaningsOf = remembered(text => wordsIn(text).map(word => word.meaning));
 const meaningsIn = texts => distinct(texts.flatMap(meaningsOf));
@@ -34,7 +37,7 @@ const profileOf = product => {
     names: product.names.map(readName).filter(({ words }) => words.length > 0),
     nameNumbers: product.names.flatMap(figuresIn).map(({ value }) => value),
     strengths: [...product.strengths, ...box.strengths]
-      .map(figuresIn)
+      .map(text => figuresIn(text.replace(ASSAY, '')))
       .filter(figures => figures.length > 0)
       .flatMap(withTotal),
     companyWords,
@@ -47,6 +50,7 @@ const profileOf = product => {
     ]),
     boxWords: meaningsIn(box.words),
     isSpirit: /^spiritus/i.test(product.name),
+    isInMicrograms: product.strengths.some(text => text.includes('µg')),
     isInjected: /injection|infusion/.test(product.form),
     isPriced: product.packs.some(pack => pack.nationalNumbers.length > 0),
   };

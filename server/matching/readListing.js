@@ -9,6 +9,8 @@ const NOISE = [
   /(?<=\d ?(?:бр|мл|гр?) (?:.* )?)(?!x)[a-z]{1,2}-?\d.*$/,
   /\S*inn:.*$/,
   /\*{2,}/g,
+  // A pen's needles are in its box.
+  /(?:\+|(?<= )с) ?\d+ ?игли/,
   // An article number, a discount or an expiry date.
   /^\d{4,} |(?<=[ /(])-\d+ ?%|(?:\d\d\.)?[01]\d\.20\d\d(?: ?г)?/g,
   / при (?!кашл|прост|наст|грип)[а-я]+(?: и [а-я]+)?/g,
@@ -17,14 +19,29 @@ const NOISE = [
 ];
 // `ОТРИВИН + спрей` is Otrivin Plus. At the end of a name a plus is only a mark.
 const PLUS_IN_NAME = /^([^a-zа-я]*[а-я]+) ?\+(?! ?(?:вит|[сcц](?![а-я])|$))/;
+// An Х after the brand that counts nothing is the H of Lorista H.
+const H_IN_NAME = /^([^a-zа-я]*[а-я]+)[ -]х (?=тб|таб|\d+ ?(?:мг|\/\d))/;
 const BLISTERS =
   /(?<=(?:мг|mg)\.? (?:[xх] ?)?)([2-9])(?: ?блистера ?[xх] ?|[xх])(\d+)(?![\d.,]* ?[мm])/;
+const COUNT_BEFORE_VOLUME =
+  /(?<=(?:мл|ml|амп|фл)\.? )(\d+) ?[xх] ?(?=[\d.,]+ ?(?:мл|ml))/;
 const COUNT =
   /(?:(?<![a-zа-я])|(?<=мг|мл|mg|ml|тб|табл|капс))[xх×*]\.? ?(\d+)(?![\d.,]*\d)(?! ?(?:мг|mg|мл|ml|л|гр?|g|д|доз[аи]?|%)(?![a-zа-я]))(?: ?бр)?/g;
 const COUNT_BEFORE_FORM =
   /(?<![\d,/]|\d\.)(\d+) ?(?=(?:таблетки|табл|тбл?|капсули|капс|сашет[аи]|саше|пастили|ампули|супозитории)(?![а-я]))/;
 const BUNDLE =
   /(?<![\d.,/])\d+ ?\+ ?\d+(?![\d.,]* ?(?:[мmг%/]|игл))|подарък|комплект/;
+
+const ONE_BLISTER = /(?<![\dа-я])(?:1|един|на) ?блистер(?![а-я])/;
+const MOST_IN_A_BLISTER = 30;
+
+/** A lone digit is a shelf mark, unless it comes first or among strengths: `КОНКОР 5`, `20/10/5`. */
+const isShelfMark = ({ value, unit }, text) =>
+  !unit &&
+  /^\d$/.test(value) &&
+  !(/\d[\d.,]*(?: ?\/ ?\d[\d.,]*)*/.exec(text)?.[0] ?? '')
+    .split('/')
+    .some(number => parseFloat(number) === value);
 
 /** How many words come before the first form, figure or bracket: the name proper. */
 const nameLengthOf = text => {
@@ -45,7 +62,9 @@ export const readListing = name => {
     foldText(name.normalize()),
   )
     .replace(PLUS_IN_NAME, '$1 плюс ')
+    .replace(H_IN_NAME, '$1 h ')
     .replace(BLISTERS, (_, blisters, each) => `x ${blisters * each}`)
+    .replace(COUNT_BEFORE_VOLUME, '$1 бр ')
     .replace(/р-р/g, 'разтвор')
     .replace(/(?<![а-я])в(?= ?(?:1|6|12)(?![\d.,]))(?<!\d ?в)/g, 'b')
     .replace(/\/ ?(?=\d+ ?бр)|(?<=мл\.? )\//g, ' ');
@@ -64,14 +83,11 @@ export const readListing = name => {
     runs: runsOf(words),
     nameLength: nameLengthOf(text),
     figures: figures.filter(
-      // A lone digit is a shelf mark, unless it comes first: `КОНКОР 5`.
-      ({ value, unit }) =>
-        unit !== 'count' &&
-        (unit ||
-          !/^\d$/.test(value) ||
-          value === parseFloat(/\d.*/.exec(text))),
+      figure => figure.unit !== 'count' && !isShelfMark(figure, text),
     ),
     counts: [...new Set(counts)],
     isBundle: BUNDLE.test(text),
+    isPartOfPack:
+      ONE_BLISTER.test(text) && counts.some(count => count > MOST_IN_A_BLISTER),
   };
 };

@@ -2,7 +2,7 @@ import { soundOf } from '@neven/domain/text/sound';
 
 /** Words that tell no two products apart. */
 export const FILLER_WORD =
-  /^(за|с|със|и|в|се|от|при|for|with|and|of|the|x|х|бр|оп|опак.*|кутия|нов[аои]?|филм|филмир.*|обв.*|меки|мек|твърди|перор.*|орал.*|туба|блистер|доз|otc|отс|стом|стомашно|уст|уста|устата|устна|устойч.*|лигавица|кожа|дерм|дермален|промо|отпад.*|формула|лечеб.*|безцветен|обезбол.*|тривал.*|рект|ректал.*|бутилка|пер|освоб.*|тв|твърда|вкус|flavou?r)$/;
+  /^(за|с|със|и|в|се|от|при|for|with|and|of|the|x|х|бр|оп|опак.*|кутия|нов[аои]?|film|coated|предв|предварително|напълн.*|филм|филмир.*|обв.*|меки|мек|твърди|перор.*|орал.*|туба|блистер|доз|otc|отс|стом|стомашно|уст|уста|устата|устна|устойч.*|лигавица|кожа|дерм|дермален|промо|отпад.*|формула|лечеб.*|безцветен|обезбол.*|тривал.*|рект|ректал.*|бутилка|пер|освоб.*|тв|твърда|вкус|flavou?r)$/;
 
 // Each line is one meaning, in the spellings of shops and of both registers.
 const VARIANTS =
@@ -55,14 +55,22 @@ const meaningByWord = new Map(
 /** The meaning of a word that marks a variant, such as `деца` or `kids`. */
 export const variantOf = word => meaningByWord.get(word);
 
+/** English names come in several spellings: Еликвис and Еликуис, Ексфордж and Ексфорж. */
+export const looseSoundOf = word =>
+  soundOf(word)
+    .replaceAll('dJ', 'J')
+    .replace(/ku(?=[aei])/g, 'kv');
+
 /** Equal for words that shops and registers use for one thing. */
 export const meaningOf = word =>
-  variantOf(word) ?? soundOf(word.replace(/(?<=.{3}о[лр])ови?$/, ''));
+  variantOf(word) ?? looseSoundOf(word.replace(/(?<=.{3}о[лр])ови?$/, ''));
 
 /** Meanings that always make another product, whether or not the registers have it. */
 export const VARIANT_MEANINGS = new Set(meaningByWord.values());
 
-const ADDED_INGREDIENT = /^(plus|duo|trio|ko|h|hl|hd|hkt|hCt|am|komp|kombi)$/;
+// The registers' Cyrillic names spell H as Н, which sounds as `n`.
+const ADDED_INGREDIENT =
+  /^(plus|duo|trio|ko|[hn][ld]?|hkt|hCt|am|komp|kombi|kompleks|konti|miks)$/;
 
 /** A shop may shorten a name, but never writes Lorista for Lorista H, or Aspirin for Aspirin Ultra. */
 export const isNeverOmitted = ({ meaning }, { rxRequired }) =>
@@ -83,6 +91,13 @@ export const PHRASES = [
   ['тф', 'тева'],
   ['danhson', 'дансон'],
   ['(тетра )?четиривал[а-я]*', 'тетра'],
+  ['инс', 'инсулин'],
+  // Latin marks, typed with the Cyrillic letters that look like them.
+  ['хr|хр|xp', 'xr'],
+  ['нст|хст|хцт', 'hct'],
+  ['брий?зх(ейлър|алер)', 'breezhaler'],
+  ['ий?зих(ейлър|алер)', 'easyhaler'],
+  ['турб[уо]х(ейлър|алер)', 'турбухалер'],
   ['ш н', 'шампоан'],
   ['б м', 'балсам'],
   ['чф', 'чайкафарма'],

@@ -28,8 +28,9 @@ const weighSpelling = (name, profile, listing, index) => {
   }
   const { isExact, extra } = comparison;
   const { isMaker } = profile;
+  // A name's form may be omitted, but not its pen: Humalog is not Humalog KwikPen.
   const missing = comparison.missing.filter(
-    word => !word.form && word.meaning !== VITAMIN,
+    word => (!word.form || word.form.units) && word.meaning !== VITAMIN,
   );
   // A firm that makes a rival's product under contract also sells its own.
   const isOwnCompany = word =>
