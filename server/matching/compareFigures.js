@@ -14,6 +14,12 @@ export const sizeOf = pack =>
     ? { count: 1, content: { amount: pack.size, unit: pack.unit } }
     : { count: pack.size, content: pack.content };
 
+const isInGrams = ([figure, ...others]) =>
+  others.length === 0 &&
+  !figure.per &&
+  /g$/.test(figure.unit) &&
+  amountOf(figure) >= 1000;
+
 /** Whether a listing's figure is one of a register's, in any unit: 50% is 500 mg/ml, and 1 g in 2 ml. */
 const isSameStrength = (figure, strength, content) => {
   const stated = concentrationOf(figure);
@@ -29,7 +35,8 @@ const isSameStrength = (figure, strength, content) => {
   // Shops write `50 mg/ml` for an ampoule's 50 mg/2 ml, but a syrup may truly come in both.
   const isWholeDose =
     figure.unit !== '%' &&
-    (concentration === null || strength.per?.amount === content?.amount) &&
+    (concentration === null ||
+      (figure.per.amount === 1 && strength.per?.amount === content?.amount)) &&
     isClose(amounts[0], amountOf(figure));
   return (
     isWholeDose ||
@@ -51,7 +58,11 @@ const strengthAgreement = (figures, strength, content, { rxRequired }) => {
   }
   const amounts = strength.map(amountOf);
   // A combination may go by its first or its largest figure, but Augmentin 125 is not 875/125.
-  const isMinor = at => at > 0 && amounts[at] < Math.max(...amounts);
+  // Nor is a bare digit enough: the 3 of `ЯСМИН 3 Х 21` may count blisters.
+  const isMinor = at =>
+    at > 0 &&
+    (amounts[at] < Math.max(...amounts) ||
+      (!figures[0].unit && /^\d$/.test(figures[0].value)));
   if (rxRequired && taken.length === 1 && !content && isMinor(taken[0])) {
     return 0;
   }
@@ -105,7 +116,7 @@ const figuresFor = ({ figures }, profile, content) => {
  */
 export const compareFigures = (listing, profile, pack) => {
   const { count, content } = sizeOf(pack);
-  const { strengths, nameNumbers, isSpirit, isInjected } = profile;
+  const { strengths, nameFigures, isSpirit, isInjected } = profile;
   const isContent = value =>
     Boolean(content) &&
     (isClose(content.amount, value) ||
@@ -118,6 +129,8 @@ export const compareFigures = (listing, profile, pack) => {
   const statesSize = listing.figures.some(({ unit }) =>
     MEASURED_UNITS.includes(unit),
   );
+  // Grams may be a sachet's weight, but not where the dose is in grams too.
+  const gramsAreDose = isInjected || (!content && strengths.some(isInGrams));
   let isNumberedName = false;
 
   for (const stated of listing.counts) {
@@ -127,13 +140,17 @@ export const compareFigures = (listing, profile, pack) => {
   for (const figure of figuresFor(listing, profile, content)) {
     const { value, unit, per } = figure;
     const isSize = MEASURED_UNITS.includes(unit) && !per;
-    if ((isSize || unit === 'g') && isContent(value)) {
+    if ((isSize || (unit === 'g' && !isInjected)) && isContent(value)) {
       found.contents.push(value);
     } else if ((!isSize || unit === 'g') && isStrength(figure)) {
       found.strengths.push(figure);
-    } else if (!isSize && !per && nameNumbers.includes(value)) {
+    } else if (
+      !isSize &&
+      !per &&
+      nameFigures.some(each => each.value === value)
+    ) {
       isNumberedName = true;
-    } else if (isSize && !(unit === 'g' && isInjected)) {
+    } else if (isSize && !(unit === 'g' && gramsAreDose)) {
       const isComparable = content
         ? (content.unit === 'dose') === (unit === 'dose')
         : /tablet|capsule|lozenge|suppository|pessary/.test(pack.unit);
@@ -150,7 +167,11 @@ export const compareFigures = (listing, profile, pack) => {
       found.contents.push(value);
     } else if (!unit && listing.counts.length === 0 && value === count) {
       found.counts.push(value);
-    } else if (!unit || strengths.length > 0) {
+    } else if (
+      !unit ||
+      strengths.length > 0 ||
+      nameFigures.some(each => each.unit === unit)
+    ) {
       found.strays.push(figure);
     }
   }

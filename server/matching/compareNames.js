@@ -48,6 +48,7 @@ const isMistyped = (a, b, shortest) =>
  */
 export const compareNames = (name, listing) => {
   const paired = new Set();
+  let brandWord;
   const isFree = run => run.members.every(word => !paired.has(word));
   const pairWhere = agree => {
     for (const run of name.runs) {
@@ -55,6 +56,9 @@ export const compareNames = (name, listing) => {
         isFree(run) &&
         listing.runs.find(other => agree(run, other) && isFree(other));
       if (twin) {
+        if (run.members[0] === name.words[0]) {
+          [brandWord] = twin.members;
+        }
         [...run.members, ...twin.members].forEach(word => paired.add(word));
       }
     }
@@ -85,6 +89,7 @@ export const compareNames = (name, listing) => {
         isMistyped(word.meaning, other.meaning, 6)),
   );
   return {
+    brandWord,
     isExact,
     missing: name.words.filter(word => !paired.has(word)),
     extra: listing.words.filter(word => !paired.has(word)),

@@ -7,6 +7,17 @@ const MOST_CANDIDATES = 5;
 // Pharmacies open these boxes and sell them by the piece.
 const SOLD_SINGLY = /ampoule|vial|sachet|syringe|bottle|tube|patch|piece/;
 
+const shareBrand = (a, b) =>
+  a.names.some(name =>
+    b.names.some(other => name.words[0].meaning === other.words[0].meaning),
+  );
+
+/** A word that spells one brand is no misspelling of another: Tyrez is not Tores. */
+const isLookAlike = (named, all) =>
+  !named.isExact &&
+  all.some(other => other.isExact && other.brandWord === named.brandWord) &&
+  !all.some(other => other.isExact && shareBrand(other.profile, named.profile));
+
 const weighPacks = (named, listing) =>
   named.profile.product.packs
     .filter(pack => pack.registered)
@@ -83,6 +94,7 @@ export const createMatcher = async products => {
     const weighed = index
       .profilesNamedIn(listing)
       .flatMap(profile => weighName(profile, listing, index) ?? [])
+      .filter((named, _, all) => !isLookAlike(named, all))
       .flatMap(named => weighPacks(named, listing))
       .sort((a, b) => a.faults - b.faults || byDoubt(a, b));
     const faultless = weighed.filter(

@@ -7,7 +7,7 @@ const LIQUID =
  */
 export const FORM_WORDS = [
   [
-    /^(тб|тбл|таб|табл|тавл|таблет.*|tabl?|tabs|tbl?|tablets?|филмтабл.*|др|драж.*)$/,
+    /^(тб|тбл|таб|табл|тавл|таблет.*|tabl?|tabs|tbl?|tablets?|филмтабл.*|др|драж.*|drag)$/,
     /tablet|lozenge|pastille/,
     /capsule|lyophilisate/,
   ],
@@ -25,8 +25,10 @@ export const FORM_WORDS = [
   [
     /^(саш.*|сах|стик|пак|пакетчета|пр|прах|прахове|прахчета|пулв.*|плв|гран|гранул.*|sachets?)$/,
     /powder|granule|sachet/,
-    /oral|syrup|tea/,
+    /oral|syrup|tea|pillule/,
   ],
+  // A potency such as `9 CH` marks homeopathic pillules.
+  [/^(пилули|pillules|ch)$/, /pillule/],
   [/^(сир|сироп|syrup)$/, /syrup|oral.*(solution|suspension)|liquid oral/],
   [/^(сусп.*|susp)$/, /suspension/, LIQUID],
   [
@@ -53,9 +55,9 @@ export const FORM_WORDS = [
   [/^(спр|спрей|шпрей|spray|аер|аерозол)$/, /spray|pressurised/],
   [/^(гел|gel)$/, /gel/],
   [/^(крем|cream)$/, /cream/],
-  [/^(унг.*|маз|мехлем)$/, /ointment/, /cream/],
+  [/^(унг.*|маз|мехлем|ung|ointment)$/, /ointment/, /cream/],
   [/^(паста)$/, /paste/],
-  [/^(суп|супп|супоз.*|свещи.*)$/, /suppository/, /pessary|vaginal/],
+  [/^(суп|супп|супоз.*|свещи.*|supp)$/, /suppository/, /pessary|vaginal/],
   [/^(ваг|вагин.*|овул.*|глоб|глобули|песари)$/, /vaginal|pessary/],
   [/^(нос|наз|назал|назал[ен]+|назални)$/, /nasal/],
   [/^(очи|очн[аи]|очен|колир|офт|офталм.*)$/, /eye/],

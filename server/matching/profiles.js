@@ -19,6 +19,9 @@ const readName = remembered(name => {
   return { words, runs: runsOf(words) };
 });
 
+/** `Senna (= Cassia angustifolia)` is sold under either name. */
+const synonymsIn = name => name.split('=');
+
 /** Augmentin 875 mg/125 mg is sold as 1000 mg. */
 const withTotal = figures => {
   const value = figures.reduce((sum, figure) => sum + figure.value, 0);
@@ -34,8 +37,11 @@ const profileOf = product => {
   const companyWords = meaningsIn(product.companies);
   return {
     product,
-    names: product.names.map(readName).filter(({ words }) => words.length > 0),
-    nameNumbers: product.names.flatMap(figuresIn).map(({ value }) => value),
+    names: product.names
+      .flatMap(synonymsIn)
+      .map(readName)
+      .filter(({ words }) => words.length > 0),
+    nameFigures: product.names.flatMap(figuresIn),
     strengths: [...product.strengths, ...box.strengths]
       .map(text => figuresIn(text.replace(ASSAY, '')))
       .filter(figures => figures.length > 0)
@@ -51,6 +57,8 @@ const profileOf = product => {
     boxWords: meaningsIn(box.words),
     isSpirit: /^spiritus/i.test(product.name),
     isInMicrograms: product.strengths.some(text => text.includes('µg')),
+    // Without its potency, a remedy's name is a herb's or a mineral's.
+    hasPotency: /^\d+ ?CH$/.test(product.strength),
     isInjected: /injection|infusion/.test(product.form),
     isPriced: product.packs.some(pack => pack.nationalNumbers.length > 0),
   };

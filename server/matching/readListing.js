@@ -4,8 +4,8 @@ import { runsOf } from './compareNames.js';
 import { readWords } from './readWords.js';
 
 const NOISE = [
-  // Shelf codes follow the name: `СОФ 1 #10 S4\ST3\F2`.
-  /(?:(?<![xх×*])\s\d)?\s(?:#|\S*\\|(?:st|s|f|рафт) ?-?\d).*$/,
+  // Shelf codes follow the name: `СОФ 1 #10 S4\ST3\F2`. `РАФТ 150МЛ` is a name and a size.
+  /(?:(?<![xх×*])\s\d)?\s(?:#|\S*\\|(?:st|s|f|рафт) ?-?\d(?![\d.,/]* ?(?:%|(?:мг|mg|мл|ml|гр?|g|iu|ме|бр)(?![a-zа-я])))).*$/,
   /(?<=\d ?(?:бр|мл|гр?) (?:.* )?)(?!x)[a-z]{1,2}-?\d.*$/,
   /\S*inn:.*$/,
   /\*{2,}/g,
@@ -28,12 +28,12 @@ const COUNT_BEFORE_VOLUME =
 const COUNT =
   /(?:(?<![a-zа-я])|(?<=мг|мл|mg|ml|тб|табл|капс))[xх×*]\.? ?(\d+)(?![\d.,]*\d)(?! ?(?:мг|mg|мл|ml|л|гр?|g|д|доз[аи]?|%)(?![a-zа-я]))(?: ?бр)?/g;
 const COUNT_BEFORE_FORM =
-  /(?<![\d,/]|\d\.)(\d+) ?(?=(?:таблетки|табл|тбл?|капсули|капс|сашет[аи]|саше|пастили|ампули|супозитории)(?![а-я]))/;
+  /(?<![\d,/]|\d\.)(\d+) ?(?=(?:(?:филм|обв|тв|мек)[а-я]*[. ]+)?(?:таблетк[аи]|табл|тбл?|капсул[аи]|капс|сашет[аи]|саше|пастили|ампул[аи]|супозитории)(?![а-я]))/;
 const BUNDLE =
   /(?<![\d.,/])\d+ ?\+ ?\d+(?![\d.,]* ?(?:[мmг%/]|игл))|подарък|комплект/;
 
 const ONE_BLISTER = /(?<![\dа-я])(?:1|един|на) ?блистер(?![а-я])/;
-const MOST_IN_A_BLISTER = 30;
+const MOST_IN_A_BLISTER = 28;
 
 /** A lone digit is a shelf mark, unless it comes first or among strengths: `КОНКОР 5`, `20/10/5`. */
 const isShelfMark = ({ value, unit }, text) =>

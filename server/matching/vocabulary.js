@@ -59,6 +59,7 @@ export const variantOf = word => meaningByWord.get(word);
 export const looseSoundOf = word =>
   soundOf(word)
     .replaceAll('dJ', 'J')
+    .replaceAll('neur', 'nevr')
     .replace(/ku(?=[aei])/g, 'kv');
 
 /** Equal for words that shops and registers use for one thing. */
@@ -89,11 +90,13 @@ export const PHRASES = [
   ['сф|соф', 'софарма'],
   ['гф', 'гален фарма'],
   ['тф', 'тева'],
+  ['щада', 'стада'],
   ['danhson', 'дансон'],
   ['(тетра )?четиривал[а-я]*', 'тетра'],
   ['инс', 'инсулин'],
   // Latin marks, typed with the Cyrillic letters that look like them.
   ['хr|хр|xp', 'xr'],
+  ['[cс][hн]', 'ch'],
   ['нст|хст|хцт', 'hct'],
   ['брий?зх(ейлър|алер)', 'breezhaler'],
   ['ий?зих(ейлър|алер)', 'easyhaler'],

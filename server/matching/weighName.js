@@ -26,7 +26,7 @@ const weighSpelling = (name, profile, listing, index) => {
   if (!comparison) {
     return [];
   }
-  const { isExact, extra } = comparison;
+  const { brandWord, isExact, extra } = comparison;
   const { isMaker } = profile;
   // A name's form may be omitted, but not its pen: Humalog is not Humalog KwikPen.
   const missing = comparison.missing.filter(
@@ -98,14 +98,19 @@ const weighSpelling = (name, profile, listing, index) => {
   const looseForms = formDoubt(extra, profile.product.forms);
   return {
     profile,
+    brandWord,
+    isExact,
     missing,
     isRuledOut:
       looseForms === null ||
+      (profile.hasPotency && !extra.some(word => word.text === 'ch')) ||
       missing.some(word => isNeverOmitted(word, profile.product)) ||
       (looseForms > 0 && lacksVariant) ||
       unexplained.some(isForeign),
     needsStrength:
       isProse ||
+      profile.hasPotency ||
+      (lacksVariant && profile.product.rxRequired) ||
       (unexplained.some(word => audienceOf(word) === 'children') &&
         !listing.words.some(word => audienceOf(word) && !extra.includes(word))),
     doubts: [
