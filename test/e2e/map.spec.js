@@ -1,3 +1,5 @@
+import { announceChange } from '../../server/database/changes.js';
+import { getJson } from '../support/catalogue.js';
 import { expect, IN_SOFIA, test } from './support/fixtures.js';
 import { openApp, passOnboarding } from './support/openApp.js';
 import { press, shown, shownText } from './support/steps.js';
@@ -127,14 +129,17 @@ test.describe('with a position', () => {
       page,
       site,
     }) => {
-      const spiral = Array.from({ length: count }, (_, at) =>
-        pharmacyRecord({
-          id: String(at),
-          lat: 42.6936 + (Math.sin(at) * at) / count / 4,
-          lng: 23.3212 + (Math.cos(at) * at) / count / 3,
-        }),
+      await site.db.query('UPDATE pharmacies SET retired_at = now()');
+      await site.db.query(
+        `INSERT INTO pharmacies (id, name, city, address, lat, lng, approximate)
+         SELECT at, 'Аптека', 'София', '', 42.6936 + sin(at) * at / $1 / 4, 23.3212 + cos(at) * at / $1 / 3, false
+         FROM generate_series(1, $1::integer) AS at`,
+        [count],
       );
-      await servePharmacies(page, spiral);
+      await announceChange(site.db, 'pharmacies');
+      await expect
+        .poll(async () => (await getJson(site.api, '/pharmacies')).length)
+        .toBe(count);
       await page.setViewportSize({ width: 1000, height: 1200 });
       await openApp(page, site);
       for (let step = 0; step < 8; step++) {
