@@ -38,7 +38,10 @@ export const reportingFailure = saving =>
 
 const Note = ({ text1, isVisible, props: { action, isError } }) =>
   isVisible && (
-    <View role="alert" style={[styles.note, isError && styles.error]}>
+    <View
+      role="alert"
+      style={[styles.note, isError && styles.error, !action && styles.passive]}
+    >
       <Typography kind="detail" color={colors.surface} style={styles.text}>
         {text1}
       </Typography>
@@ -86,6 +89,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.text,
   },
+  // It slides in across the buttons at the foot, and would swallow a tap on them.
+  passive: { pointerEvents: 'none' },
   error: { backgroundColor: colors.bad },
   text: { flex: 1, paddingVertical: 14 },
   action: {
