@@ -9,6 +9,8 @@ export default defineConfig({
   build: { external: ['**/server/**', '**/domain/**', '**/dev/**'] },
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only on its second try is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: '50%',
   fullyParallel: true,
   timeout: 180000,
