@@ -62,6 +62,10 @@ export const productSchema = z.object({
 
 export const packSchema = z.object({
   id: z.string(),
+  formerIds: z
+    .array(z.string())
+    .optional()
+    .describe('Ids under which this pack was served before'),
   productId: z.string(),
   ...packSize,
   rxRequired: z.boolean(),
@@ -71,6 +75,12 @@ export const packSchema = z.object({
   reimbursement: z.object({ minMinor: cents, maxMinor: cents }).nullable(),
   ...availability,
 });
+
+/** The pack that an id means, though the phone may have stored the id before the pack got another. */
+export const packWithId = (packs, packId) =>
+  packs.find(
+    ({ id, formerIds }) => id === packId || formerIds?.includes(packId),
+  );
 
 export const offerSchema = z.object({
   packId: z.string(),

@@ -4,17 +4,24 @@ import { createSearch } from '../search/createSearch.js';
 
 const byName = new Intl.Collator('en', { numeric: true }).compare;
 
-/** The products in memory. One that has left the registers is still found by its id. */
+const addByIds = (byId, record) =>
+  [record.id, ...(record.formerIds ?? [])].forEach(id => byId.set(id, record));
+
+/** The products in memory. One that has left the registers is still found by its id, and one that was replaced gives its successor. */
 export const indexMedicines = async products => {
   const sorted = products.toSorted(
     (a, b) => byName(a.name, b.name) || byName(a.strength, b.strength),
   );
   const packsById = new Map();
-  await mapInTurns(products, ({ id: productId, packs }) =>
-    packs.forEach(pack => packsById.set(pack.id, { ...pack, productId })),
-  );
+  const productsById = new Map();
+  await mapInTurns(products, product => {
+    addByIds(productsById, product);
+    product.packs.forEach(pack =>
+      addByIds(packsById, { ...pack, productId: product.id }),
+    );
+  });
   return {
-    productsById: new Map(products.map(product => [product.id, product])),
+    productsById,
     packsById,
     search: await createSearch(sorted.filter(product => product.registered)),
     ...(await relateProducts(sorted)),

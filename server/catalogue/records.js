@@ -62,6 +62,7 @@ export const packRecords = (product, availability) =>
     )
     .map(pack => ({
       id: pack.id,
+      formerIds: pack.formerIds,
       productId: product.id,
       size: pack.size,
       unit: pack.unit,

@@ -13,6 +13,7 @@ const RELEASED = {
   '0005_feeds.sql': '604257842862',
   '0007_newsletter.sql': '482c7f5295ae',
   '0008_usage.sql': 'c13e16f80bdf',
+  '0009_successors.sql': '78639ab693b9',
 };
 
 test('no released migration is edited or removed', () => {

@@ -125,16 +125,20 @@ const describePack = (rows, paidByNationalNumber) => {
   };
 };
 
-/** One pack for each size of a product, as `{sizeKey, facts}`. */
+/** One pack for each size of a product, as `{sizeKey, bareSizeKeys, facts}`. A bare size is a row's own, before others completed it. */
 export const buildPacks = ({ authorised, priced }, paidByNationalNumber) => {
   const rows = [...priced, ...authorised].map(measure).filter(row => row.count);
   return [
     ...groupBy(
-      rows.map(row => completeContent(row, rows)),
+      rows.map(row => ({
+        ...completeContent(row, rows),
+        bareSizeKey: sizeKey(row),
+      })),
       sizeKey,
     ),
   ].map(([key, packRows]) => ({
     sizeKey: key,
+    bareSizeKeys: distinct(packRows.map(row => row.bareSizeKey)),
     facts: describePack(packRows, paidByNationalNumber),
   }));
 };

@@ -7,13 +7,16 @@ import { createReport } from '../report.js';
 import { assignIds } from './assignIds.js';
 import { buildProducts } from './buildProducts.js';
 import { readRegister } from './readRegister.js';
+import { findRetired, handOverToSuccessors } from './successors.js';
 
 const nationalKeys = pack =>
   pack.facts.nationalNumbers.map(number => `national:${number}`);
 
+const sizeKeyIn = (product, size) => `size:${product.id}|${size}`;
+
 const saveRecords = async (client, table, records, keyKinds) => {
   const { rows: stored } = await client.query(
-    `SELECT id, identity_keys FROM ${table} ORDER BY registered DESC, id`,
+    `SELECT id, identity_keys, successor_id FROM ${table} ORDER BY registered DESC, id`,
   );
   const identified = assignIds(records, stored, keyKinds);
   await upsertRows(
@@ -24,13 +27,16 @@ const saveRecords = async (client, table, records, keyKinds) => {
       id,
       identity_keys: keys,
       registered: true,
+      successor_id: null,
       facts,
       ...columns,
     })),
   );
   await client.query(
-    `UPDATE ${table} SET registered = false WHERE registered AND id NOT IN (SELECT unnest($1::text[]))`,
-    [identified.map(({ id }) => id)],
+    `UPDATE ${table} SET registered = false, successor_id = "successorId"
+     FROM json_to_recordset($1) AS retired (id text, "successorId" text)
+     WHERE ${table}.id = retired.id AND (registered OR successor_id IS DISTINCT FROM "successorId")`,
+    [JSON.stringify(findRetired(identified, stored))],
   );
   return identified;
 };
@@ -61,12 +67,14 @@ const rebuildCatalogue = async client => {
     products.flatMap(product =>
       product.packs.map(pack => ({
         ...pack,
-        keys: [`size:${product.id}|${pack.sizeKey}`, ...nationalKeys(pack)],
+        keys: [sizeKeyIn(product, pack.sizeKey), ...nationalKeys(pack)],
+        formerKeys: pack.bareSizeKeys.map(size => sizeKeyIn(product, size)),
         columns: { product_id: product.id },
       })),
     ),
     ['size', 'national'],
   );
+  await handOverToSuccessors(client);
   return { products: products.length, packs: packs.length };
 };
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { packWithId } from '@neven/domain/records/catalogue';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -55,7 +56,7 @@ const MedicineOverview = ({
   const [chosenTab, setChosenTab] = useState('price');
   const [scope, setScope] = useState({ ...EVERYWHERE, area: firstArea });
 
-  const pack = packs.find(({ id }) => id === packId) ?? mostWidelySold(packs);
+  const pack = packWithId(packs, packId) ?? mostWidelySold(packs);
   const tabKeys = position
     ? ['price', 'distance', 'alternatives']
     : ['price', 'alternatives'];
