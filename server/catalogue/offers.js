@@ -58,8 +58,12 @@ export const cacheOffers = (app, db, oldestServed) => {
       }
     }
   };
-  app.changes.on('offers', forget);
-  app.changes.on('pharmacies', () => forget());
+  app.changes.on('filedPacks', forget);
+  app.changes.on(
+    'offers',
+    detail => detail?.arePacksAnnounced || forget(detail),
+  );
+  app.changes.on('pharmacies', detail => detail?.areTiesKept || forget());
   app.changes.on('medicines', () => forget());
 
   const load = async packId => {

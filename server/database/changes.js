@@ -6,7 +6,7 @@ const RECONNECT_MS = 500;
 const HEARTBEAT_MS = 1000;
 const MOST_MISSED_BEATS = 4;
 
-/** Tells every server, at commit, that `medicines`, `pharmacies` or `offers` changed. */
+/** Tells every server, at commit, that a subject such as `medicines`, `pharmacies` or `offers` changed. */
 export const announceChange = (client, subject, detail) =>
   client.query('SELECT pg_notify($1, $2)', [
     CHANNEL,

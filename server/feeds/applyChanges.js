@@ -1,6 +1,5 @@
 import { sofiaDate } from '@neven/domain/sofiaTime';
 import { distinct, groupBy } from '../collections.js';
-import { announceChange } from '../database/changes.js';
 import { upsertRows } from '../database/upsert.js';
 import {
   listHeldPrices,
@@ -8,7 +7,7 @@ import {
 } from '../imports/prices/unservedRows.js';
 import { createReport, readRow, warnRow } from '../imports/report.js';
 import { matchListings, saveListings } from '../matching/listings.js';
-import { announcePacks } from '../prices/announce.js';
+import { announcePacks, announcePricedShops } from '../prices/announce.js';
 import { updateBounds } from '../prices/bounds.js';
 import { summariseOffers } from '../prices/carryOver.js';
 import { changingCompany, findFiles } from '../prices/priceFiles.js';
@@ -78,7 +77,7 @@ const saveTaken = async (client, company, file, taken) => {
   );
   // The list of pharmacies follows which shops have prices, to within a day.
   if (hasNewShops || sofiaDate(latest) > sofiaDate(file.changed_at ?? 0)) {
-    await announceChange(client, 'pharmacies');
+    await announcePricedShops(client);
   }
   const packIds = distinct(byListing.map(([{ packId }]) => packId));
   await announcePacks(client, packIds, company.eik);

@@ -31,7 +31,7 @@ export const takePriceFile = async (db, { path, maxAgeMs, ...options }) => {
     importPrices(db, file, { ...options, source: 'feed' }),
   );
   const { pricedAt, isDryRun } = options;
-  // The hourly reading covers only today.
+  // The scheduled readings cover only today.
   if (
     !isDryRun &&
     !report.skipped &&

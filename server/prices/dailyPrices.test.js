@@ -56,6 +56,12 @@ test("a pack's history has 90 days, without those on which no price came", async
   ]);
   assert.equal((await app.inject('/packs/none/history')).statusCode, 404);
 
+  const { rows: schedules } = await db.query(
+    "SELECT cron, timezone FROM pgboss.schedule WHERE name = 'daily-prices'",
+  );
+  assert.deepEqual(schedules, [
+    { cron: '55 11,17,23 * * *', timezone: 'Europe/Sofia' },
+  ]);
   await app.jobs.runSoon('daily-prices');
   await eventually(async () => {
     const { rows } = await db.query(

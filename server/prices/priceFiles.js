@@ -1,7 +1,7 @@
 import { distinct } from '../collections.js';
-import { announceChange } from '../database/changes.js';
 import { inTransaction, lock } from '../database/transaction.js';
 import { Refusal } from '../refusal.js';
+import { announceFile } from './announce.js';
 import { updateBounds } from './bounds.js';
 import { carryOver, lendStatePrices } from './carryOver.js';
 
@@ -48,21 +48,21 @@ export const holdFile = async (client, file, cause, held) => {
   }
 };
 
-/** The packs whose listings are not priced alike in two files, or all of one file's. */
-const packsThatDiffer = async (client, fileIds) => {
+/** The packs of one or two files. One `differs` unless both price its listings alike. */
+const packsInFiles = async (client, fileIds) => {
   const { rows } = await client.query(
-    `SELECT (SELECT pack_id FROM listings WHERE id = listing_id)
+    `SELECT (SELECT pack_id FROM listings WHERE id = listing_id) AS id, count(*) = 1 AS differs
      FROM listing_prices WHERE file_id = ANY($1)
-     GROUP BY listing_id, shop_count, lowest_minor, median_minor, highest_minor HAVING count(*) = 1`,
+     GROUP BY listing_id, shop_count, lowest_minor, median_minor, highest_minor`,
     [distinct(fileIds)],
   );
-  return distinct(rows.map(row => row.pack_id));
+  return rows;
 };
 
-const announceCompany = async (client, eik, packIds) => {
-  await announceChange(client, 'offers', { eik });
-  await announceChange(client, 'pharmacies');
-  await updateBounds(client, packIds);
+const announceCompany = async (client, eik, packs) => {
+  const idsOf = some => distinct(some.map(({ id }) => id));
+  await announceFile(client, eik, idsOf(packs));
+  await updateBounds(client, idsOf(packs.filter(({ differs }) => differs)));
 };
 
 /** Puts a stored file in force, in place of its source's `current` file and an older `held` one. */
@@ -70,7 +70,7 @@ export const publishFile = async (client, file, { current, held }) => {
   if (current) {
     await carryOver(client, file, current);
   }
-  const packIds = await packsThatDiffer(client, [file.id, current?.id]);
+  const packs = await packsInFiles(client, [file.id, current?.id]);
   for (const outdated of [current, held]) {
     if (outdated && outdated.priced_at <= file.priced_at) {
       await deleteFile(client, outdated);
@@ -86,13 +86,13 @@ export const publishFile = async (client, file, { current, held }) => {
       await lendStatePrices(client, file, feed.current);
     }
   }
-  await announceCompany(client, file.eik, packIds);
+  await announceCompany(client, file.eik, packs);
 };
 
 const withdrawFile = async (client, file) => {
-  const packIds = await packsThatDiffer(client, [file.id]);
+  const packs = await packsInFiles(client, [file.id]);
   await deleteFile(client, file);
-  await announceCompany(client, file.eik, packIds);
+  await announceCompany(client, file.eik, packs);
 };
 
 const VERDICTS = {

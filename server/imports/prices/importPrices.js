@@ -1,6 +1,7 @@
 import { inSofia, sofiaDate } from '@neven/domain/sofiaTime';
 import { matchListings, saveListings } from '../../matching/listings.js';
 import { saveShops } from '../../pharmacies/shops.js';
+import { reviewPacks } from '../../prices/bounds.js';
 import {
   changingCompany,
   findFiles,
@@ -34,6 +35,22 @@ const isMatched = ({ packId }) => packId !== null;
 const looksLikePharmacy = listings =>
   listings.filter(isMatched).length / listings.length >= PHARMACY_MATCHED_SHARE;
 
+/** The packs that a file's new numbers or barcodes take stored listings from, and those that they give them to. */
+const findRematchedPacks = async (client, eik, listings) => {
+  const { rows } = await client.query(
+    `SELECT unnest(ARRAY[pack_id, sent.id]) AS id
+     FROM unnest($2::text[], $3::text[], $4::text[]) AS sent (code, name, id) JOIN listings USING (code, name)
+     WHERE eik = $1 AND pack_id IS DISTINCT FROM sent.id`,
+    [
+      eik,
+      ...['code', 'name', 'packId'].map(field =>
+        listings.map(listing => listing[field]),
+      ),
+    ],
+  );
+  return rows.map(({ id }) => id);
+};
+
 const takeFile = async (client, read, report) => {
   const { company, source, pricedAt, rowCount, shops } = read;
   const { current, held } = await findFiles(client, company.eik, source);
@@ -61,6 +78,11 @@ const takeFile = async (client, read, report) => {
     };
   }
 
+  const rematchedPackIds = await findRematchedPacks(
+    client,
+    company.eik,
+    matched,
+  );
   const ids = await saveListings(client, company.eik, matched);
   const listings = matched.map((listing, at) => ({ ...listing, id: ids[at] }));
   const shopIds = await saveShops(client, company, shops);
@@ -76,15 +98,17 @@ const takeFile = async (client, read, report) => {
     },
     unmatched: listUnmatched(listings),
   };
+  await (heldCause
+    ? holdFile(client, file, heldCause, held)
+    : publishFile(client, file, { current, held }));
+  await reviewPacks(client, rematchedPackIds);
   if (heldCause) {
-    await holdFile(client, file, heldCause, held);
     return {
       ...outcome,
       held: true,
       skipped: `held for the operator: ${heldCause}`,
     };
   }
-  await publishFile(client, file, { current, held });
   const heldPrices = await listHeldPrices(client, listings);
   return {
     ...outcome,
