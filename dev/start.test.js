@@ -4,6 +4,7 @@ import { createSmallCatalogue } from '../test/support/catalogue.js';
 import { runCatalogue, runScript } from '../test/support/commands.js';
 import { createTestDatabase } from '../test/support/database.js';
 import { seedDemo } from './demo/seed.js';
+import { buildDevApp } from './server/buildDevApp.js';
 
 test('without PostgreSQL, one line says what to do', async () => {
   const { status, stderr } = await runScript('dev/start.js', [], {
@@ -29,6 +30,20 @@ test('the demo is placed and matched whole, and production commands refuse it', 
     assert.equal(status, 1);
     assert.match(stderr, /holds the demo catalogue/);
   }
+});
+
+test('with its stand-ins, the server reports no feature as off', async t => {
+  const { db, drop } = await createTestDatabase();
+  const logLines = [];
+  const app = await buildDevApp({
+    db,
+    env: { PUBLIC_URL: 'http://localhost:3000' },
+    logStream: { write: line => logLines.push(line) },
+  });
+  t.after(() => app.close().then(drop));
+  await app.listen({ port: 0, host: '127.0.0.1' });
+  assert.match(logLines.join(), /listening/);
+  assert.doesNotMatch(logLines.join(), /is off/);
 });
 
 test('a database of real imports gets no demo', async t => {

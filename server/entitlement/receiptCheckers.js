@@ -63,17 +63,15 @@ export const STORES = {
 };
 
 /**
- * A checker for each store that has its settings. It turns a receipt into `{isInForce, isTrial, endsAt}`,
+ * Each store's checker, or null where its settings are missing. A checker turns a receipt into `{isInForce, isTrial, endsAt}`,
  * throws `invalidReceipt()` for a false one, and throws anything else when the store cannot be asked.
  */
 export const createReceiptCheckers = env =>
   Object.fromEntries(
-    Object.entries(STORES)
-      .filter(([, { settings }]) =>
-        Object.keys(settings).every(name => env[name]),
-      )
-      .map(([store, { settings, createChecker }]) => [
-        store,
-        createChecker(readSettings(env, settings)),
-      ]),
+    Object.entries(STORES).map(([store, { settings, createChecker }]) => [
+      store,
+      Object.keys(settings).every(name => env[name])
+        ? createChecker(readSettings(env, settings))
+        : null,
+    ]),
   );

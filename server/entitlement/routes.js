@@ -24,7 +24,7 @@ export const entitlementRoutes = async (app, parts) => {
   const passes = createPasses(parts);
   const checkers = new Map(Object.entries(receiptCheckers));
   for (const [store, { feature, settings }] of Object.entries(STORES)) {
-    if (!checkers.has(store)) {
+    if (checkers.get(store) === null) {
       checkers.set(store, switchedOff(app, feature, Object.keys(settings)));
     }
   }
