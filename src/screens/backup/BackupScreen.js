@@ -18,7 +18,7 @@ import EmptyState from '../../components/EmptyState';
 import ScreenFrame from '../../components/ScreenFrame';
 import { showToast } from '../../components/ToastHost';
 import Typography from '../../components/Typography';
-import UnreadScreen from '../cabinet/components/UnreadScreen';
+import UnreadScreen from '../../components/UnreadScreen';
 import PartRows from './PartRows';
 import PassphraseField from './PassphraseField';
 

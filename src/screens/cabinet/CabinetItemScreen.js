@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import ScreenFrame from '../../components/ScreenFrame';
+import UnreadScreen from '../../components/UnreadScreen';
 import { useCollection } from '../../hooks/useCollection';
 import { cabinetItems } from '../../storage/collections/cabinet';
 import ItemForm from './components/ItemForm';
-import UnreadScreen from './components/UnreadScreen';
 
 /** Route params: an `itemId`, or for a new item its `draft` fields and whether it `scans` first. */
 const CabinetItemScreen = ({ navigation, route: { params = {} } }) => {

@@ -12,12 +12,12 @@ import {
   useMemberFilter,
 } from '../../components/household/useMemberFilter';
 import ScreenFrame from '../../components/ScreenFrame';
+import UnreadScreen from '../../components/UnreadScreen';
 import { useCollection } from '../../hooks/useCollection';
 import { cabinetItems } from '../../storage/collections/cabinet';
 import { space } from '../../styles/layout';
 import CabinetNotices from './components/CabinetNotices';
 import ItemGroups from './components/ItemGroups';
-import UnreadScreen from './components/UnreadScreen';
 
 /** With the route param `itemIds` it shows only those items. */
 const CabinetScreen = ({ navigation, route: { params } }) => {

@@ -11,8 +11,8 @@ import RowGroup from '../../components/RowGroup';
 import ScreenFrame from '../../components/ScreenFrame';
 import { reportingFailure, showToast } from '../../components/ToastHost';
 import Typography from '../../components/Typography';
+import UnreadScreen from '../../components/UnreadScreen';
 import { removeMember } from '../../redux/slices/householdSlice';
-import UnreadScreen from './components/UnreadScreen';
 
 const HouseholdScreen = () => {
   const { t } = useTranslation();

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import ProblemState, { STORAGE_PROBLEM } from '../../components/ProblemState';
-import ScreenFrame from '../../components/ScreenFrame';
-import SkeletonCards from '../../components/SkeletonCards';
+import UnreadScreen from '../../components/UnreadScreen';
 import LabHome from './components/LabHome';
 import Paywall from './subscription/Paywall';
 import { useEntitlement } from './subscription/useEntitlement';
@@ -16,15 +14,7 @@ const LabScreen = () => {
   );
 
   if (unready) {
-    return (
-      <ScreenFrame scrolls title={t('common.tabs.lab')}>
-        {unready.status === 'failed' ? (
-          <ProblemState problem={STORAGE_PROBLEM} onRetry={unready.retry} />
-        ) : (
-          <SkeletonCards />
-        )}
-      </ScreenFrame>
-    );
+    return <UnreadScreen title={t('common.tabs.lab')} collection={unready} />;
   }
   return entitlement.isActive || reports.records.length > 0 ? (
     <LabHome reports={reports} isEntitled={entitlement.isActive} />

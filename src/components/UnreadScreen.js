@@ -1,5 +1,5 @@
-import ScreenFrame from '../../../components/ScreenFrame';
-import StoredPending from '../../../components/StoredPending';
+import ScreenFrame from './ScreenFrame';
+import StoredPending from './StoredPending';
 
 /** Stands in for a screen whose `useCollection` is not ready. */
 const UnreadScreen = ({ title, collection }) => (
