@@ -1,5 +1,6 @@
 import { isOpen } from '@neven/domain/pharmacies/openStatus';
 import { inSofia } from '@neven/domain/sofiaTime';
+import { announceChange } from '../../server/database/changes.js';
 import { bruteForce, pairTotal } from '../support/baskets.js';
 import { findPack, getJson } from '../support/catalogue.js';
 import { cabinetItem, field } from './support/cabinet.js';
@@ -259,4 +260,36 @@ test('a medicine goes from the cabinet to a list once its pack is chosen', async
   await press(page, 'Отвори');
   await openTab(page, 'В списъка · 1');
   await expect(shown(page, 'list-item')).toContainText('60 таблетки');
+});
+
+test('a listed pack that the registers have merged into another opens as that one', async ({
+  page,
+  site,
+}) => {
+  const { product, pack } = await findPack(
+    site.api,
+    ANALGIN.query,
+    ANALGIN.size,
+  );
+  await addToList(page, ANALGIN);
+  // Nobody sells the successor, so the screen would not choose it by itself.
+  await site.db.query(
+    `WITH successor AS (
+       INSERT INTO packs SELECT 'successor', product_id, '{}', true, facts FROM packs WHERE id = $1
+     )
+     UPDATE packs SET registered = false, successor_id = 'successor' WHERE id = $1`,
+    [pack.id],
+  );
+  await announceChange(site.db, 'medicines');
+  await expect
+    .poll(() => getJson(site.api, `/products/${product.id}/packs`))
+    .not.toContainEqual(pack);
+
+  await page.reload();
+  await openList(page);
+  await openTab(page, 'В списъка · 1');
+  await shown(page, 'list-item')
+    .getByText(/Аналгин/)
+    .click();
+  await expect(page.getByRole('radio', { name: /^20 таблетки/ })).toBeChecked();
 });
