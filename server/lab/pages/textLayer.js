@@ -1,7 +1,8 @@
 import { Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { best, runsOf, sum } from '../numbers.js';
 import { linesOf } from '../report/lines.js';
-import { isValue, piecesOf } from '../report/pieces.js';
+import { isValue } from '../report/measures.js';
+import { piecesOf } from '../report/pieces.js';
 import { findProse } from '../report/prose.js';
 
 const TOUCHING = 0.12;

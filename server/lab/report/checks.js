@@ -3,9 +3,10 @@ import { flagOf } from '@neven/domain/lab/flag';
 import { readUnit } from '@neven/domain/lab/units';
 import { fluidOf } from './fluids.js';
 import { isPlausible, usualUnitOf } from './identify.js';
-import { readFlag } from './pieces.js';
+import { readFlag } from './measures.js';
 import { labelsRange } from './ranges.js';
 
+const SIGN_FLAGS = { '+': 'high', '-': 'low' };
 const GROUPED = /(?<!\d)[1-9]\d{0,2}([.,])\d{3}(?!\d)/;
 
 const isOutside = flag => flag === 'low' || flag === 'high';
@@ -44,7 +45,9 @@ const mayBeRange = ({ row: { value, range, isAmongRanges }, known }) =>
 
 const flagDisagrees = ({ row, measured, printsFlags }) => {
   const flag = flagOf(measured);
-  const printed = row.flag.flatMap(({ text }) => readFlag(text) ?? []);
+  const printed = row.flag.flatMap(
+    ({ text }) => readFlag(text) ?? SIGN_FLAGS[text] ?? [],
+  );
   if (flag === 'unknown') {
     return false;
   }

@@ -1,6 +1,9 @@
 import { best, median, overlap } from '../numbers.js';
-import { isValue } from './pieces.js';
+import { isValue } from './measures.js';
 import { readNumber } from './ranges.js';
+
+// In type sizes.
+const FARTHEST_NAME = 1.75;
 
 const FIGURE_ROLES = ['index', 'value', 'previous', 'range', 'low', 'high'];
 
@@ -38,7 +41,11 @@ const sharesResults = (a, b) =>
 
 const numbersRows = (column, columns) =>
   column.pieces.every(
-    piece => /^\d+(\.\d\d)?$/.test(piece.text) && piece.x0 === piece.line.x0,
+    piece =>
+      /^\d+(\.\d\d|-\d+)?$/.test(piece.text) &&
+      piece.x0 === piece.line.x0 &&
+      (piece.line.pieces[1]?.kind !== 'unit' ||
+        piece.line.cells[0].words.length === 1),
   ) &&
   columns.some(
     other =>
@@ -49,6 +56,15 @@ const numbersRows = (column, columns) =>
 const roleByContent = (column, columns) => {
   if (numbersRows(column, columns)) {
     return 'index';
+  }
+  // A verdict, such as `в норма`, beside each result.
+  if (
+    count(column, 'word') === column.pieces.length &&
+    columns.some(other =>
+      resultLines(other).some(line => column.lines.has(line)),
+    )
+  ) {
+    return 'other';
   }
   const results = other => count(other, 'number') - count(other, 'range');
   const hasRival = columns.some(
@@ -141,24 +157,76 @@ const settleRemarks = (figures, remarks) => {
   }
 };
 
-const isTableRow = ({ pieces }) =>
+/** What the header alone can tell: a test's code or price, and whose range a column holds. */
+const settleTitled = (figures, header) => {
+  const isLabelled = column =>
+    figures.some(other => other !== column && sharesLines(column, other));
+  for (const column of figures.filter(isLabelled)) {
+    const titles = header.filter(title => overlap(title, column) > 0);
+    const [{ role, sex } = {}] = titles;
+    if (titles.length === 1 && ['index', 'other'].includes(role)) {
+      column.role = role;
+    }
+    column.sex = titles.length === 1 ? sex : undefined;
+  }
+};
+
+/** A chart beside the table puts the figures of its axis on a few rows. */
+const settleCharts = figures => {
+  const ranges = best(
+    figures.filter(({ role }) => role === 'range'),
+    ({ pieces }) => pieces.length,
+  );
+  const results = best(figures, column => count(column, 'number'));
+  const isBeyond = column =>
+    (column.x0 - ranges.x1) * (ranges.x0 - results.x0) > 0 &&
+    overlap(column, ranges) < 0;
+  for (const column of ranges ? figures : []) {
+    if (
+      isBeyond(column) &&
+      count(column, 'number') === column.pieces.length &&
+      column.pieces.length * 4 < ranges.pieces.length
+    ) {
+      column.role = 'other';
+    }
+  }
+};
+
+const isTableRow = pieces =>
   pieces.some(piece => isValue(piece) && !piece.isInline) &&
   pieces.some(({ kind }) => kind === 'text') &&
   pieces.some(
     ({ kind, isName }) => isName || kind === 'unit' || kind === 'range',
   );
 
+/** A row's pieces. Its name may stand on a line of its own, above the result or around it. */
+const piecesOfRow = (line, i, lines) => {
+  const names = line.pieces.some(({ isName }) => isName)
+    ? []
+    : [lines[i - 1], lines[i + 1]].filter(
+        other =>
+          other &&
+          Math.abs(other.y - line.y) < FARTHEST_NAME * line.size &&
+          !other.pieces.some(({ kind }) => kind === 'number'),
+      );
+  const name = names
+    .flatMap(({ pieces }) => pieces)
+    .find(({ isName }) => isName);
+  const pieces = [name ?? [], line.pieces].flat();
+  return isTableRow(pieces) ? pieces.map(piece => ({ ...piece, line })) : [];
+};
+
 /** A table's columns as `{role, x0, x1}`, from what its rows hold. The header only settles what they leave open. */
 export const findColumns = (lines, header) => {
-  const pieces = lines
-    .filter(isTableRow)
-    .flatMap(line => line.pieces.map(piece => ({ ...piece, line })));
+  const pieces = lines.flatMap(piecesOfRow);
   const figures = stack(
     pieces.filter(piece => isValue(piece) || piece.kind === 'range'),
   );
   for (const column of figures) {
     column.role = roleByContent(column, figures);
   }
+  settleTitled(figures, header);
+  settleCharts(figures);
   settleRivals(figures, header);
   settleLoneResults(figures, header);
 
@@ -177,6 +245,9 @@ export const findColumns = (lines, header) => {
     ...stack(pieces.filter(({ kind }) => kind === 'flag'))
       .filter(column => column.pieces.length > 1)
       .map(column => ({ ...column, role: 'flag' })),
+    ...stack(pieces.filter(({ kind }) => kind === 'material'))
+      .filter(column => column.pieces.length > 1)
+      .map(column => ({ ...column, role: 'material' })),
     ...units.map(column => ({ ...column, role: 'unit' })),
     ...texts.flatMap(column => {
       if (holdsNames(column)) {

@@ -4,6 +4,7 @@ import { overlap } from '../numbers.js';
 import { DATE, hasWord } from './vocabulary.js';
 
 const EARLIEST = '1990';
+const TIME = /\d\d?:\d\d/;
 const MONTHS =
   'яну|jan фев|feb мар|mar апр|apr май|may юни|jun юли|jul авг|aug сеп|sep окт|oct ное|nov дек|dec'.split(
     ' ',
@@ -15,7 +16,7 @@ const isOtherDate = hasWord(`
   issue report result releas approv generated previous version
 `);
 const isSampling = hasWord(
-  'взет взем взима пробовзем пробонаб проба материал collect sampl drawn specimen taken',
+  'взет взем взима пробовзем пробонаб проба материал collect sampl draw specimen taken',
 );
 
 /** From the surest label of the sample's date to the weakest. */
@@ -27,23 +28,20 @@ const LABELS = [
   label => /(дата|date)( и час|\/час| and time|\/time)?\P{L}*$/u.test(label),
 ];
 
+const MONTH = String.raw`(${MONTHS.join('|')})\p{L}*\.?`;
+const DAY_FIRST = new RegExp(
+  String.raw`(\d{1,2})[ -]${MONTH},?[ -](\d{4})`,
+  'gu',
+);
+const MONTH_FIRST = new RegExp(String.raw`${MONTH} (\d{1,2}),? (\d{4})`, 'gu');
+
+const inFigures = (day, month, year) =>
+  [day, MONTHS.findIndex(names => names.includes(month)) + 1, year].join('.');
+
 const withMonthNumbers = text =>
-  MONTHS.reduce(
-    (result, names, i) =>
-      result
-        .replace(
-          new RegExp(
-            `(\\d{1,2})[ -](?:${names})\\p{L}*\\.?,?[ -](\\d{4})`,
-            'gu',
-          ),
-          `$1.${i + 1}.$2`,
-        )
-        .replace(
-          new RegExp(`(?:${names})\\p{L}*\\.? (\\d{1,2}),? (\\d{4})`, 'gu'),
-          `$1.${i + 1}.$2`,
-        ),
-    foldText(text),
-  );
+  foldText(text)
+    .replace(DAY_FIRST, (_, day, month, year) => inFigures(day, month, year))
+    .replace(MONTH_FIRST, (_, month, day, year) => inFigures(day, month, year));
 
 const isoOf = match => {
   const parts = match.slice(1).filter(Boolean);
@@ -57,18 +55,25 @@ const isoOf = match => {
 
 /** The first date in a text, day first, as ISO. Null when there is none. */
 export const readDate = text => {
-  const match = DATE.exec(text);
+  const match = DATE.exec(withMonthNumbers(text));
   return match && isoOf(match);
 };
+
+export const withoutDates = text =>
+  withMonthNumbers(text).replace(new RegExp(DATE, 'g'), '').replace(TIME, '');
 
 const labelledDates = (line, above) =>
   line.cells.flatMap((cell, c) => {
     const text = withMonthNumbers(cell.text);
     const matches = [...text.matchAll(new RegExp(DATE, 'g'))];
-    const neighbour = [
+    const neighbours = [
       line.cells[c - 1],
       above?.cells.find(other => overlap(other, cell) > 0),
-    ].find(other => other && !/\d|:./.test(other.text));
+    ].filter(other => other && !/\d|:./.test(other.text));
+    const neighbour =
+      neighbours.find(other =>
+        [isOtherDate, ...LABELS].some(test => test(foldText(other.text))),
+      ) ?? neighbours[0];
     return matches.map((match, i) => {
       const start = i > 0 ? matches[i - 1].index + matches[i - 1][0].length : 0;
       // Only the last label counts in `Пациент: …, Дата:`.

@@ -1,9 +1,11 @@
 import { best, overlap } from '../numbers.js';
 import { columnOf } from './columns.js';
+import { isValue } from './measures.js';
 import { namesMarker } from './names.js';
-import { isValue } from './pieces.js';
+import { labelsRange } from './ranges.js';
+import { sectionOf } from './sections.js';
 
-const OWN_ROLES = ['flag', 'material', 'date'];
+const OWN_ROLES = ['flag', 'material', 'date', 'remark'];
 
 const touches = (piece, columns, role) =>
   columns.some(column => column.role === role && overlap(column, piece) > 0);
@@ -12,7 +14,15 @@ const roleOfText = (piece, column, columns) => {
   if (piece.isInline || touches(piece, columns, 'name')) {
     return 'name';
   }
-  return column?.role ?? (piece.isName ? 'name' : 'other');
+  if (column?.role === 'unit' && touches(piece, columns, 'value')) {
+    return 'value';
+  }
+  // Beyond the results, a marker's name titles a chart.
+  const isBeyond = columns.some(
+    ({ role, pieces, x1 }) =>
+      role === 'value' && pieces.length > 3 && x1 < piece.x0,
+  );
+  return column?.role ?? (piece.isName && !isBeyond ? 'name' : 'other');
 };
 
 const roleOf = (piece, column, columns) => {
@@ -35,12 +45,15 @@ const roleOf = (piece, column, columns) => {
       ? 'name'
       : 'unit';
   }
+  if (piece.kind === 'range' && labelsRange(piece.text)) {
+    return 'range';
+  }
   if (standsAmongNames && !(column?.pieces.length > 1)) {
     return 'name';
   }
   if (piece.kind === 'range') {
     // A sediment's result is printed as `2-3`.
-    return column?.role === 'value' ? 'value' : 'range';
+    return ['value', 'index'].includes(column?.role) ? column.role : 'range';
   }
   return column?.role ?? 'stray';
 };
@@ -73,11 +86,30 @@ const continuesName = (piece, before, { pieces, size }, columns) => {
   );
 };
 
+const isLimit = ({ kind }) => kind === 'bound' || kind === 'range';
+
+/** Among ranges, the `високо` of `високо > 6.2` names a tier. */
+const namesTier = (piece, i, pieces) =>
+  piece.role === 'flag' &&
+  /\p{L}{3}/u.test(piece.text) &&
+  piece.column?.role === 'range' &&
+  [pieces[i - 1], pieces[i + 1]].some(other => other && isLimit(other));
+
 /** `Кръв` is a material beside a name, and a urine test in place of one. */
 const namesRow = (piece, pieces, columns) =>
   piece.role === 'material' &&
   touches(piece, columns, 'name') &&
   !pieces.some(({ role }) => role === 'name');
+
+/** A section may be named in a column of its own, beside its first row. */
+const sectionBeside = ([first], columns) => {
+  const names = columns.filter(({ role }) => role === 'name');
+  const section =
+    names.length > 0 &&
+    names.every(({ x0 }) => x0 > first?.x1) &&
+    sectionOf(first);
+  return ['blood', 'other'].includes(section) ? section : undefined;
+};
 
 const surest = values =>
   best(
@@ -104,7 +136,7 @@ export const fieldsOf = (line, columns) => {
     touches(phrase, columns, 'range') &&
     !phrase.isName;
   pieces.forEach((piece, i) => {
-    if (piece.isInline && isLabelledRange) {
+    if ((piece.isInline && isLabelledRange) || namesTier(piece, i, pieces)) {
       piece.role = 'range';
     } else if (
       namesRow(piece, pieces, columns) ||
@@ -116,7 +148,6 @@ export const fieldsOf = (line, columns) => {
   const all = role => pieces.filter(piece => piece.role === role);
   const value = surest(all('value'));
   const spare = all('value').filter(piece => piece !== value);
-  const isLimit = ({ kind }) => kind === 'bound' || kind === 'range';
   return {
     line,
     name: all('name'),
@@ -130,5 +161,6 @@ export const fieldsOf = (line, columns) => {
     high: all('high')[0],
     flag: all('flag'),
     material: all('material')[0],
+    section: sectionBeside(pieces, columns),
   };
 };

@@ -1,63 +1,73 @@
 import { overlap, runsOf } from '../numbers.js';
-import { readDate } from './dates.js';
-import { spanOf } from './lines.js';
-import { DATE, hasWord } from './vocabulary.js';
+import { readDate, withoutDates } from './dates.js';
+import { spanOf, textOf } from './lines.js';
+import { sexesIn } from './ranges.js';
+import { roleOfTitle } from './titles.js';
 
 // In type sizes.
-const FARTHEST_WRAP = 1.5;
-
-const TITLES = Object.entries({
-  previous: hasWord(
-    'предиш предх пред\\. минал стар$ история previous prior earlier history last$ prev$',
-  ),
-  low: hasWord('мин$ минимум долна от$ min$ lower low$ from$'),
-  high: hasWord('макс горна до$ max upper high$ to$'),
-  range: hasWord('реф норм граници интервал обхват ref norm range interval'),
-  unit: hasWord('единиц мерн мярка м\\._ед ед$ ме$ дименси unit'),
-  value: hasWord('резултат стойност текущ result value current'),
-  name: hasWord(
-    'име$ тест изследван показател параметър анализ наименован test analy parameter name$ investigation',
-  ),
-  flag: hasWord('флаг откл flag'),
-  index: hasWord('№ no$ nr$ код$ code$ #'),
-  other: hasWord(
-    'метод материал апарат забележ коментар method material specimen comment',
-  ),
-});
-
-const roleOf = text => TITLES.find(([, test]) => test(text))?.[0];
+const FARTHEST_WRAP = 1.6;
 
 /** Titles can stand closer than a cell's gap: `Резултат Единици`. */
 const titlesIn = ({ words }) =>
   runsOf(words, (run, { text }) => {
-    const [before, role] = [roleOf(spanOf(run).text), roleOf(text)];
+    const [before, role] = [roleOfTitle(textOf(run)), roleOfTitle(text)];
     const continues =
       role === 'value' && ['range', 'previous', 'name'].includes(before);
     return (
-      !before || !role || role === before || continues || !/^\p{Lu}/u.test(text)
+      !(readDate(textOf(run)) && readDate(text)) &&
+      (!before ||
+        !role ||
+        role === before ||
+        continues ||
+        !/^\p{Lu}/u.test(text))
     );
   }).map(spanOf);
 
-/** The titles of a table's columns, each with its role, or null when the line is no header. */
-export const readHeader = line => {
-  const titles = line.cells.flatMap(titlesIn);
+/** Each title with what stands above it: its own first line, or a title that spans several. */
+const stackTitles = lines =>
+  lines
+    .map(({ cells }) => cells.flatMap(titlesIn))
+    .reduce((upper, lower) => {
+      const under = top => lower.filter(title => overlap(top, title) > 0);
+      const joined = lower.map(title => {
+        const tops = upper.filter(top => under(top).includes(title));
+        const own = [title, ...tops.filter(top => under(top).length === 1)];
+        return {
+          text: textOf([...tops, title]),
+          x0: Math.min(...own.map(({ x0 }) => x0)),
+          x1: Math.max(...own.map(({ x1 }) => x1)),
+        };
+      });
+      return [...upper.filter(top => under(top).length === 0), ...joined];
+    })
+    .sort((a, b) => a.x0 - b.x0);
+
+/** The titles of a table's columns, each with its role, or null when these lines are no header. */
+export const readHeader = lines => {
+  const titles = stackTitles(lines);
   const dates = titles.map(({ text }) => readDate(text)).filter(Boolean);
   const latest = dates.toSorted().at(-1);
   const datedRole = text =>
     readDate(text) && (readDate(text) === latest ? 'value' : 'previous');
-  const roles = titles.map(title => ({
-    ...title,
-    role:
-      (dates.length > 1 && datedRole(title.text)) ||
-      roleOf(title.text.replace(/ от (?=\d)/, ' ')) ||
-      datedRole(title.text),
-  }));
+  const roles = titles.map(title => {
+    const [sex, otherSex] = sexesIn(title.text);
+    return {
+      ...title,
+      sex: otherSex ? undefined : sex,
+      role:
+        (new Set(dates).size > 1 && datedRole(title.text)) ||
+        roleOfTitle(title.text.replace(/ от (?=\d)/, ' ')) ||
+        datedRole(title.text) ||
+        (sex && 'range'),
+    };
+  });
   const known = roles.filter(({ role }) => role);
   const found = new Set(known.map(({ role }) => role));
   const hasFigures = titles.some(({ text }) =>
-    /\d|:./.test(text.replace(DATE, '')),
+    /\d|:./.test(withoutDates(text)),
   );
   return !hasFigures &&
+    titles.some(({ text }) => roleOfTitle(text)) &&
     found.size >= 2 &&
     known.length * 2 > roles.length &&
     (found.has('value') || found.has('range'))
@@ -65,26 +75,33 @@ export const readHeader = line => {
     : null;
 };
 
-/** A wrapped title may leave its `Предишен` on the line above or below the other titles. */
-export const withWrappedTitles = lines =>
-  lines.map((line, i) => {
-    if (!line.header) {
-      return line;
-    }
-    const earlier = [lines[i - 1], lines[i + 1]]
-      .filter(
-        other =>
-          other && Math.abs(other.y - line.y) < FARTHEST_WRAP * line.size,
-      )
-      .flatMap(({ cells }) => cells)
-      .filter(({ text, words }) => words.length <= 2 && !text.includes(':'))
-      .map(cell => ({ ...cell, role: roleOf(cell.text) }))
-      .filter(({ role }) => role === 'previous');
-    const header = line.header
-      .filter(title => earlier.every(cell => overlap(cell, title) <= 0))
-      .concat(earlier)
-      .sort((a, b) => a.x0 - b.x0);
-    return header.some(({ role }) => role === 'value')
-      ? { ...line, header }
-      : line;
-  });
+const mayHoldTitles = ({ header, cells, pieces }) =>
+  header ||
+  (!pieces.some(({ isName, kind }) => isName || kind === 'heading') &&
+    cells.every(
+      ({ text }) =>
+        roleOfTitle(text) ||
+        sexesIn(text).length > 0 ||
+        /^\P{Lu}|20\d\d|^(Your|Ваш\S*)$/u.test(text),
+    ));
+
+const wrapsAsHeader = lines =>
+  lines.every(
+    (line, i) =>
+      mayHoldTitles(line) &&
+      (i === 0 || line.y - lines[i - 1].y < FARTHEST_WRAP * line.size),
+  ) && readHeader(lines);
+
+/** Makes one line of each header whose titles are wrapped over two or three. */
+export const withWrappedHeaders = lines => {
+  const joined = [];
+  for (let i = 0; i < lines.length;) {
+    const own = [3, 2]
+      .map(count => lines.slice(i, i + count))
+      .find(wrapsAsHeader) ?? [lines[i]];
+    const first = own.find(({ header }) => header) ?? own[0];
+    joined.push(own.length > 1 ? { ...first, header: readHeader(own) } : first);
+    i += own.length;
+  }
+  return joined;
+};

@@ -19,6 +19,15 @@ export const readLabel = (row, range) => {
   return { name, unit: inRange.find(readUnit) ?? '' };
 };
 
+const SEX_LABELS = { male: 'мъже', female: 'жени' };
+
+const withSex = ({ text, column }, _, ranges) => ({
+  text:
+    column?.sex && ranges.length > 1
+      ? `${SEX_LABELS[column.sex]}: ${text};`
+      : text,
+});
+
 export const rangeTextOf = ({ range, low, high }) => {
   if (low && high) {
     return `${low.text} - ${high.text}`;
@@ -27,5 +36,5 @@ export const rangeTextOf = ({ range, low, high }) => {
   if (end?.kind === 'number') {
     return `${low ? '>' : '<'} ${end.text}`;
   }
-  return end?.text ?? textOf(range);
+  return end?.text ?? textOf(range.map(withSex));
 };

@@ -2,14 +2,18 @@ import { readUnit } from '@neven/domain/lab/units';
 import { overlap, runsOf } from '../numbers.js';
 import { fieldsOf } from './fields.js';
 import { lineOf, linesOf, partsOfWord, spanOf, textOf } from './lines.js';
+import { isValue } from './measures.js';
 import { namesMarker } from './names.js';
-import { isValue, splitPhrase } from './pieces.js';
+import { splitPhrase } from './phrase.js';
+import { sectionOf } from './sections.js';
 import { DATE, namesOtherFluid } from './vocabulary.js';
 
 const WIDEST_SPACE = 2.5;
 const FARTHEST_LINE = 2.2;
 const FEWEST_LISTED = 3;
 const ITEM = /\p{L}[^;]*[-:=]\s*[<>]?\s*\d[^;]*;|^от дата/iu;
+
+const TITLE = /^\p{Lu}\p{L}+( \p{L}+){0,3}:?$/u;
 
 const SERIES_STEP = /(,|\.\.|→|->)$/;
 const ITEM_END = /([;,.→]|->)+$/;
@@ -162,8 +166,16 @@ export const findProse = lines =>
     (run, line) =>
       opensList(run[0]) &&
       flows(line) &&
+      !(/[;.]$/.test(run.at(-1).text) && TITLE.test(line.text)) &&
+      !(sectionOf(lineOf(line.words.slice(0, 1))) === 'treatment') &&
       line.y - run.at(-1).y < FARTHEST_LINE * line.size,
   )
     .filter(([first]) => opensList(first))
     .map(run => ({ lines: run, rows: rowsOf(run) }))
-    .filter(({ rows }) => rows.some(({ name }) => name[0]?.isName));
+    .filter(({ rows }) =>
+      rows.some(
+        ({ name, unit }) =>
+          name[0]?.isName ||
+          unit.some(({ text }) => text.includes('/') && readUnit(text)),
+      ),
+    );

@@ -44,7 +44,7 @@ const limitsIn = text => [...foldText(text).matchAll(LIMITS)];
 export const hasLimits = text => limitsIn(text).length > 0;
 
 export const startsWithLimits = text =>
-  limitsIn(text.replace(/^[([]\s*/, ''))[0]?.index === 0;
+  limitsIn(text.replace(/^[([/]\s*/, ''))[0]?.index === 0;
 
 /** `{value, decimals}` of a printed number. */
 export const readNumber = text => ({
@@ -68,7 +68,8 @@ const alternativesIn = part => {
   }));
 };
 
-const sexesIn = label => Object.keys(SEXES).filter(sex => SEXES[sex](label));
+export const sexesIn = label =>
+  Object.keys(SEXES).filter(sex => SEXES[sex](label));
 
 /**
  * The printed `{low, high}` that apply to a person of `sex`, each possibly absent. Null when

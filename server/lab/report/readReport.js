@@ -3,12 +3,13 @@ import { UNKNOWN_CODE } from '@neven/domain/records/analysis';
 import { refuse } from '../refusals.js';
 import { decimalMarksIn } from './checks.js';
 import { findTestDate } from './dates.js';
+import { describeLine } from './describeLine.js';
 import { linesOf, textOf } from './lines.js';
 import { namesMarker } from './names.js';
 import { createPersonalTest, findSex, looksLikeName } from './patient.js';
 import { withoutRepeats } from './repeats.js';
 import { withSections } from './sections.js';
-import { describeLine, rowsOfPages } from './tables.js';
+import { rowsOfPages } from './tables.js';
 import { toMarker } from './toMarker.js';
 import { withSpeltUnit } from './unitShapes.js';
 import {
@@ -71,7 +72,7 @@ const isTestRow = (row, marker, isPersonal) => {
   const hasRange = row.range.some(({ kind }) => kind !== 'text');
   const signs = [
     row.isListed,
-    row.isBetweenResults && (!row.value.isInline || row.isListed),
+    row.isBetweenResults && !row.isAside,
     row.value.kind === 'word' || /\d[.,-]\d|[<>]/.test(row.value.text),
     hasUnit,
     hasRange,

@@ -1,5 +1,8 @@
 import { readUnit } from '@neven/domain/lab/units';
 
+// In type sizes.
+const FARTHEST_LINE = 3.5;
+
 const byPlace = pieces => pieces.toSorted((a, b) => a.x0 - b.x0);
 
 const unitsOf = ({ unit }) =>
@@ -32,6 +35,7 @@ export const withSecondScales = rows =>
     const continues =
       above?.value &&
       row.name.length === 0 &&
+      row.line.y - above.line.y < FARTHEST_LINE * row.line.size &&
       unit &&
       unitsOf(above).size > 0 &&
       !unitsOf(above).has(unit);

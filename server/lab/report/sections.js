@@ -24,7 +24,8 @@ const continuesFluid = hasWord(
 );
 
 const namesTreatment = hasWord(
-  'терапия лечение медикамент обективно статус therapy treatment medication',
+  `терапия лечение медикамент обективно статус анамнеза препоръки консулт ехо екг$ рентген
+  therapy treatment medication recommendation ultrasound echocardio ecg$`,
 );
 
 /** What a heading says of the rows below: `blood`, `other` for another fluid, `treatment` or `unsure`. Null when it is none. */
@@ -43,7 +44,7 @@ export const sectionOf = ({ text, words }) => {
   if (namesBloodSection(text)) {
     return 'blood';
   }
-  if (namesTreatment(text) && text.endsWith(':')) {
+  if (namesTreatment(text) && (text.endsWith(':') || words.length <= 3)) {
     return 'treatment';
   }
   return continuesFluid(text) ? null : 'unsure';
@@ -59,8 +60,8 @@ export const isHeading = line =>
   !isWordResult(line.text) &&
   !namesMarker(line.text);
 
-const headingOf = ({ value, range, unit, line }) =>
-  !value && range.length + unit.length === 0 && sectionOf(line);
+const headingOf = ({ value, range, unit, line, section }) =>
+  section ?? (!value && range.length + unit.length === 0 && sectionOf(line));
 
 /** Inside a urine section, `Кръв` may be a row left empty, and `Биохимия` one of its parts. */
 const surelyNamesBlood = ({ text }) =>
@@ -92,8 +93,11 @@ export const withSections = pages => {
             section === 'other' || i < firstOfBlood || fluids[i] === 'other',
         }))
         .filter(
-          ({ unit }) =>
-            section !== 'treatment' || unit.some(({ text }) => readUnit(text)),
+          ({ name, unit }) =>
+            section !== 'treatment' ||
+            (name.some(({ isName }) => isName) &&
+              unit.some(({ text }) => readUnit(text))) ||
+            unit.some(({ text }) => text.includes('/') && readUnit(text)),
         );
     }),
   );

@@ -1,70 +1,20 @@
-import { median, runsOf } from '../numbers.js';
+import { runsOf } from '../numbers.js';
 import { findColumns } from './columns.js';
+import { describeLine } from './describeLine.js';
 import { fieldsOf } from './fields.js';
-import { readHeader, withWrappedTitles } from './headers.js';
-import { lineOf, spanOf } from './lines.js';
-import { FILLERS, keyWordsOf } from './nameIndex.js';
-import { isValue, piecesOf } from './pieces.js';
+import { partCrowdedCells } from './gutters.js';
+import { withWrappedHeaders } from './headers.js';
+import { lanesOf } from './lanes.js';
+import { lineOf } from './lines.js';
 import { findProse } from './prose.js';
 import { withSecondScales } from './scales.js';
 import { isHeading } from './sections.js';
+import { findStacks } from './stacks.js';
 import { joinWrapped } from './wrapped.js';
 
-export const describeLine = line => {
-  const header = readHeader(line);
-  const pieces =
-    header || isHeading(line)
-      ? [{ ...spanOf(line.words), kind: 'heading' }]
-      : piecesOf(line);
-  return { ...line, header, pieces };
-};
-
-/** Where a second name follows a result and has a result of its own. */
-const secondNameIn = ({ pieces }) => {
-  const first = pieces.findIndex(({ isName }) => isName);
-  const result = pieces.findIndex((piece, i) => i > first && isValue(piece));
-  const second = pieces.findIndex(({ isName }, i) => i > result && isName);
-  return first >= 0 &&
-    result > 0 &&
-    second > 0 &&
-    pieces.slice(second).some(({ kind }) => kind === 'number')
-    ? pieces[second]
-    : null;
-};
-
-const holdsMeasure = pieces =>
-  ['number', 'unit', 'range'].every(own =>
-    pieces.some(({ kind }) => kind === own),
-  );
-
-/** Where a name, known or not, stands between two results that each have a unit and a range. */
-const secondRowIn = ({ pieces }) =>
-  pieces[0]?.kind === 'text' &&
-  pieces.findLast(
-    ({ kind, text }, i) =>
-      kind === 'text' &&
-      holdsMeasure(pieces.slice(0, i)) &&
-      holdsMeasure(pieces.slice(i)) &&
-      !keyWordsOf(text).every(word => FILLERS.has(word)),
-  );
-
-const secondTableIn = line => secondNameIn(line) ?? secondRowIn(line);
-
-/** Two tables side by side are read one after the other. */
-const unfold = lines => {
-  const doubled = lines.filter(secondTableIn);
-  if (doubled.length < 2 && !doubled.some(secondRowIn)) {
-    return [lines];
-  }
-  const edge =
-    median(doubled.map(line => secondTableIn(line).x0)) - doubled[0].size / 2;
-  return [word => word.x0 < edge, word => word.x0 >= edge].map(isOnSide =>
-    lines
-      .map(({ words }) => words.filter(isOnSide))
-      .filter(words => words.length > 0)
-      .map(words => describeLine(lineOf(words))),
-  );
-};
+// A few tiles in a row may be of unequal heights, so they are first tried as lanes.
+const WIDE_STACK = 4;
+const NARROW_STACK = 2;
 
 const isSure = ({ value, name, unit, range }) =>
   value &&
@@ -93,13 +43,15 @@ const rowsOfParagraph = ({ rows }) =>
 
 const rowsOfTable = (lines, header) => {
   // A section's name may stand in place of the first column's title.
-  const body = lines.flatMap(line => {
+  const printed = lines.flatMap(line => {
     const title = lineOf(line.cells[0].words);
     if (!line.header) {
       return line;
     }
     return isHeading(title) ? describeLine(title) : [];
   });
+  const rough = findColumns(printed, header);
+  const body = printed.map(line => partCrowdedCells(line, rough));
   const columns = findColumns(body, header);
   const hasColumns = columns.some(({ pieces }) => pieces.length >= 3);
   // Beside a table, `HbA1c > 6.5 %` is advice, and any other figure in a sentence may be.
@@ -118,26 +70,39 @@ const rowsOfTable = (lines, header) => {
   );
 };
 
+/** The rows of the `blocks` that were read already, in their places among those of the other lines. */
+const rowsAround = (lines, blocks, rowsOfOthers) => {
+  const blockOf = line => blocks.find(block => block.lines.includes(line));
+  return runsOf(
+    lines,
+    ([first], line) => blockOf(line) === blockOf(first),
+  ).flatMap(run => {
+    const block = blockOf(run[0]);
+    return block ? rowsOfParagraph(block) : rowsOfOthers(run);
+  });
+};
+
 /**
  * Every page's rows in reading order, with headings among them as rows without a result.
  * `isListed` marks those inside a table or a list. A header holds for the pages after it.
  */
 export const rowsOfPages = pages => {
   let header = [];
-  return pages.map(withWrappedTitles).map(lines => {
-    const prose = findProse(lines);
-    const paragraphOf = line => prose.find(found => found.lines.includes(line));
-    return runsOf(
+  const rowsOfTables = lines =>
+    runsOf(withWrappedHeaders(lines), (_, line) => !line.header).flatMap(
+      table => {
+        header = table[0].header ?? header;
+        return rowsOfTable(table, header);
+      },
+    );
+  return pages.map(lines =>
+    rowsAround(
       lines,
-      (run, line) => !line.header && paragraphOf(line) === paragraphOf(run[0]),
-    ).flatMap(run => {
-      const paragraph = paragraphOf(run[0]);
-      return paragraph
-        ? rowsOfParagraph(paragraph)
-        : unfold(run).flatMap(table => {
-            header = table[0].header ?? header;
-            return rowsOfTable(table, header);
-          });
-    });
-  });
+      [...findProse(lines), ...findStacks(lines, WIDE_STACK)],
+      others =>
+        lanesOf(others).flatMap(lane =>
+          rowsAround(lane, findStacks(lane, NARROW_STACK), rowsOfTables),
+        ),
+    ),
+  );
 };

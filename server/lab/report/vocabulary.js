@@ -18,6 +18,9 @@ export const isWordResult = hasWord(`
   detected clear$ cloudy yellow few$ pending h[ae]+moly[sz]ed borderline equivocal
 `);
 
+export const isVerdict = text =>
+  /^(normal|ok|нормал\S*|в норма(та)?|(with)?in range)$/i.test(text);
+
 export const namesOtherFluid = hasWord(`
   урин седимент(?!аци) диурез ликвор фецес фекал изпражн слюнк еякулат сперм пунктат
   urin sediment$ csf$ stool f[ae]+ces f[ae]+cal saliva semen
@@ -25,10 +28,18 @@ export const namesOtherFluid = hasWord(`
 
 export const namesBlood = hasWord('серум плазм кръв serum plasma blood edta');
 
-export const isMaterial = text =>
-  /^\(?((пълна|венозна|капилярна|цитратна|сутрешна|edta|едта|whole|venous|24\s?[чh]\.?)\s*)?(серум|плазма|кръв|урина|ликвор|фецес|слюнка|serum|plasma|blood|urine)(\s*\(?(edta|едта|24\s?[чh]\.?))?\)?$/.test(
-    foldText(text),
-  );
+const ADDITIVE = String.raw`(?:[kк][23]\W?)?(?:edta|едта)|(?:na-?)?(?:цитрат|citrate)|(?:li-?)?(?:хепарин|heparin)|naf|24\s?[чh]\.?`;
+const MATERIAL = String.raw`\(?(?:(?:пълна|вен(?:озна|\.)|капилярна|цитратна|сутрешна|whole|venous|citrated|${ADDITIVE})[\s-]*)?(?:серум|плазма|кръв|урина|ликвор|фецес|слюнка|serum|plasma|blood|urine)(?:,?\s*(?:с |\()?(?:${ADDITIVE}))?\)?`;
+const ONLY_MATERIAL = new RegExp(`^${MATERIAL}$`);
+const CAPTION = new RegExp(
+  `^(${MATERIAL} ?[,;·•/]|\\(?(метод|материал|апарат|анализатор|method|specimen|analy[sz]er)(?!\\p{L}))`,
+  'u',
+);
+
+export const isMaterial = text => ONLY_MATERIAL.test(foldText(text));
+
+/** A line under a test's name that gives its material or method. */
+export const isCaption = text => CAPTION.test(foldText(text));
 
 export const namesPatient = hasWord(
   'пациент име$ имена презиме фамилия patient name$ surname',

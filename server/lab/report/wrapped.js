@@ -1,14 +1,14 @@
-import { median } from '../numbers.js';
+import { median, runsOf } from '../numbers.js';
 import { textOf } from './lines.js';
 import { isWholeName, namesMarker } from './names.js';
 import { labelsRange } from './ranges.js';
-
-import { isMaterial, isPaperwork } from './vocabulary.js';
+import { isCaption, isMaterial, isPaperwork } from './vocabulary.js';
 
 // In type sizes. Lines closer than `OVERLAID` can only be cells centred in one row.
 const OVERLAID = 0.9;
 const FARTHEST_WRAP = 1.75;
 const TIGHTER = 0.9;
+const SMALLER = 0.95;
 
 const gapBetween = (above, below) =>
   above && below
@@ -45,6 +45,9 @@ const affinity = (above, below) => {
     const isSecondRange = !second && !hasValue(below) && rangeOf(below);
     return isSecondRange && labelsRange(rangeOf(above)) ? 1 : 0;
   }
+  if (first.endsWith(':') && !namesMarker(first) && isWholeName(second)) {
+    return -1;
+  }
   if (isUnfinished(first)) {
     return 2;
   }
@@ -68,24 +71,36 @@ const pitchOf = fields => {
       results
         .slice(1)
         .map((end, i) => Math.max(...gaps.slice(results[i], end))),
-    ) ?? 0
+    ) ?? Infinity
   );
+};
+
+/** A line under a name may be its end, or else a caption, a remark or a translation. */
+const joinNames = lines => {
+  const [first = [], ...rest] = lines;
+  if (rest.length === 0 || isWholeName(textOf(lines.flat()))) {
+    return lines.flat();
+  }
+  const parted = lines.flatMap(name => [{ text: '/' }, ...name]).slice(1);
+  const isSmaller = ([{ words }]) =>
+    words[0].size < SMALLER * first[0].words[0].size;
+  if (!namesMarker(textOf(parted))) {
+    return lines.flat();
+  }
+  if (isWholeName(textOf(first)) && rest.every(isSmaller)) {
+    return first;
+  }
+  return namesMarker(textOf(lines.flat())) ? lines.flat() : parted;
 };
 
 const merge = group => {
   const main = group.find(({ value }) => value) ?? group[0];
   const all = field => group.flatMap(fields => fields[field]);
-  // A line under a name may be a remark or a translation, and not its end.
-  const parted = group
-    .flatMap(({ name }) => (name.length > 0 ? [{ text: '/' }, ...name] : []))
-    .slice(1);
-  const isParted =
-    group.length > 1 &&
-    !namesMarker(nameOf(group)) &&
-    namesMarker(textOf(parted));
+  const names = group.map(({ name }) => name).filter(name => name.length > 0);
+  const captions = names.slice(1).filter(name => isCaption(textOf(name)));
   return {
     ...main,
-    name: isParted ? parted : all('name'),
+    name: joinNames(names.filter(name => !captions.includes(name))),
     // Two lines that half cover each other are a bent row, which may have met the wrong name.
     isAskew:
       group.length === 2 &&
@@ -94,12 +109,40 @@ const merge = group => {
     unit: all('unit'),
     range: all('range'),
     flag: all('flag'),
-    material: all('material').find(Boolean),
+    material: all('material').find(Boolean) ?? captions[0]?.[0],
+    section: all('section').find(Boolean),
   };
 };
 
+const isWorded = ({ value }) => ['word', 'text'].includes(value?.kind);
+
+/** A result in words may be wrapped too: `Non-` above `reactive`. */
+const joinWordResults = fields =>
+  runsOf(
+    fields,
+    (run, below) =>
+      [run[0], below].every(isWorded) &&
+      run[0].name.length > 0 &&
+      below.line.pieces.length === 1 &&
+      /^\p{Ll}/u.test(below.value.text) &&
+      gapBetween(run.at(-1), below) < FARTHEST_WRAP,
+  ).map(([first, ...rest]) => {
+    const values = [first, ...rest].map(({ value }) => value);
+    return rest.length === 0
+      ? first
+      : {
+          ...first,
+          value: {
+            ...values[0],
+            kind: 'word',
+            text: textOf(values).replace('- ', '-'),
+          },
+        };
+  });
+
 /** Joins the lines of each row whose name or range is wrapped, closest and surest first. A row has one result. */
-export const joinWrapped = fields => {
+export const joinWrapped = lines => {
+  const fields = joinWordResults(lines);
   const pitch = pitchOf(fields);
   const groups = fields.map(own => [own]);
   const seams = fields

@@ -1,0 +1,105 @@
+import { readUnit } from '@neven/domain/lab/units';
+import { spanOf, textOf } from './lines.js';
+import {
+  BARE_NUMBER,
+  LONGEST_CELL,
+  measuresOf,
+  pieceOf,
+  textPiece,
+} from './measures.js';
+import { namesMarker } from './names.js';
+import { splitPhrase } from './phrase.js';
+import { labelsRange, startsWithLimits } from './ranges.js';
+import { roleOfTitle } from './titles.js';
+import { DATE, isMaterial, isPaperwork, isVerdict } from './vocabulary.js';
+
+const isKnown = ({ kind, text }) => kind !== 'unit' || readUnit(text);
+
+/** `Резултат: 5.4` is a result, and `Метод: ISE` nothing that we read. Null for a cell without such a label. */
+const piecesAfterLabel = words => {
+  const end = words.findIndex(({ text }) => text.endsWith(':')) + 1;
+  const label = textOf(words.slice(0, end));
+  const role = end > 0 && end <= 2 && !namesMarker(label) && roleOfTitle(label);
+  const rest = words.slice(end);
+  if (role === 'previous') {
+    return [pieceOf('remark', words)];
+  }
+  if (!['name', 'value', 'unit', 'flag'].includes(role) || isPaperwork(label)) {
+    return null;
+  }
+  return rest.length > 0 ? piecesOfCell(spanOf(rest)) : [];
+};
+
+/** `Normal 4.19 mmol/L`, where the verdict is no result and no range's label. */
+const piecesAfterVerdict = words => {
+  const end = [1, 2].find(n => isVerdict(textOf(words.slice(0, n))));
+  const rest = end && measuresOf(words.slice(end));
+  return rest?.[0]?.kind === 'number' ||
+    (rest?.[0]?.kind === 'bound' && rest.length > 1)
+    ? rest
+    : null;
+};
+
+/** `Белтък: отр.` and `Q10: 1.6 (ref. 0.5 - 1.7)` are rows, though they hold a result's or a range's word. */
+const opensWithOwnName = words => {
+  const [name, result] = splitPhrase(words) ?? [];
+  return (
+    name?.text.endsWith(':') &&
+    ['number', 'word'].includes(result.kind) &&
+    !labelsRange(name.text)
+  );
+};
+
+/** A result may stand close to a remark or the next column's word: `11.4 серум`, `1 на поле`. */
+const resultBeforeText = words => {
+  const end = words.findIndex(
+    (_, i) => i > 0 && !measuresOf(words.slice(0, i + 1))?.every(isKnown),
+  );
+  const [measures, rest] = [words.slice(0, end), words.slice(end)];
+  return end > 0 &&
+    BARE_NUMBER.test(words[0].text) &&
+    /^\p{L}{2}\D*$/u.test(textOf(rest))
+    ? [...measuresOf(measures), ...piecesOfCell(spanOf(rest))]
+    : null;
+};
+
+/** What the words of one cell are. A line's first cell may be a name that starts with a number. */
+export const piecesOfCell = ({ words, text }, isFirst) => {
+  if (words.length > LONGEST_CELL) {
+    return [pieceOf('text', words)];
+  }
+  if (DATE.exec(text)?.index === 0) {
+    return [pieceOf('date', words)];
+  }
+  if (isMaterial(text)) {
+    return [pieceOf('material', words)];
+  }
+  if (/^\d (от|of|\/) \d$/.test(text)) {
+    return [pieceOf('remark', words)];
+  }
+  // Some analysers flag a result with a sign after it.
+  if (
+    words.length === 2 &&
+    BARE_NUMBER.test(words[0].text) &&
+    /^[-+]$/.test(words[1].text)
+  ) {
+    return [pieceOf('number', [words[0]]), pieceOf('flag', [words[1]])];
+  }
+  const labelled = piecesAfterLabel(words) ?? piecesAfterVerdict(words);
+  if (labelled) {
+    return labelled;
+  }
+  const asText = textPiece(words);
+  const measures = measuresOf(words);
+  const isLabelled = measures?.[0].kind === 'range' && !startsWithLimits(text);
+  const opensWithName =
+    (asText.isName && !readUnit(text)) ||
+    (isLabelled && namesMarker(text.split(/[:<>]| \d/)[0]));
+  if (opensWithName || (text.includes(':') && opensWithOwnName(words))) {
+    return [asText];
+  }
+  const isSpoilt = !measures?.every(isKnown) && isMaterial(words.at(-1).text);
+  return (
+    (!isSpoilt && measures) || (!isFirst && resultBeforeText(words)) || [asText]
+  );
+};

@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { rowsIn } from '../../../test/lab/readTyped.js';
+
+const GLUCOSE = 'glucose 5.1 mmol/L 3.3..6.1 normal';
+const UREA = 'urea 9.2 mmol/L 3.2..7.4 high';
+
+const LAYOUTS = {
+  'labels before each part': `
+    Изследване: Глюкоза
+    Резултат: 5.1 mmol/l     Референтни граници: 3.3 - 6.1     Оценка: В норма
+
+    Изследване: Урея
+    Резултат: 9.2 mmol/l     Референтни граници: 3.2 - 7.4     Оценка: Висок`,
+  'a verdict before the result, and an earlier result below it': `
+    Глюкоза                          Normal 5.1 mmol/l
+    Норма: 3.3 - 6.1                 Предишен: 7.7 (01.09.2025)
+
+    Урея                        Над нормата 9.2 mmol/l
+    Норма: 3.2 - 7.4                 Предишен: 4.4 (01.09.2025)`,
+  'ranges between slashes': `
+    1. Глюкоза    5,1   mmol/l    /3,3 - 6,1/
+    2. Урея       9,2   mmol/l    /3,2 - 7,4/`,
+  'a material close behind the result': `
+    Глюкоза    mmol/l    3.3-6.1    5.1 серум
+    Урея       mmol/l    3.2-7.4    9.2 H серум`,
+  'a drawing of the range': `
+    Глюкоза    5.1    mmol/l    3.3-6.1    [*     ]
+    Урея       9.2    mmol/l    3.2-7.4    [      ]*`,
+  'a caption under each name': `
+    Глюкоза                 5.1    mmol/l    3.3-6.1
+    серум, хексокиназен 37°C
+
+    Урея                    9.2    mmol/l    3.2-7.4
+    метод: уреаза GLDH 340`,
+};
+
+for (const [layout, text] of Object.entries(LAYOUTS)) {
+  test(`rows are read with ${layout}`, () => {
+    assert.deepEqual(rowsIn(text), [GLUCOSE, UREA]);
+  });
+}
+
+test("an analyser's sign after a result is its flag", () => {
+  const rows = rowsIn(`
+    HGB    10.8 -   g/dL       12.0 - 16.0
+    PLT    110 -    10^3/uL    140 - 440
+    MCV    90.0 +   fL         82 - 96`);
+  assert.deepEqual(rows, [
+    'haemoglobin 10.8 g/dL 12..16 low',
+    'platelets 110 10^9/L 140..440 low',
+    'mcv 90 fL 82..96 normal ?',
+  ]);
+});
+
+test('of several tiers, the desirable one is the range', () => {
+  const rows = rowsIn(`
+    Глюкоза       5.1    mmol/l    3.3 - 6.1
+
+    Холестерол    5.8    mmol/l    желателно < 5.2
+                                   гранично 5.2 - 6.2
+                                   високо > 6.2
+
+    Урея          9.2    mmol/l    3.2 - 7.4`);
+  assert.equal(rows[1], 'cholesterol 5.8 mmol/L ..5.2 high');
+});
+
+test('a full cell is parted from the next where each lines up with its column', () => {
+  const rows = rowsIn(`
+    Глюкоза    GOD-PAP         5.1    mmol/l    3.3-6.1
+    Урея       UV тест         9.2    mmol/l    3.2-7.4
+    Калий      ISE             4.4    mmol/l    3.5-5.6
+    Натрий     ISE             140    mmol/l    136-151
+    Калций     Arsenazo III-CA 2.3    mmol/l    2.1-2.6`);
+  assert.equal(rows[4], 'calcium 2.3 mmol/L 2.1..2.6 normal');
+});
+
+test('a wrapped word is one result, and a list keeps its unknown items', () => {
+  assert.deepEqual(
+    rowsIn(`
+    Глюкоза    5.1         mmol/l    3.3-6.1
+    HBsAg      Non-
+               reactive`),
+    [GLUCOSE, 'hbsag Non-reactive'],
+  );
+  assert.deepEqual(
+    rowsIn(`
+    Глюкоза: 5.1 mmol/l (реф. 3.3 - 6.1)
+    Коензим Q10: 1.60 mg/L (реф. 0.5 - 1.7)
+    Урея: 9.2 mmol/l (реф. 3.2 - 7.4)`),
+    [GLUCOSE, '[Коензим Q10] 1.6 mg/L 0.5..1.7', UREA],
+  );
+});
+
+test("a letter's scans and medicines are no results", () => {
+  const rows = rowsIn(`
+    Глюкоза - 5.1 mmol/l (3.3-6.1); Урея - 9.2 mmol/l (3.2-7.4).
+    ЕхоКГ
+    ЛП 48 мм, ТДО 138 мл, ФИ 41 %.
+    Терапия за дома
+    Бизопролол      2.5 mg      1 - 0 - 0
+    Торасемид       10 mg       1 - 0 - 0`);
+  assert.deepEqual(rows, [GLUCOSE, UREA]);
+});

@@ -1,0 +1,40 @@
+import { partsOfWord, textOf } from './lines.js';
+import { LONGEST_CELL, isValue, measuresOf, textPiece } from './measures.js';
+import { isWholeName, matchName } from './names.js';
+
+/** In `GLU -0.6` the dash parts name from result, unless that marker can be negative. */
+const followsSeparator = ({ text }, before) =>
+  /^-[<>]?\d/.test(text) &&
+  !/[-:=]$|(^| )[(<>-]*[\d.,]+( |$)/.test(textOf(before)) &&
+  !matchName(textOf(before)).markers.some(({ plausible }) => plausible[0] < 0);
+
+/** `Глюкоза: 5,4 mmol/L (3,3-6,1)` as a name and its measures, or null when no result follows a name. */
+export const splitPhrase = phrase => {
+  const words = phrase.flatMap((word, i) =>
+    followsSeparator(word, phrase.slice(0, i))
+      ? partsOfWord(word, /^-|.+/g)
+      : partsOfWord(word, /.*?[\p{L}%#)](?:\d*[:=]|\d*-(?=[<>]?\d))|.+/gu),
+  );
+  if (words.length > LONGEST_CELL || isWholeName(textOf(words))) {
+    return null;
+  }
+  const splits = words.flatMap((word, i) => {
+    const measures = i > 0 && measuresOf(words.slice(i));
+    const first = measures && measures.find(({ kind }) => kind !== 'flag');
+    return first && isValue(first) && /\p{L}/u.test(textOf(words.slice(0, i)))
+      ? [
+          [textPiece(words.slice(0, i)), ...measures].map(piece => ({
+            ...piece,
+            isInline: true,
+          })),
+        ]
+      : [];
+  });
+  const hasOneNumber = pieces =>
+    pieces.filter(({ kind }) => kind === 'number').length <= 1;
+  return (
+    splits.find(([name]) => /[-:=]$/.test(name.text) && name.isName) ??
+    splits.find(hasOneNumber) ??
+    null
+  );
+};
