@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import pLimit from 'p-limit';
 import { answers } from '../http/schemas.js';
 import { saveScratchFile } from '../imports/tables/scratchFile.js';
@@ -136,10 +137,11 @@ const fileRoutes = async (app, { env }) => {
 };
 
 const changeRoutes = async (app, { db }) => {
-  app.addContentTypeParser(
-    '*',
-    { parseAs: 'string' },
-    app.getDefaultJsonParser('error', 'error'),
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (request, body, done) =>
+    isUtf8(body)
+      ? parseJson(request, body.toString(), done)
+      : done(new Refusal('bad_request', 'Send the JSON in UTF-8.')),
   );
 
   // Changes may have to wait for an import. They do so here, and leave the pool to readers.

@@ -137,8 +137,32 @@ test('the feed routes', async t => {
     const held = await feed.sendRows(rows.slice(0, 1), minutesAgo(50));
     assert.deepEqual([held.statusCode, held.status], [202, 'held']);
     assert.match(held.reason, /withdraw 2 of the company's 3 offers/);
-    assert.equal((await feed.sendRows(rows, minutesAgo(70))).status, 'ignored');
+    const late = await feed.sendRows(rows, minutesAgo(70));
+    assert.deepEqual([late.status, late.counts.rows], ['ignored', rows.length]);
   });
+
+  await t.test(
+    'warn once of a barcode or a stock that a spreadsheet may have spoilt',
+    async () => {
+      const panadol = { name: PANADOL_12, price: 2, barcode: '3,80001E+12' };
+      const { counts, warnings } = await feed.sendRows(
+        [
+          { ...analgin, barcode: '3800000000010', stock: '12,000' },
+          panadol,
+          { ...panadol, shop: 'ул. Рила 2', stock: '1,200' },
+          { ...panadol, shop: 'ул. Рила 3', stock: '2.000' },
+        ],
+        minutesAgo(60),
+      );
+      assert.equal(counts.taken, 4);
+      assert.deepEqual(
+        warnings.map(({ line }) => line),
+        [3, 4],
+      );
+      assert.match(warnings[0].cause, /barcode "3,80001E\+12" is ignored/);
+      assert.match(warnings[1].cause, /stock "1,200".* is read as low/);
+    },
+  );
 
   await t.test('refuse what they cannot take, and name the cause', async () => {
     const file = await priceBytes([analgin]);
@@ -164,6 +188,16 @@ test('the feed routes', async t => {
       ],
       [415, /data-binary/, 'prices', { at }, file, multipart],
       [400, /JSON/, 'changes', {}, '{"changes": ['],
+      [
+        400,
+        /UTF-8/,
+        'changes',
+        {},
+        iconv.encode(
+          JSON.stringify({ at, changes: [analgin] }),
+          'windows-1251',
+        ),
+      ],
       [400, /dryRun/, 'changes', {}, { dryRun: true, changes: [{}] }],
       [400, /1000/, 'changes', {}, { changes: Array(1001).fill({}) }],
       [413, /1 MB/, 'prices', { at }, Buffer.alloc(2 ** 20 + 1)],

@@ -2,9 +2,14 @@ import { parseDecimal } from '@neven/domain/text/decimal';
 import { iso1A2Code } from '@rapideditor/country-coder';
 import { RowFault } from './report.js';
 
-/** Five digits. Spreadsheets drop the leading zeros, and some files add a district. */
+const THOUSANDS_MARK = /(?<=^\d\d?)(\s|[.,](?!0+$))(?=\d{3}\b)/;
+
+/** Five digits. Spreadsheets drop the leading zeros or mark the thousands, and some files add a district. */
 export const readEkatte = text => {
-  const [, digits] = /^(\d{1,5})(?:\s*-\s*\d+|[.,]0+)?$/.exec(text) ?? [];
+  const [, digits] =
+    /^(\d{1,5})(?:\s*-\s*\d+|[.,]0+)?$/.exec(
+      text.replace(THOUSANDS_MARK, ''),
+    ) ?? [];
   if (!digits) {
     throw new RowFault(`"${text}" is not a settlement code (EKATTE)`);
   }

@@ -56,6 +56,7 @@ const takeFile = async (client, read, report) => {
   const { current, held } = await findFiles(client, company.eik, source);
   if (current?.priced_at > pricedAt) {
     return {
+      counts: { rows: rowCount },
       skipped: `prices of ${inSofia(current.priced_at).format('YYYY-MM-DD HH:mm')} are already imported`,
     };
   }

@@ -2,6 +2,7 @@ import { parseAmountMinor, toEuroMinor } from '@neven/domain/money';
 import { Refusal } from '../../refusal.js';
 import { readRow } from '../report.js';
 import { readTableBatches } from '../tables/readTable.js';
+import { createRowWarner } from './createRowWarner.js';
 import { OfferList } from './OfferList.js';
 import {
   isMedicineCategory,
@@ -81,6 +82,7 @@ export const readPriceFile = async (
   const amountOf = remembering(parseAmountMinor);
   const stockOf = remembering(readStock);
   const firstRowWithCode = remembering(() => ({ listing: null, fields: null }));
+  const warnOfRow = createRowWarner(report);
   let lastShop = null;
   let rowCount = 0;
   let omitsStock = false;
@@ -139,8 +141,11 @@ export const readPriceFile = async (
     rowCount += rows.length;
     for (const row of rows) {
       const listing = readRow(report, row, addRow);
-      if (listing && ++listing.rowCount <= LINES_KEPT_FOR_A_PRODUCT) {
-        listing.lines.push(row.line);
+      if (listing) {
+        if (++listing.rowCount <= LINES_KEPT_FOR_A_PRODUCT) {
+          listing.lines.push(row.line);
+        }
+        warnOfRow(row, listing);
       }
     }
   }

@@ -18,6 +18,21 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const PIECE_BYTES = 32 * 1024;
 const MOST_LINES = 12_000_000;
 
+// By their first bytes. Read as text, they would only seem to lack every column.
+const OTHER_FORMATS = {
+  d0cf11e0:
+    'This is an Excel 97–2003 workbook, or one with a password. Save it as XLSX or CSV, without a password.',
+  '1f8b08': 'This is a gzip file. Unpack it, or use a ZIP.',
+};
+
+const refuseOtherFormats = head => {
+  for (const [start, message] of Object.entries(OTHER_FORMATS)) {
+    if (head.toString('hex', 0, 4).startsWith(start)) {
+      throw new Refusal('unreadable_file', message);
+    }
+  }
+};
+
 const hasText = cell => cell.trim() !== '';
 
 const shiftOf = (cells, { width }) =>
@@ -102,6 +117,7 @@ const workbookRows = async (file, columns) => {
 export const readTableBatches = async function* (file, columns) {
   try {
     const head = await readHead(file);
+    refuseOtherFormats(head);
     if (startsAsZip(head)) {
       yield await workbookRows(file, columns);
     } else {

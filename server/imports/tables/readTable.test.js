@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
@@ -144,6 +145,8 @@ test('a file that is no such table is refused with the cause', async () => {
     ['', /empty/],
     ['Обект,Цена\nа,1', /No column is headed "Име"/],
     [`${HEADER}\n${'а'.repeat(20000)}`, /Line 2 is longer/],
+    [Buffer.from('d0cf11e0a1b11ae1', 'hex'), /Save it as XLSX or CSV/],
+    [gzipSync(`${HEADER}`), /gzip/],
     [workbook.subarray(0, 300), /not a readable XLSX/],
     [claimingSize(workbook, 2 ** 30), /unpacks to over 128 MB/],
     [claimingSize(workbook, 1), /too many bytes/],
