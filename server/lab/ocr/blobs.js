@@ -48,3 +48,11 @@ export const boundsOf = points => {
 export const heightOf = ({ y0, y1 }) => y1 - y0;
 
 export const widthOf = ({ x0, x1 }) => x1 - x0;
+
+export const joinBoxes = boxes =>
+  boundsOf(
+    boxes.flatMap(({ x0, y0, x1, y1 }) => [
+      [x0, y0],
+      [x1 - 1, y1 - 1],
+    ]),
+  );

@@ -17,7 +17,9 @@ const isBulgarian = (word, rivals) => {
   }
   return (
     letters.some(isReportWord) ||
-    (!rivals.some(({ text }) => text.length > 2 && isLatinWord(text)) &&
+    (!rivals.some(
+      ({ text }) => (text.length > 2 || text === 'up') && isLatinWord(text),
+    ) &&
       !rivals.some(
         ({ text, confidence }) =>
           /^[\d.,()<>-]+$/.test(text) && confidence > SURE,

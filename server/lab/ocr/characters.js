@@ -4,6 +4,8 @@ import { stripOf } from './layout.js';
 import { withSkippedInk } from './signs.js';
 
 export const SURE = 0.9;
+// The model has many signs like `<`, and hesitates among them.
+const SURE_OF_SIGN = 0.6;
 const POSSIBLE_POINT = 0.005;
 
 // In type sizes. Digits stand far apart in some fonts, so it takes more to part them.
@@ -14,6 +16,8 @@ const LONGEST_STRIP = 16;
 const SIGN_REACH = 0.25;
 
 const SIGN = /[/()]/;
+// `10^9/L`, and `l/l` as Paddle spells it.
+const UNIT_WITH_ONE = /^1(0[^/.,]{0,3})?\/[1Ia-zLμ]/;
 
 export const spell = characters => characters.map(({ text }) => text).join('');
 
@@ -26,8 +30,8 @@ const doubts = characters =>
     const isPoint =
       /[.,]/.test(character.text) && followsDigit && isDigit(characters[i + 1]);
     return (
-      ((isPoint || /[\d<>≤≥]/.test(character.text)) &&
-        character.confidence < SURE) ||
+      ((isPoint || isDigit(character)) && character.confidence < SURE) ||
+      (/[<>≤≥]/.test(character.text) && character.confidence < SURE_OF_SIGN) ||
       (isDigit(character) &&
         followsDigit &&
         character.separator > POSSIBLE_POINT)
@@ -64,23 +68,29 @@ const inkedWordsOf = (span, { gaps, size, letterGap }) => {
   }));
 };
 
-const isSpaceBefore = (
-  { text, gap, isSpaced },
-  before,
-  { size, letterGap },
-) => {
+const isSpaceBefore = ([before, ...rest], { size, letterGap }) => {
+  const [{ text, gap, isSpaced }] = rest;
   const pair = before.text + text;
   const room = gap ? (widthOf(gap) - letterGap) / size : 0;
   if (/^(\d[.,]|\.\d)$/.test(pair)) {
     return room > SPACE_IN_NUMBER;
   }
   if (/^[\d,]\d$/.test(pair)) {
+    const isParted = isSpaced || UNIT_WITH_ONE.test(spell(rest));
     return (
       room >
-      SPACE + (isSpaced ? 0 : ROOM_OF_ONE * (pair.split(/[1,]/).length - 0.6))
+      SPACE + (isParted ? 0 : ROOM_OF_ONE * (pair.split(/[1,]/).length - 0.6))
     );
   }
   return room > (isSpaced ? SPACE / 2 : SPACE);
+};
+
+/** How wide a text can be, in type sizes. Wider ink holds a letter that touches its neighbour and was dropped. */
+const widestOf = text => {
+  if (/^[fLOo]$/.test(text)) {
+    return { f: 0.47, L: 0.62, O: 0.9, o: 0.8 }[text];
+  }
+  return /[a-z]/i.test(text) ? Infinity : 0.7 * text.length + 0.35;
 };
 
 /**
@@ -121,7 +131,7 @@ export const readTokens = async ({ page, phrase, paddle }, span, look) => {
   }
   characters.forEach((character, i) => {
     character.isSpaced =
-      i > 0 && isSpaceBefore(character, characters[i - 1], phrase);
+      i > 0 && isSpaceBefore(characters.slice(i - 1), phrase);
   });
   const runs = runsOf(
     characters,
@@ -154,8 +164,7 @@ export const readTokens = async ({ page, phrase, paddle }, span, look) => {
         .length + 1;
     const hasSpareInk =
       (glyphs > token.text.length && !/[%"]/.test(token.text)) ||
-      (!/[a-z]/i.test(token.text) &&
-        widthOf(token) > (0.7 * token.text.length + 0.35) * phrase.size);
+      widthOf(token) > widestOf(token.text) * phrase.size;
     return {
       ...token,
       hasSpareInk,

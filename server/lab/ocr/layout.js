@@ -1,9 +1,9 @@
 import { median, sum } from '../numbers.js';
-import { readArrow, standsAlone } from './arrows.js';
 import { blobsOf, boundsOf, heightOf, pointsOf, widthOf } from './blobs.js';
-
+import { findMarks } from './marks.js';
 import { STRIP_HEIGHT } from './paddle.js';
 import { gapsOf, phrasesOf, typeSizeOf } from './phrases.js';
+import { isBlot } from './shapes.js';
 import { warp } from './warp.js';
 
 const SMALLEST_GLYPH = 6;
@@ -24,7 +24,7 @@ const isSmudge = ({ glyphs }, size) =>
   glyphs.every(({ isPale }) => isPale) &&
   glyphs.filter(glyph => heightOf(glyph) > 0.4 * size).length < 3;
 
-/** A whitened page's type size, its phrases, and its arrows. */
+/** A whitened page's type size, its phrases, and the marks that are no letters. */
 export const findLayout = page => {
   const { data, ink, width } = page;
   const found = blobsOf({ data: ink.slice(), width })
@@ -35,21 +35,16 @@ export const findLayout = page => {
       return { ...boundsOf(points), points, isPale };
     });
   const size = typeSizeOf(found.filter(({ isPale }) => !isPale));
-  const glyphs = found.map(glyph => ({
-    ...glyph,
-    sign: !glyph.isPale && readArrow(glyph, size, page),
-  }));
-  const arrows = glyphs.filter(
-    glyph => glyph.sign && standsAlone(glyph, glyphs, size),
-  );
+  const marks = findMarks(found, size, page);
+  const marked = new Set(marks.flatMap(({ glyphs }) => glyphs));
   const phrases = phrasesOf(
-    glyphs.filter(glyph => !arrows.includes(glyph)),
+    found.filter(glyph => !marked.has(glyph)),
     size,
   )
-    .filter(phrase => !isSmudge(phrase, size))
+    .filter(phrase => !isSmudge(phrase, size) && !isBlot(phrase.glyphs, page))
     .map(phrase => ({
       ...phrase,
-      gaps: gapsOf(phrase),
+      gaps: gapsOf(phrase, size),
       baseline: baselineOf(phrase),
     }));
   // A typewriter's letters stand apart.
@@ -61,13 +56,13 @@ export const findLayout = page => {
 
   return {
     size,
-    arrows: arrows.map(({ sign, x0, x1, y0, y1 }) => ({
-      text: sign,
+    marks: marks.map(({ text, x0, x1, y0, y1, y = (y0 + y1) / 2 }) => ({
+      text,
       x0,
       x1,
       y0,
       y1,
-      y: (y0 + y1) / 2,
+      y,
       size,
     })),
     phrases: phrases.map(phrase => ({

@@ -28,11 +28,12 @@ export const isReportWord = text => {
 
 /** Whether Paddle could have written this for Cyrillic, as `Ha` for `на` or `6pon` for `брой`. */
 export const mayBeCyrillic = text =>
-  /^[aeopcxyrnuk036AEOPCXYHTBMKN.,]+$|[a-z][A-Z]|JI/.test(text) ||
+  /^[aeopcxyrnuk036AEOPCXYHTBMKN.,]+$|[a-z][A-Z]|JI|^[aAn][oO0]\d/.test(text) ||
   fromLookAlikes(text) !== null;
 
 /** Whether a token is a flag, a part of a unit or a word of a marker's name. */
 export const isLatinWord = text =>
+  /^(up|to|of|non|no\.|my|name|edta)$/i.test(text) ||
   /^[A-Z]$|^[munpμ]mo|^HbA|^[munpμ]?(mol|g|I?U)$|^[mdu]?[lL]$/.test(text) ||
   (isMarkerWord(keyWordsOf(text.replace(/^l(?=[rg])/, 'I')).join('')) &&
     (/^[A-Z\d]+$|[bf]/.test(text) ||

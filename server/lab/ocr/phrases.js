@@ -1,10 +1,12 @@
-import { best, overlap } from '../numbers.js';
-import { heightOf, widthOf } from './blobs.js';
+import { best, overlap, runsOf } from '../numbers.js';
+import { heightOf, joinBoxes, widthOf } from './blobs.js';
 
 // In type sizes.
 const DIGIT_HEIGHT = 0.74;
 const SMALLEST_LETTER = 0.4;
 const WIDEST_SPACE = 1.05;
+const WIDEST_BREAK = 0.1;
+const WIDEST_LETTER = 0.55;
 
 /** The type size of most of a page, from its taller letters and digits. */
 export const typeSizeOf = glyphs => {
@@ -82,15 +84,23 @@ export const phrasesOf = (glyphs, size) => {
   return chain(phrases, size);
 };
 
+/** Thin strokes fade, which leaves a 0 or an n in two halves. */
+const isBrokenAt = (left, right, size) =>
+  right.x0 - left.x1 <= WIDEST_BREAK * size &&
+  right.x1 - left.x0 < WIDEST_LETTER * size &&
+  [left, right].every(half => heightOf(half) > SMALLEST_LETTER * size);
+
 /** The blank stretches between a phrase's glyphs. */
-export const gapsOf = ({ glyphs, x0: start }) => {
-  const gaps = [];
-  let reached = start;
-  for (const { x0, x1 } of glyphs.toSorted((a, b) => a.x0 - b.x0)) {
-    if (x0 > reached) {
-      gaps.push({ x0: reached, x1: x0 });
-    }
-    reached = Math.max(reached, x1);
-  }
-  return gaps;
+export const gapsOf = ({ glyphs }, size) => {
+  const inked = runsOf(
+    glyphs.toSorted((a, b) => a.x0 - b.x0),
+    (run, glyph) => run.some(({ x1 }) => x1 >= glyph.x0),
+  ).map(joinBoxes);
+  return inked
+    .slice(1)
+    .flatMap((right, i) =>
+      isBrokenAt(inked[i], right, size)
+        ? []
+        : { x0: inked[i].x1, x1: right.x0 },
+    );
 };

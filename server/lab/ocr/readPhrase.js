@@ -1,14 +1,16 @@
 import { runsOf } from '../numbers.js';
 import { readScannedUnit } from '../report/unitShapes.js';
-import { widthOf } from './blobs.js';
+import { heightOf, widthOf } from './blobs.js';
 import { readAsBulgarian, readWholeWord } from './bulgarian.js';
 import { SURE, readTokens, spacedLike, spell } from './characters.js';
+import { readPower } from './exponents.js';
 import {
   fromLookAlikes,
   isLatinWord,
   isReportWord,
   mayBeCyrillic,
 } from './lexicon.js';
+import { respell } from './spelling.js';
 
 const FIGURES = /^[\d.,=÷+<>≤≥-]+$/;
 const CLOSER_LOOKS = [{ stretch: 1.4 }, { stretch: 1.1, zoom: 1.2 }];
@@ -45,7 +47,11 @@ const isLatin = (token, next, phrase) => {
 const settle = (read, phrase) => {
   const tokens = wordsOf(read).flatMap(word => {
     const isUnit = Boolean(readScannedUnit(spell(word).replace(/[;,]$/, '')));
-    return word.map(token => ({ ...token, isUnit }));
+    return word.map(token => ({
+      ...token,
+      isUnit,
+      isDoubted: token.isDoubted && !isUnit,
+    }));
   });
   const latin = tokens.map(
     (token, i) => token.isUnit || isLatin(token, tokens[i + 1], phrase),
@@ -127,27 +133,45 @@ const replaceRuns = async (runs, replace) => {
 const runsBy = (tokens, test) =>
   runsOf(tokens, ([first], token) => test(first) === test(token));
 
+/** With nothing beside it, Paddle cannot tell a zero from an O, or a 5 from an s. Their height can. */
+const readLone = (read, phrase) => {
+  const text = spell(read);
+  const isSmall = heightOf(phrase) < 0.62 * phrase.size;
+  if (/^[o0]$/i.test(text) && !read[0].hasSpareInk) {
+    return {
+      text: '0',
+      isDoubted: read[0].confidence < (isSmall ? SURE : 0.6),
+    };
+  }
+  return /^[5S]$/.test(text) && isSmall && read[0].confidence < SURE
+    ? { text: 's', isDoubted: true }
+    : null;
+};
+
 /** A phrase's words. Every digit comes from Paddle, and Tesseract sees only what may be Cyrillic. */
 export const readPhrase = async context => {
   const { phrase } = context;
   const read = await readTokens(context, phrase);
-  // With no digit beside it, Paddle cannot tell a zero from an O.
-  if (/^[o0]$/i.test(spell(read)) && !read[0].hasSpareInk) {
+  const lone = readLone(read, phrase);
+  if (lone) {
     const { x0, x1, y, size } = phrase;
-    return [
-      { text: '0', x0, x1, y, size, isDoubted: read[0].confidence < SURE },
-    ];
+    return [{ ...lone, x0, x1, y, size }];
   }
   const isOneLetter = widthOf(phrase) < 0.7 * phrase.size;
-  const isFigure = ({ text }) => FIGURES.test(text);
+  const isFigure = ({ text, isUnit }) => FIGURES.test(text) && !isUnit;
   const isOpen = ({ isSettled }) => isSettled === false;
   const isOpenLatin = word =>
     word.some(isOpen) &&
     !word.some(({ isBulgarian }) => isBulgarian) &&
     !word.every(isFigure);
 
-  let tokens = settle(
-    read.length > 0 ? read : [{ ...spanOf([phrase]), text: '', confidence: 0 }],
+  let tokens = await replaceRuns(wordsOf(read), word =>
+    readPower(context, word),
+  );
+  tokens = settle(
+    read.length > 0
+      ? tokens
+      : [{ ...spanOf([phrase]), text: '', confidence: 0 }],
     phrase,
   );
   tokens = await replaceRuns(
@@ -170,13 +194,17 @@ export const readPhrase = async context => {
       readCloser(context, run),
   );
   // Ink that neither engine read may be part of the number beside it.
-  return wordsOf(tokens).map((word, i, words) => ({
-    text: spell(word),
-    ...spanOf(word),
-    y: phrase.y,
-    size: phrase.size,
-    isDoubted:
-      hasDoubt(word) ||
-      [words[i - 1], words[i + 1]].some(other => other && spell(other) === ''),
-  }));
+  return respell(
+    wordsOf(tokens).map((word, i, words) => ({
+      text: spell(word),
+      ...spanOf(word),
+      y: phrase.y,
+      size: phrase.size,
+      isDoubted:
+        hasDoubt(word) ||
+        [words[i - 1], words[i + 1]].some(
+          other => other && spell(other) === '',
+        ),
+    })),
+  );
 };

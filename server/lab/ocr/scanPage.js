@@ -52,9 +52,10 @@ const isUpsideDown = async (page, { phrases, size }, paddle) => {
 };
 
 /** On a page with many doubts, the engine may also be sure of a whole number whose point it never saw. */
-const readLayout = async (page, { arrows, phrases }, engines) => {
+const readLayout = async (page, { marks, phrases }, engines) => {
   const read = new Map();
-  for (const phrase of uncurl([...arrows, ...phrases], page)) {
+  const signs = marks.filter(({ text }) => text);
+  for (const phrase of uncurl([...signs, ...phrases], page)) {
     read.set(
       phrase,
       phrase.text ? [phrase] : await readPhrase({ page, phrase, ...engines }),
@@ -100,6 +101,6 @@ export const scanPage = async (image, engines) => {
     layout = findLayout(page);
   }
 
-  layout.arrows.forEach(arrow => erase(page, arrow));
+  layout.marks.forEach(mark => erase(page, mark));
   return readLayout(page, layout, engines);
 };

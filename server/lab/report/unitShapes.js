@@ -11,7 +11,8 @@ export const shapeOfUnit = text =>
     .replace(/[1i|!\]/]/g, 'l')
     .replace(/0/g, 'o')
     .replace(/²/g, '2')
-    .replace(/[µμ]/g, 'u');
+    .replace(/[µμ]/g, 'u')
+    .replace(/(?<=^[munp]mo)(?:[lu][lt]{1,2}|u)$/, 'lll');
 
 const SHAPES = [
   'G/L',

@@ -1,0 +1,131 @@
+import { median, sum } from '../numbers.js';
+import { boundsOf, heightOf, widthOf } from './blobs.js';
+
+const DARK = 110;
+
+/** How much ink each row of a box holds, in black pixels, and where its middle is. Blur changes neither. */
+const rowsOf = (box, page) =>
+  Array.from({ length: heightOf(box) }, (_, row) => {
+    const start = (box.y0 + row) * page.width + box.x0;
+    const ink = [
+      ...page.data.subarray(start - 1, start + widthOf(box) + 1),
+    ].map(shade => (255 - shade) / 255);
+    return {
+      mass: sum(ink),
+      centre: sum(ink.map((own, x) => own * x)) / sum(ink),
+    };
+  });
+
+const spreadOf = values => Math.max(...values) - Math.min(...values);
+
+const isUpright = (rows, size) =>
+  spreadOf(
+    [0, 1, 2, 3].map(i =>
+      median(
+        rows
+          .slice((i * rows.length) / 4, ((i + 1) * rows.length) / 4)
+          .map(({ centre }) => centre),
+      ),
+    ),
+  ) <=
+  0.04 * size;
+
+const hasStem = glyph => {
+  const middle = Math.floor((glyph.x0 + glyph.x1) / 2);
+  const inked = glyph.points.filter(([x]) => x === middle);
+  return inked.length >= 0.85 * heightOf(glyph);
+};
+
+/** An arrow's head reaches as far to both sides of its stem. The flag of a 1 lies on one. */
+const startsWithHead = rows => {
+  const masses = rows.map(({ mass }) => mass);
+  const peak = masses.indexOf(Math.max(...masses));
+  const tail = rows.slice(0.62 * rows.length);
+  const stem = median(tail.map(({ mass }) => mass));
+  const axis = median(tail.map(({ centre }) => centre));
+  const head = rows.slice(0, rows.length / 2).filter(({ mass }) => mass > stem);
+  const lean =
+    sum(head.map(({ mass, centre }) => mass * (centre - axis))) /
+    sum(head.map(({ mass }) => mass - stem));
+  return (
+    peak > 0.13 * rows.length &&
+    peak < 0.45 * rows.length &&
+    masses[peak] > 1.4 * stem &&
+    tail.every(({ mass }) => mass < 1.3 * stem) &&
+    Math.abs(lean) < 0.22 * masses[peak] &&
+    head.every(({ centre }) => Math.abs(centre - axis) < 0.08 * rows.length)
+  );
+};
+
+const startsWithTip = (rows, width) =>
+  rows.slice(1, -2).every(({ mass }, i) => {
+    const filled = (i + 2) / (rows.length - 1);
+    return Math.abs(mass / width - 0.9 * filled) < 0.17;
+  });
+
+/** `↑`, `↓`, `▲` or `▼` for a glyph of that shape. The engines take them for a 1 or a letter, which would join the result. */
+export const readPointer = (glyph, size, page) => {
+  const [width, height] = [widthOf(glyph), heightOf(glyph)];
+  if (
+    height < 0.35 * size ||
+    height > 1.3 * size ||
+    width < 0.15 * size ||
+    width > 1.5 * height ||
+    !hasStem(glyph)
+  ) {
+    return null;
+  }
+  const rows = rowsOf(glyph, page);
+  if (!isUpright(rows, size)) {
+    return null;
+  }
+  const ends = [rows, rows.toReversed()];
+  const isSlim =
+    height >= (width < 0.22 * size ? 0.6 : 0.5) * size &&
+    width <= 0.85 * height;
+  return (
+    (isSlim && '↑↓'[ends.findIndex(startsWithHead)]) ||
+    (width > 0.75 * height &&
+      '▲▼'[ends.findIndex(own => startsWithTip(own, width))]) ||
+    null
+  );
+};
+
+/** A thin upright line that is taller than a letter: a typewriter's bar, or what is left of a table's rule. */
+export const isBar = (glyph, size, page) => {
+  if (heightOf(glyph) < 0.87 * size || widthOf(glyph) > size) {
+    return false;
+  }
+  const rows = rowsOf(glyph, page);
+  const thick = rows.filter(({ mass }) => mass > 0.15 * size);
+  return thick.length < 0.15 * rows.length && isUpright(rows, 2 * size);
+};
+
+/** Whether glyphs are together no more than a filled box or disc, as the pointer on a scale is. */
+export const isBlot = (glyphs, page) => {
+  if (glyphs.filter(({ isPale }) => !isPale).length > 1) {
+    return false;
+  }
+  const dark = glyphs
+    .flatMap(({ points }) => points)
+    .filter(([x, y]) => page.data[y * page.width + x] < DARK);
+  const box = boundsOf(dark);
+  const rows = Object.values(
+    dark.reduce((all, [x, y]) => {
+      (all[y] ??= []).push(x);
+      return all;
+    }, {}),
+  );
+  const middle = (box.x0 + box.x1 - 1) / 2;
+  return (
+    dark.length > 0.72 * widthOf(box) * heightOf(box) &&
+    rows.length === heightOf(box) &&
+    rows
+      .slice(1, -1)
+      .every(
+        row =>
+          spreadOf(row) < row.length &&
+          Math.abs(sum(row) / row.length - middle) <= 1,
+      )
+  );
+};
