@@ -5,14 +5,24 @@ import {
   couldBeSwapped,
 } from '../medicines/quantities.js';
 
+const SOLID_UNIT = /tablet|capsule|lozenge|suppository|pessary|patch/;
 const SPIRIT_DENSITY = 0.8;
+// A watery liquid's grams and millilitres differ by no more than this.
+const DENSITY_MARGIN = 0.09;
 
-const isClose = (a, b) => Math.abs(a - b) <= 0.011 * Math.max(a, b);
+const isClose = (a, b, margin = 0.011) =>
+  Math.abs(a - b) <= margin * Math.max(a, b);
 
 export const sizeOf = pack =>
   MEASURED_UNITS.includes(pack.unit)
     ? { count: 1, content: { amount: pack.size, unit: pack.unit } }
     : { count: pack.size, content: pack.content };
+
+/** The state may price a day-and-night pack as one set, where the agency counts its tablets. */
+const wholePackOf = (pack, { hasTwoParts, product: { packs } }) =>
+  hasTwoParts && pack.size === 1 && packs.length === 2
+    ? packs.find(other => other !== pack)
+    : pack;
 
 const isInGrams = ([figure, ...others]) =>
   others.length === 0 &&
@@ -29,7 +39,12 @@ const isSameStrength = (figure, strength, content) => {
     concentration * content?.amount,
   ];
   if (stated === null) {
-    const bare = figure.unit ? [] : [strength.value, concentration / 10];
+    // A bare `0,25` is in grams, as on a prescription.
+    const inGrams =
+      figure.value < 1 && !strength.per ? amountOf(strength) / 1000 : NaN;
+    const bare = figure.unit
+      ? []
+      : [strength.value, concentration / 10, inGrams];
     return [...amounts, ...bare].some(each => isClose(each, amountOf(figure)));
   }
   // Shops write `50 mg/ml` for an ampoule's 50 mg/2 ml, but a syrup may truly come in both.
@@ -82,7 +97,10 @@ const strengthAgreement = (figures, strength, content, { rxRequired }) => {
 
 /** A listing's figures, with what they imply for this product. */
 const figuresFor = ({ figures }, profile, content) => {
-  const registered = profile.strengths.flat();
+  if (!profile.isInMicrograms && !profile.isInjected) {
+    return figures;
+  }
+  const registered = profile.strengthFigures;
   const states = unit => figures.some(figure => figure.unit === unit);
   return figures.flatMap(figure => {
     const { value, unit, per } = figure;
@@ -112,10 +130,11 @@ const figuresFor = ({ figures }, profile, content) => {
 /**
  * Holds each figure of a listing against a pack. `strength` and `size` are each true when the
  * listing confirms them, false when it contradicts them, and null when it does not say.
- * `isStrained` marks strengths in another order, or `Х 20` read as 20 ml.
+ * `isStrained` marks strengths in another order, or a size in another unit. `isGuessed` marks a
+ * size that was worked out, not stated.
  */
 export const compareFigures = (listing, profile, pack) => {
-  const { count, content } = sizeOf(pack);
+  const { count, content } = sizeOf(wholePackOf(pack, profile));
   const { strengths, nameFigures, isSpirit, isInjected } = profile;
   const isContent = value =>
     Boolean(content) &&
@@ -123,8 +142,14 @@ export const compareFigures = (listing, profile, pack) => {
       (isSpirit &&
         content.unit === 'g' &&
         isClose(content.amount, value * SPIRIT_DENSITY)));
+  const isContentByWeight = ({ value, unit }) =>
+    profile.isLiquid &&
+    !isInjected &&
+    ['g ml', 'ml g'].includes(`${unit} ${content?.unit}`) &&
+    isClose(content.amount, value, DENSITY_MARGIN);
   const isStrength = figure =>
-    strengths.flat().some(each => isSameStrength(figure, each, content));
+    !(figure.per?.unit === 'ml' && SOLID_UNIT.test(pack.unit)) &&
+    profile.strengthFigures.some(each => isSameStrength(figure, each, content));
   const found = { strengths: [], counts: [], contents: [], strays: [] };
   const statesSize = listing.figures.some(({ unit }) =>
     MEASURED_UNITS.includes(unit),
@@ -132,6 +157,8 @@ export const compareFigures = (listing, profile, pack) => {
   // Grams may be a sachet's weight, but not where the dose is in grams too.
   const gramsAreDose = isInjected || (!content && strengths.some(isInGrams));
   let isNumberedName = false;
+  let isGuessed = listing.isMultiplied;
+  let isSlip = false;
 
   for (const stated of listing.counts) {
     const isVolume = count === 1 && stated !== 1 && isContent(stated);
@@ -150,10 +177,13 @@ export const compareFigures = (listing, profile, pack) => {
       nameFigures.some(each => each.value === value)
     ) {
       isNumberedName = true;
+    } else if (isSize && isContentByWeight(figure)) {
+      found.contents.push(content.amount);
+      isGuessed = isSlip = true;
     } else if (isSize && !(unit === 'g' && gramsAreDose)) {
       const isComparable = content
         ? (content.unit === 'dose') === (unit === 'dose')
-        : /tablet|capsule|lozenge|suppository|pessary/.test(pack.unit);
+        : SOLID_UNIT.test(pack.unit);
       found.contents.push(...(isComparable ? [value] : []));
     } else if (!unit && isContent(per?.amount) && isStrength({ value })) {
       found.strengths.push({ value });
@@ -165,8 +195,10 @@ export const compareFigures = (listing, profile, pack) => {
     ) {
       // `170 МГ` on a bottle of 170 ml is a slip of the finger.
       found.contents.push(value);
+      isSlip ||= unit === 'mg';
     } else if (!unit && listing.counts.length === 0 && value === count) {
       found.counts.push(value);
+      isGuessed = true;
     } else if (
       !unit ||
       strengths.length > 0 ||
@@ -176,12 +208,14 @@ export const compareFigures = (listing, profile, pack) => {
     }
   }
 
-  const agreement = Math.max(
-    found.strengths.length > 0 ? 0 : 2,
-    ...strengths.map(each =>
-      strengthAgreement(found.strengths, each, content, profile.product),
-    ),
-  );
+  const agreement =
+    found.strengths.length === 0
+      ? 2
+      : Math.max(
+          ...strengths.map(each =>
+            strengthAgreement(found.strengths, each, content, profile.product),
+          ),
+        );
   // A bottle may be given both ways: `800 г/1 л`.
   const isSizeWrong =
     listing.words.some(({ form }) => form?.units?.test(pack.unit) === false) ||
@@ -194,8 +228,11 @@ export const compareFigures = (listing, profile, pack) => {
       found.strays.length === 0 &&
       (found.strengths.length > 0 || isNumberedName || null),
     size: !isSizeWrong && (sizes.length > 0 || null),
+    strengthCount: found.strengths.length,
+    isGuessed,
     isStrained:
       agreement === 1 ||
+      isSlip ||
       (content?.unit !== 'dose' &&
         listing.counts.some(stated => stated !== count)),
   };

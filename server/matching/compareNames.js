@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { remembered } from '../medicines/remembered.js';
 import { looseSoundOf, VARIANT_MEANINGS } from './vocabulary.js';
 
 /** Scripts differ mostly in vowels: Chemax is Химакс. */
@@ -7,8 +8,9 @@ export const skeletonOf = meaning => meaning.replace(/[aeiou]/g, '');
 export const soundAlike = (a, b) =>
   a === b ||
   (Math.min(a.length, b.length) >= 5 &&
-    skeletonOf(a) === skeletonOf(b) &&
-    distance(a, b) <= (a.length > 7 ? 2 : 1));
+    Math.abs(a.length - b.length) <= 2 &&
+    distance(a, b) <= (a.length > 7 ? 2 : 1) &&
+    skeletonOf(a) === skeletonOf(b));
 
 export const isAmong = (meanings, word) =>
   meanings.some(
@@ -16,6 +18,8 @@ export const isAmong = (meanings, word) =>
       soundAlike(meaning, word.meaning) ||
       (word.meaning.length > 3 && meaning.startsWith(word.meaning)),
   );
+
+const soundOfRun = remembered(looseSoundOf);
 
 /** One to three neighbouring words read as one: `НО ШПА` is `Ношпа`. */
 export const runsOf = words =>
@@ -29,7 +33,7 @@ export const runsOf = words =>
           meaning:
             length === 1
               ? word.meaning
-              : looseSoundOf(members.map(({ text }) => text).join('')),
+              : soundOfRun(members.map(({ text }) => text).join('')),
         };
       }),
   );
@@ -37,10 +41,26 @@ export const runsOf = words =>
 // The Н of a variant is N in Хексоралетен Н, and H in Енап Н.
 const TWIN_LETTERS = /^(hн|нh|pр|рp|cс|сc)$/;
 
-const isMistyped = (a, b, shortest) =>
-  Math.max(a.length, b.length) >= shortest &&
-  !VARIANT_MEANINGS.has(b) &&
-  distance(a, b) === 1;
+const hasSwappedLetters = (a, b) => {
+  const at = [...a].findIndex((letter, place) => letter !== b[place]);
+  return at >= 0 && b === a.slice(0, at) + a[at + 1] + a[at] + a.slice(at + 2);
+};
+
+/** One letter is wrong, added or lost, or two have changed places. */
+export const isMistyped = (a, b) =>
+  Math.max(a.length, b.length) >= 6 &&
+  Math.abs(a.length - b.length) <= 1 &&
+  (distance(a, b) === 1 || (a.length === b.length && hasSwappedLetters(a, b)));
+
+// Bulgarian says a last в as ф: Relief is Релийв and Рилийф.
+const devoiced = meaning => meaning.replace(/v$/, 'f');
+
+const isNearMiss = (word, other) =>
+  TWIN_LETTERS.test(word.text + other.text) ||
+  (!VARIANT_MEANINGS.has(other.meaning) &&
+    (isMistyped(word.meaning, other.meaning) ||
+      isMistyped(word.text, other.text) ||
+      soundAlike(devoiced(word.meaning), devoiced(other.meaning))));
 
 /**
  * Pairs the words of a register's name with a listing's. Gives those left over on
@@ -80,13 +100,14 @@ export const compareNames = (name, listing) => {
       run.members.length === 1 &&
       other.meaning.length >= 3 &&
       !other.members[0].form &&
-      run.meaning.startsWith(other.meaning),
+      (run.meaning.startsWith(other.meaning) ||
+        (other.members.length === 1 &&
+          other.members[0].text.length > 3 &&
+          run.members[0].text.startsWith(other.members[0].text))),
   );
   pairWhere(
     ({ members: [word, ...more] }, { members: [other, ...others] }) =>
-      more.length + others.length === 0 &&
-      (TWIN_LETTERS.test(word.text + other.text) ||
-        isMistyped(word.meaning, other.meaning, 6)),
+      more.length + others.length === 0 && isNearMiss(word, other),
   );
   return {
     brandWord,

@@ -1,16 +1,17 @@
 import { addTo, distinct } from '../collections.js';
 import { mapInTurns } from '../mapInTurns.js';
-import { extractFigures, figuresIn } from '../medicines/quantities.js';
 import { remembered } from '../medicines/remembered.js';
 import { boxTextOf } from './boxWords.js';
-import { isAmong, runsOf, skeletonOf } from './compareNames.js';
+import { isAmong, isMistyped, runsOf, skeletonOf } from './compareNames.js';
+import { MAKER_MEANINGS, otherNamesOf } from './makers.js';
+import { figuresOf, potenciesIn, readFigures } from './readFigures.js';
 import { readWords } from './readWords.js';
-import { VARIANT_MEANINGS } from './vocabulary.js';
+import { isFlavour, meaningOf, VARIANT_MEANINGS } from './vocabulary.js';
 
-// Heparins name their assay inside the unit: `9500 anti-Xa IU/ml`.
-const ASSAY = /(?:iu )?anti-xa (?=iu)/i;
+const SHORTEST_TO_RESPELL = 7;
+const DAY_AND_NIGHT = ['day', 'night'].map(meaningOf);
 
-const wordsIn = text => readWords(extractFigures(text).rest);
+const wordsIn = text => readWords(readFigures(text).rest);
 const meaningsOf = remembered(text => wordsIn(text).map(word => word.meaning));
 const meaningsIn = texts => distinct(texts.flatMap(meaningsOf));
 
@@ -18,6 +19,8 @@ const readName = remembered(name => {
   const words = wordsIn(name);
   return { words, runs: runsOf(words) };
 });
+
+const spell = words => words.map(word => word.meaning).join(' ');
 
 /** `Senna (= Cassia angustifolia)` is sold under either name. */
 const synonymsIn = name => name.split('=');
@@ -32,27 +35,50 @@ const withTotal = figures => {
     : [figures];
 };
 
+/** Most names read alike in both scripts, and are weighed once. A lone letter also pairs by its looks. */
+const distinctSpellings = names => [
+  ...new Map(
+    names
+      .filter(({ words }) => words.length > 0)
+      .map(name => [
+        name.words
+          .map(({ text, meaning }) => (text.length > 1 ? meaning : text))
+          .join(' '),
+        name,
+      ]),
+  ).values(),
+];
+
 const profileOf = product => {
   const box = boxTextOf(product);
   const companyWords = meaningsIn(product.companies);
+  const names = distinctSpellings(
+    product.names.flatMap(synonymsIn).map(readName),
+  );
+  const nameWords = names.flatMap(({ words }) =>
+    words.map(word => word.meaning),
+  );
+  const strengths = [...product.strengths, ...box.strengths]
+    .map(figuresOf)
+    .filter(figures => figures.length > 0)
+    .flatMap(withTotal);
   return {
     product,
-    names: product.names
-      .flatMap(synonymsIn)
-      .map(readName)
-      .filter(({ words }) => words.length > 0),
-    nameFigures: product.names.flatMap(figuresIn),
-    strengths: [...product.strengths, ...box.strengths]
-      .map(text => figuresIn(text.replace(ASSAY, '')))
-      .filter(figures => figures.length > 0)
-      .flatMap(withTotal),
+    names,
+    nameFigures: product.names.flatMap(figuresOf),
+    nameWords,
+    potencies: product.names.flatMap(potenciesIn),
+    strengths,
+    strengthFigures: strengths.flat(),
     companyWords,
+    otherMakerNames: otherNamesOf(companyWords),
     isMaker: word =>
       !VARIANT_MEANINGS.has(word.meaning) && isAmong(companyWords, word),
     substanceWords: meaningsIn([
       ...product.substances,
       product.substanceBg ?? '',
       product.formBg ?? '',
+      product.form,
     ]),
     boxWords: meaningsIn(box.words),
     isSpirit: /^spiritus/i.test(product.name),
@@ -60,11 +86,14 @@ const profileOf = product => {
     // Without its potency, a remedy's name is a herb's or a mineral's.
     hasPotency: /^\d+ ?CH$/.test(product.strength),
     isInjected: /injection|infusion/.test(product.form),
+    isLiquid: /solution|syrup|drop|spray|liquid|suspension/.test(product.form),
+    ingredientCount: figuresOf(product.strength.replace(/\(.*/, '')).length,
+    hasTwoParts:
+      /tablets? and capsule/.test(product.form) ||
+      DAY_AND_NIGHT.every(meaning => nameWords.includes(meaning)),
     isPriced: product.packs.some(pack => pack.nationalNumbers.length > 0),
   };
 };
-
-const spell = words => words.map(word => word.meaning).join(' ');
 
 const pairsOf = meanings =>
   meanings
@@ -99,16 +128,44 @@ export const indexProfiles = async products => {
   );
   const companyPairs = new Set(holders.map(meanings => pairsOf(meanings)[0]));
 
+  const qualifiers = new Set(
+    names.flatMap(({ words }) => words.slice(1).map(word => word.meaning)),
+  );
+  const companyWords = new Set(holders.flat());
+  const brands = distinct(names.map(({ words }) => words[0].meaning));
+  const profilesNamedIn = ({ runs }) =>
+    distinct(runs.flatMap(run => byBrand.get(skeletonOf(run.meaning)) ?? []));
+  /** The products of this one's brand that come in the same unit, itself among them. */
+  const kinOf = ({ names: [name], product }) =>
+    byBrand
+      .get(skeletonOf(name.words[0].meaning))
+      .filter(other => other.product.packs[0]?.unit === product.packs[0]?.unit);
+
   return {
     /** Whether makers add their own names to this one, as to `Етилов спирт`. */
-    isSharedName: name => sharedNames.has(spell(name.words)),
-    qualifiers: new Set(
-      names.flatMap(({ words }) => words.slice(1).map(word => word.meaning)),
-    ),
-    companyWords: new Set(holders.flat()),
-    companyNames: new Set(holders.map(([first]) => first)),
-    profilesNamedIn: ({ runs }) =>
-      distinct(runs.flatMap(run => byBrand.get(skeletonOf(run.meaning)) ?? [])),
+    isSharedName: words => sharedNames.has(spell(words)),
+    /** Whether the word tells some product from another of its brand. */
+    isVariant: ({ meaning }) =>
+      VARIANT_MEANINGS.has(meaning) ||
+      (qualifiers.has(meaning) && !companyWords.has(meaning)),
+    companyNames: new Set([
+      ...holders.map(([first]) => first),
+      ...MAKER_MEANINGS,
+    ]),
+    profilesNamedIn,
+    comesInFlavours: profile =>
+      kinOf(profile).some(other =>
+        other.names.some(({ words }) => words.some(isFlavour)),
+      ),
+    hasKin: profile => kinOf(profile).length > 1,
+    /** The only brand that is one slip away from a word. */
+    brandNear: ({ meaning }) => {
+      const near =
+        meaning.length < SHORTEST_TO_RESPELL
+          ? []
+          : brands.filter(brand => isMistyped(brand, meaning));
+      return near.length === 1 ? near[0] : undefined;
+    },
     /** The words that spell a company together: the МЕД of `БЕСТА МЕД` is no flavour. */
     companiesIn: ({ words }) =>
       new Set(

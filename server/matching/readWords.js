@@ -1,11 +1,13 @@
 import { wordsOf } from '@neven/domain/text/fold';
 import { remembered } from '../medicines/remembered.js';
 import { FORM_WORDS } from './formWords.js';
+import { BODY_PART, PURPOSE_WORD } from './purposes.js';
 import { FILLER_WORD, meaningOf, PHRASES } from './vocabulary.js';
 
 const describe = remembered(text => ({
   text,
   meaning: meaningOf(text),
+  isFiller: FILLER_WORD.test(text),
   form: FORM_WORDS.find(form => form.word.test(text)),
 }));
 
@@ -16,15 +18,31 @@ const isVitaminC = (word, before = '', after = 'x') =>
     /^(форте|[xх])$/.test(after) ||
     (describe(after).form && !after.startsWith('удълж')));
 
-/** The telling words of a text that has no figures, as `{text, meaning, form}`. */
-export const readWords = text =>
+/** A purpose runs from its preposition to the next form. The nose of `при запушен нос` is no form. */
+const markPurposes = words => {
+  let isPurpose = false;
+  return words.map((word, at) => {
+    const isAiling =
+      isPurpose && BODY_PART.test(word.text) && words[at - 1].text !== 'за';
+    const form = isAiling ? undefined : word.form;
+    isPurpose =
+      (at > 0 && PURPOSE_WORD.test(word.text)) || (isPurpose && !form);
+    const { text, meaning, isFiller } = word;
+    return { text, meaning, isFiller, form, isPurpose };
+  });
+};
+
+const spellOut = text =>
   PHRASES.reduce(
     (result, [phrase, words]) => result.replace(phrase, words),
     wordsOf(text).join(' '),
   )
     .split(' ')
+    .filter(Boolean)
     .map((word, at, words) =>
       isVitaminC(word, words[at - 1], words[at + 1]) ? 'c' : word,
-    )
-    .filter(word => word && !FILLER_WORD.test(word))
-    .map(word => ({ ...describe(word) }));
+    );
+
+/** The telling words of a text that has no figures, as `{text, meaning, form, isPurpose}`. */
+export const readWords = text =>
+  markPurposes(spellOut(text).map(describe)).filter(word => !word.isFiller);

@@ -1,12 +1,31 @@
 import { soundOf } from '@neven/domain/text/sound';
 
+const FILLERS = [
+  'за|с|със|и|в|във|се|от|на|при|против|срещу|for|with|and|of|the|in|x|х',
+  // Packaging.
+  'бр|броя|оп|опак.*|кут|кутия|туба|бл|блистер[аи]?|бутилка|буркан|стъкл.*|пластм.*|pvc|помпа|дозатор|диспенсер|дозиращ[а]?|дозиран|доз|апликатор|капкомер|мерителна|чашка|лъжичка|предв|предварително|напълн.*|pre|filled|prefilled',
+  // What most forms are.
+  'film|coated|hard|soft|gastro|resistant|release|oral|cutaneous|medicated|compressed|фил|филм|филмир.*|обв.*|меки|мек|мека|тв|твърд[аи]?|желатинови|прес|пресов.*|пер|перор.*|орал.*|стом|стомаш|стомашно(уст.*)?|гастрорез.*|ентеросолв.*|уст|уста|устата|устна|устойч.*|лигавица|кожа|дерм|дермал|дермал(ен|н[аио])|рект|ректал.*|осв|освоб.*|приложение|употреба|външн[оа]',
+  // Praise.
+  'нов[аои]?|new|формула|леч|лечеб.*|медицински|безцветен|обезбол.*|болкоуспок.*|противо(възп|гъб|алерг|вирус|кашл).*|антисептич.*|отхрачващ.*|слабителн.*|хомеопат.*|тривал.*|действие|action|вкус|аромат|flavou?r',
+  // Marks of supply and of trade.
+  'otc|отс|rx|блп|лп|нзок|зк|кзп|лекарство|промо|промоция|promo|акция|оферта|намаление|отпад.*|спрян|внос|фьоникс|phoenix|стинг|фармнет|трейдинг|оод|еоод|еад|ltd|gmbh',
+];
+
 /** Words that tell no two products apart. */
-export const FILLER_WORD =
-  /^(за|с|със|и|в|се|от|при|for|with|and|of|the|x|х|бр|оп|опак.*|кутия|нов[аои]?|film|coated|предв|предварително|напълн.*|филм|филмир.*|обв.*|меки|мек|твърди|перор.*|орал.*|туба|блистер|доз|otc|отс|стом|стомашно|уст|уста|устата|устна|устойч.*|лигавица|кожа|дерм|дермален|промо|отпад.*|формула|лечеб.*|безцветен|обезбол.*|тривал.*|рект|ректал.*|бутилка|пер|освоб.*|тв|твърда|вкус|flavou?r)$/;
+export const FILLER_WORD = new RegExp(`^(${FILLERS.join('|')})$`);
+
+/** A substance's salt, in Bulgarian or in pharmacists' Latin. */
+export const SALT =
+  /^((хидрохлор|hydrochlor)[a-zа-я]*|hcl|сулфат|натрий|малеат|тартрат|бе[зс]илат|фумарат)$/;
+
+/** Words of the supplements, devices and cosmetics that share a brand with a medicine. */
+export const NOT_MEDICINE =
+  /^(добавка|хд|изделие|козмет.*|кеъ?р|care|херба[л]?|herbal?|натурал?|natural?|фито|ветеринар.*)$/;
 
 // Each line is one meaning, in the spellings of shops and of both registers.
 const VARIANTS =
-  `kids kid children child деца детски детска детско pediatric дет кидс кид
+  `kids kid children child деца детски детска детско pediatric педиатрик дет кидс кид
   junior юноши джуниър джуниор юниор
   baby бебе бебета бейби кърмачета
   adults adult възрастни възр
@@ -16,10 +35,13 @@ const VARIANTS =
   honey мед
   mint peppermint мента минт ментови
   menthol ментол
-  cherry череша
+  cherry череша вишна
   raspberry малина
   blackcurrant касис
   eucalyptus евкалипт
+  sage салвия
+  ivy бръшлян hedera hederae
+  classic класик оригинал ориджинал original
   berries berry плодове плод
   sugar захар
   free без
@@ -38,7 +60,7 @@ const VARIANTS =
   rapid рапид
   ultra ултра
   complex комплекс
-  intensive интензив
+  intensive интензив intense интенз интенс
   liquid ликвид ликуид
   cough кашлица
   spiritus спирт
@@ -78,6 +100,15 @@ export const isNeverOmitted = ({ meaning }, { rxRequired }) =>
   /^(ultra|ekstra)$/.test(meaning) ||
   (rxRequired && ADDED_INGREDIENT.test(meaning));
 
+// Menthol is left out, as it is also an ingredient that makes another product.
+const FLAVOURS = new Set(
+  'orange strawberry lemon honey mint cherry raspberry blackcurrant berries'
+    .split(' ')
+    .map(meaningOf),
+);
+
+export const isFlavour = word => FLAVOURS.has(word.meaning);
+
 const AUDIENCES = new Map([
   [meaningOf('adults'), 'adults'],
   ...['kids', 'junior', 'baby'].map(word => [meaningOf(word), 'children']),
@@ -87,30 +118,53 @@ export const audienceOf = word => AUDIENCES.get(word.meaning);
 
 /** Abbreviations, and everyday names of what pharmacies once mixed themselves. */
 export const PHRASES = [
-  ['сф|соф', 'софарма'],
+  ['сф|соф|с(оф)? ма', 'софарма'],
   ['гф', 'гален фарма'],
+  ['хф|х кс', 'химакс'],
+  ['варшава', 'wzf'],
+  ['^етанол', 'етилов спирт'],
   ['тф', 'тева'],
   ['щада', 'стада'],
   ['danhson', 'дансон'],
   ['(тетра )?четиривал[а-я]*', 'тетра'],
   ['инс', 'инсулин'],
   // Latin marks, typed with the Cyrillic letters that look like them.
-  ['хr|хр|xp', 'xr'],
+  ['хr|хр|xp|икс ?[ае]р', 'xr'],
   ['[cс][hн]', 'ch'],
   ['нст|хст|хцт', 'hct'],
   ['брий?зх(ейлър|алер)', 'breezhaler'],
   ['ий?зих(ейлър|алер)', 'easyhaler'],
   ['турб[уо]х(ейлър|алер)', 'турбухалер'],
   ['ш н', 'шампоан'],
+  ['(т|таб|табл) ки', 'таблетки'],
+  ['к ли', 'капсули'],
+  ['с п', 'сироп'],
+  ['б (з|зах|захар)|без зах', 'без захар'],
+  ['шуслеров[аи] соли?', ''],
+  ['(под )?налягане|ст (?=уст)\\S+', ''],
+  ['разтв (?=таб|тб)\\S+', 'разтворими таблетки'],
+  ['дв', 'двойно'],
+  ['градински чай', 'салвия'],
+  ['(без|с|по) (лекарск[ао] )?(рецепта|предписание)', ''],
+  [
+    '(лекарствен|лек) (продукт|прод|пр)|(топ|супер|ниска|трайно ниска) цена',
+    '',
+  ],
+  ['(паралелен|парал|пар) внос|п в|софарма трейдинг', ''],
+  ['(бързо|дълготрайно) действие', ''],
+  ['(деца и възрастни|възрастни и деца)', ''],
+
   ['б м', 'балсам'],
   ['чф', 'чайкафарма'],
-  ['вкус на', ''],
-  ['олинт( хидра)? (на|ha)( хидра)?', 'олинт хидра'],
-  ['кислородна вода', 'водороден пероксид'],
+  ['олинт( хидра)? (на|ха|ha)( хидра)?', 'олинт хидра'],
+  ['кисл(ородна)? вода', 'водороден пероксид'],
   [
     'йод(ова|на)? тинктура|тинктура йоди?|етанолов разтвор на йод|iodi spirituosa',
     'йод',
   ],
   ['горски плод(ове)?|berry fruit|mixed berries', 'плодове'],
   ['(гореща|топла) напитка|hot drink|хот дринк', 'хотдринк'],
-].map(([phrase, words]) => [new RegExp(`(?<!\\S)(?:${phrase})(?!\\S)`), words]);
+].map(([phrase, words]) => [
+  new RegExp(`(?<!\\S)(?:${phrase})(?!\\S)`, 'g'),
+  words,
+]);

@@ -1,124 +1,136 @@
-import { compareNames, isAmong } from './compareNames.js';
+import { compareNames } from './compareNames.js';
+import { explainWords } from './explainWords.js';
+import { isColdOrCough } from './purposes.js';
 import {
   audienceOf,
   isNeverOmitted,
-  meaningOf,
+  NOT_MEDICINE,
   VARIANT_MEANINGS,
 } from './vocabulary.js';
 
 const PROSE_WORDS = 3;
-const VITAMIN = meaningOf('vitamin');
+// Shorter words are marks, such as the ZOK of Betaloc.
+const SHORTEST_ODD_WORD = 5;
 
-/** How many of the listing's form words the product only tolerates. Null if one rules it out. */
-const formDoubt = (words, forms) => {
-  const unfitting = words.filter(
-    ({ form }) => form && !forms.some(text => form.fits.test(text)),
-  );
-  return unfitting.every(({ form }) =>
-    forms.some(text => form.tolerated?.test(text)),
-  )
+/** How many of the listing's form words a register's form only tolerates. Infinity if one rules it out. */
+const formDoubt = (words, text) => {
+  const unfitting = words.filter(({ form }) => form && !form.fits.test(text));
+  return unfitting.every(({ form }) => form.tolerated?.test(text))
     ? unfitting.length
-    : null;
+    : Infinity;
 };
+
+const isCompany = (word, listing, index) =>
+  listing.companies.has(word) ||
+  (word.text.length > 3 &&
+    index.companyNames.has(word.meaning) &&
+    !VARIANT_MEANINGS.has(word.meaning));
+
+/** `сироп за деца` describes a brand's only syrup, but `ЗА ДЕЦА сироп` may name another. */
+const mayNameChildrens = (word, profile, index) =>
+  audienceOf(word) === 'children' &&
+  (word.isInName ||
+    !/syrup/.test(profile.product.form) ||
+    index.hasKin(profile));
+
+const hasOtherPotency = ({ hasPotency, potencies }, listing) =>
+  (hasPotency && !listing.words.some(word => word.text === 'ch')) ||
+  (potencies.length > 0 &&
+    listing.potencies.some(each => !potencies.includes(each)));
 
 const weighSpelling = (name, profile, listing, index) => {
   const comparison = compareNames(name, listing);
   if (!comparison) {
-    return [];
+    return undefined;
   }
   const { brandWord, isExact, extra } = comparison;
-  const { isMaker } = profile;
-  // A name's form may be omitted, but not its pen: Humalog is not Humalog KwikPen.
-  const missing = comparison.missing.filter(
-    word => (!word.form || word.form.units) && word.meaning !== VITAMIN,
-  );
-  // A firm that makes a rival's product under contract also sells its own.
-  const isOwnCompany = word =>
-    !missing.some(isMaker) &&
-    (listing.companies.has(word)
-      ? isAmong(profile.companyWords, word)
-      : isMaker(word));
-  const unexplained = extra.filter(
-    word =>
-      !word.form &&
-      word.meaning !== VITAMIN &&
-      !isOwnCompany(word) &&
-      !isAmong(profile.substanceWords, word) &&
-      !profile.boxWords.includes(word.meaning),
-  );
-  const isShared = index.isSharedName(name);
-  // Named after its substance or its maker, so another maker means another product.
-  const isGeneric =
-    isShared ||
-    isAmong(profile.substanceWords, name.words[0]) ||
-    missing.some(isMaker);
-  const lacksMaker =
-    isGeneric &&
-    (missing.length > 0 ||
-      ((isShared || name.words.length === 1) && !extra.some(isMaker)));
+  const { missing, remarks, unexplained, isGeneric, isWholeBrand, lacksMaker } =
+    explainWords(name, comparison, profile, listing, index);
   const lacksVariant = missing.some(
     word => !isGeneric || VARIANT_MEANINGS.has(word.meaning),
   );
+  const leadsTitle = isWholeBrand && !extra.includes(listing.words[0]);
+  const unknown = unexplained.filter(
+    word => !audienceOf(word) && !isCompany(word, listing, index),
+  );
+  const long = unknown.filter(word => word.text.length >= SHORTEST_ODD_WORD);
   // A web shop's title may praise the goods: `против пърхот и себореен дерматит`.
-  const isProse =
-    missing.length === 0 &&
-    !isGeneric &&
-    !extra.includes(listing.words[0]) &&
-    unexplained.filter(word => word.text.length > 4).length >= PROSE_WORDS;
+  const isProse = leadsTitle && long.length >= PROSE_WORDS;
+  // A purpose that no rule knows may be a cosmetic's, so the strength must vouch for it.
+  const oddPurposes = unknown.filter(
+    word =>
+      word.isPurpose &&
+      missing.length === 0 &&
+      (isColdOrCough(word) || (word.isInName && !index.isVariant(word))),
+  );
+  // `ПУЛМИКОРТ РЕСПУЛИ`: a word that no register uses, which may yet be on the box.
+  const oddWord =
+    leadsTitle && !isProse
+      ? long.find(
+          word => word.isInName && !word.isPurpose && !index.isVariant(word),
+        )
+      : undefined;
 
   const isForeign = word => {
     const { text, meaning } = word;
+    if (NOT_MEDICINE.test(text)) {
+      return true;
+    }
     if (audienceOf(word)) {
       // Shops add these to tell two strengths apart.
       return name.words.some(
         other => audienceOf(other) && audienceOf(other) !== audienceOf(word),
       );
     }
-    if (
-      listing.companies.has(word) ||
-      (text.length > 3 &&
-        index.companyNames.has(meaning) &&
-        !VARIANT_MEANINGS.has(meaning))
-    ) {
+    if (!unknown.includes(word) || oddPurposes.includes(word)) {
       return lacksMaker;
     }
     if (isProse) {
       return VARIANT_MEANINGS.has(meaning);
     }
     return (
-      listing.words.indexOf(word) < listing.nameLength ||
-      (text.length > 1 &&
-        (VARIANT_MEANINGS.has(meaning) ||
-          (index.qualifiers.has(meaning) &&
-            !index.companyWords.has(meaning)))) ||
+      (word.isInName && word !== oddWord) ||
+      (text.length > 1 && index.isVariant(word)) ||
       (text.length > 2 && (lacksMaker || missing.length > 0))
     );
   };
 
-  const looseForms = formDoubt(extra, profile.product.forms);
+  const looseForms = Math.min(
+    ...profile.product.forms.map(form => formDoubt(extra, form)),
+  );
+  // Tablets called Alzancer are likelier to be Alzancer than Alzancer ODT.
+  const omittedForms = extra.some(word => word.form)
+    ? comparison.missing.filter(word => word.form).length
+    : 0;
   return {
     profile,
     brandWord,
     isExact,
     missing,
+    looseForms,
+    hasOddWord: Boolean(oddWord),
     isRuledOut:
-      looseForms === null ||
-      (profile.hasPotency && !extra.some(word => word.text === 'ch')) ||
+      looseForms === Infinity ||
+      hasOtherPotency(profile, listing) ||
       missing.some(word => isNeverOmitted(word, profile.product)) ||
       (looseForms > 0 && lacksVariant) ||
       unexplained.some(isForeign),
     needsStrength:
       isProse ||
+      oddPurposes.length > 0 ||
+      // Some shops put the form inside the name: `ОТРИВИН спрей БРИЙД КЛИЙН`.
+      long.some(word => word.isInTitle && !word.isPurpose) ||
       profile.hasPotency ||
       (lacksVariant && profile.product.rxRequired) ||
-      (unexplained.some(word => audienceOf(word) === 'children') &&
+      (unexplained.some(word => mayNameChildrens(word, profile, index)) &&
         !listing.words.some(word => audienceOf(word) && !extra.includes(word))),
     doubts: [
       Number(!isExact),
       unexplained.length,
       Number(lacksVariant),
       Number(lacksMaker),
-      looseForms ?? Infinity,
+      looseForms,
+      remarks.length + omittedForms,
     ],
   };
 };
@@ -132,7 +144,8 @@ export const byDoubt = (a, b) =>
  */
 export const weighName = (profile, listing, index) =>
   profile.names
-    .flatMap(name => weighSpelling(name, profile, listing, index))
+    .map(name => weighSpelling(name, profile, listing, index))
+    .filter(Boolean)
     .sort(
       (a, b) =>
         a.isRuledOut - b.isRuledOut ||
