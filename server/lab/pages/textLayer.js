@@ -1,9 +1,9 @@
 import { Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { best, runsOf, sum } from '../numbers.js';
+import { describeLine } from '../report/describeLine.js';
 import { linesOf } from '../report/lines.js';
 import { isValue } from '../report/measures.js';
-import { piecesOf } from '../report/pieces.js';
-import { findProse } from '../report/prose.js';
+import { rowsOfPages } from '../report/tables.js';
 
 const TOUCHING = 0.12;
 const MOST_GARBLED_SHARE = 0.1;
@@ -27,6 +27,10 @@ const touches = (run, next) => {
     Math.abs(next.y - y) < 0.6 * size
   );
 };
+
+/** A power or a footnote's number, which must not become one more digit of what it follows. */
+const isRaised = ({ text, y, size }, base) =>
+  /^\d/.test(text) && size < 0.9 * base.size && base.y - y > 0.1 * base.size;
 
 /** Bold type is sometimes the same text printed twice. */
 const isOverprint = (word, i, words) =>
@@ -56,7 +60,9 @@ export const placeText = (items, viewport) => {
     touches,
   ).map(run => ({
     ...run[0],
-    text: run.map(({ text }) => text).join(''),
+    text: run
+      .map(part => (isRaised(part, run[0]) ? '^' : '') + part.text)
+      .join(''),
     x1: run.at(-1).x1,
   }));
 };
@@ -71,14 +77,14 @@ export const isLegible = words => {
 };
 
 export const holdsResults = words => {
-  const lines = linesOf(words);
+  const lines = linesOf(words).map(describeLine);
+  const holdsResult = pieces =>
+    pieces.some(isValue) &&
+    pieces.some(({ isName, kind }) => isName || kind === 'unit');
   return (
-    lines
-      .map(piecesOf)
-      .some(
-        pieces =>
-          pieces.some(isValue) &&
-          pieces.some(({ isName, kind }) => isName || kind === 'unit'),
-      ) || findProse(lines).length > 0
+    lines.some(({ pieces }) => holdsResult(pieces)) ||
+    rowsOfPages([lines])[0].some(
+      ({ name, value }) => value && holdsResult([...name, value]),
+    )
   );
 };

@@ -81,9 +81,15 @@ export const piecesOfCell = ({ words, text }, isFirst) => {
   if (
     words.length === 2 &&
     BARE_NUMBER.test(words[0].text) &&
-    /^[-+]$/.test(words[1].text)
+    /^[-+<>]$/.test(words[1].text)
   ) {
     return [pieceOf('number', [words[0]]), pieceOf('flag', [words[1]])];
+  }
+  if (/^[\d.,]+ ± ?[\d.,]+/.test(text)) {
+    // A result with its uncertainty.
+    return piecesOfCell(
+      spanOf(words.toSpliced(1, words[1].text === '±' ? 2 : 1)),
+    );
   }
   const labelled = piecesAfterLabel(words) ?? piecesAfterVerdict(words);
   if (labelled) {

@@ -102,3 +102,36 @@ test("a letter's scans and medicines are no results", () => {
     Торасемид       10 mg       1 - 0 - 0`);
   assert.deepEqual(rows, [GLUCOSE, UREA]);
 });
+
+test('a footnote adds no digit, and an uncertainty is no result', () => {
+  const rows = rowsIn(`
+    Глюкоза    5.1¹         mmol/l    3.3-6.1
+    Урея²      9.2 ± 0.4    mmol/l    3.2-7.4`);
+  assert.deepEqual(rows, [GLUCOSE, UREA]);
+});
+
+test('two results side by side are not one number in thousands', () => {
+  const rows = rowsIn(`
+    Тест         Резултат Предишен   Ед.       Норма
+    Глюкоза           5.1 5.5        mmol/l    3.3-6.1
+    Урея              9.2 8.0        mmol/l    3.2-7.4
+    Калий             4.4 4.1        mmol/l    3.5-5.6
+    Калций            2.3 2.2        mmol/l    2.1-2.6
+    Хемоглобин        113 119        g/l       120-160`);
+  assert.equal(rows[4], 'haemoglobin 113 g/L 120..160 low');
+});
+
+test('an indented part takes the name above it, but not from a row with a result', () => {
+  const rows = rowsIn(`
+    Билирубин
+       общ           12.1    umol/l    3-21
+       директен      3.1     umol/l    0-5
+    Холестерол       4.1     mmol/l    <5.2
+       абс. брой     3.3     G/l       2-7`);
+  assert.deepEqual(rows, [
+    'bilirubin_total 12.1 µmol/L 3..21 normal',
+    'bilirubin_direct 3.1 µmol/L 0..5 normal',
+    'cholesterol 4.1 mmol/L ..5.2 normal',
+    '[абс. брой] 3.3 10^9/L 2..7',
+  ]);
+});

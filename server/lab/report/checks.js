@@ -6,7 +6,7 @@ import { isPlausible, usualUnitOf } from './identify.js';
 import { readFlag } from './measures.js';
 import { labelsRange } from './ranges.js';
 
-const SIGN_FLAGS = { '+': 'high', '-': 'low' };
+const SIGN_FLAGS = { '+': 'high', '>': 'high', '-': 'low', '<': 'low' };
 const GROUPED = /(?<!\d)[1-9]\d{0,2}([.,])\d{3}(?!\d)/;
 
 const isOutside = flag => flag === 'low' || flag === 'high';

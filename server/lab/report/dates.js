@@ -22,7 +22,7 @@ const isSampling = hasWord(
 /** From the surest label of the sample's date to the weakest. */
 const LABELS = [
   isSampling,
-  hasWord('от_дата'),
+  hasWord('от_дата изследвани[яе]_от$'),
   hasWord(`визита посещен регистр прием приет получ постъп заявк поръчк изследван
     visit regist receiv order test`),
   label => /(дата|date)( и час|\/час| and time|\/time)?\P{L}*$/u.test(label),

@@ -4,11 +4,17 @@ import { isValue } from './measures.js';
 import { namesMarker } from './names.js';
 import { labelsRange } from './ranges.js';
 import { sectionOf } from './sections.js';
+import { isVerdict } from './vocabulary.js';
 
 const OWN_ROLES = ['flag', 'material', 'date', 'remark'];
 
 const touches = (piece, columns, role) =>
   columns.some(column => column.role === role && overlap(column, piece) > 0);
+
+const standsBeforeNames = (piece, columns) => {
+  const names = columns.filter(({ role }) => role === 'name');
+  return names.length > 0 && names.every(({ x0 }) => x0 > piece.x1);
+};
 
 const roleOfText = (piece, column, columns) => {
   if (piece.isInline || touches(piece, columns, 'name')) {
@@ -30,7 +36,7 @@ const roleOf = (piece, column, columns) => {
     return piece.kind;
   }
   if (piece.kind === 'heading') {
-    return 'name';
+    return standsBeforeNames(piece, columns) ? 'other' : 'name';
   }
   if (piece.kind === 'text') {
     return roleOfText(piece, column, columns);
@@ -48,7 +54,10 @@ const roleOf = (piece, column, columns) => {
   if (piece.kind === 'range' && labelsRange(piece.text)) {
     return 'range';
   }
-  if (standsAmongNames && !(column?.pieces.length > 1)) {
+  // The `19-9` of a wrapped `CA 19-9` runs backwards, as no range does.
+  const isOwnColumn =
+    column?.pieces.length > 1 && !/^\d\d-\d$/.test(piece.text);
+  if (standsAmongNames && !isOwnColumn) {
     return 'name';
   }
   if (piece.kind === 'range') {
@@ -103,11 +112,8 @@ const namesRow = (piece, pieces, columns) =>
 
 /** A section may be named in a column of its own, beside its first row. */
 const sectionBeside = ([first], columns) => {
-  const names = columns.filter(({ role }) => role === 'name');
   const section =
-    names.length > 0 &&
-    names.every(({ x0 }) => x0 > first?.x1) &&
-    sectionOf(first);
+    first && standsBeforeNames(first, columns) && sectionOf(first);
   return ['blood', 'other'].includes(section) ? section : undefined;
 };
 
@@ -146,7 +152,12 @@ export const fieldsOf = (line, columns) => {
     }
   });
   const all = role => pieces.filter(piece => piece.role === role);
-  const value = surest(all('value'));
+  // Beside a range and under its result, `в норма` is no second result.
+  const isVerdictOnly = piece =>
+    isVerdict(piece.text) &&
+    all('name').length === 0 &&
+    all('range').some(({ kind }) => kind === 'range');
+  const value = surest(all('value').filter(piece => !isVerdictOnly(piece)));
   const spare = all('value').filter(piece => piece !== value);
   return {
     line,

@@ -1,5 +1,6 @@
 import { overlap, runsOf } from '../numbers.js';
 import { spanOf, textOf } from './lines.js';
+import { BARE_NUMBER } from './measures.js';
 import { piecesOf } from './pieces.js';
 import { isMaterial } from './vocabulary.js';
 
@@ -14,7 +15,19 @@ const isAligned = (span, column, size) =>
     (span.x0 + span.x1 - column.x0 - column.x1) / 2,
   ].some(offset => Math.abs(offset) < ALIGNED * size);
 
-const endsOpen = words => /(^| )([-÷<>=]+|до|над|под|to)$/i.test(textOf(words));
+const holdsNumbers = ({ pieces }) =>
+  pieces.some(({ kind }) => kind === 'number');
+
+/** Text may be cut anywhere, a range only before a capital, and `113 119` between two columns of numbers. */
+const mayEnd = (before, next, column, { pieces }) => {
+  const { kind, isInline } = pieces.find(own => overlap(own, next) > 0) ?? {};
+  if (kind === 'text' || isInline) {
+    return !isMaterial(textOf([...before, next]));
+  }
+  return kind === 'range'
+    ? /^\p{Lu}\p{L}/u.test(next.text)
+    : BARE_NUMBER.test(textOf(before)) && holdsNumbers(column);
+};
 
 /** A full cell may almost touch the next. They are parted where each part lines up with a column. */
 export const partCrowdedCells = (line, columns) => {
@@ -25,10 +38,7 @@ export const partCrowdedCells = (line, columns) => {
         isAligned(spanOf(words), column, line.size),
     );
   const opensColumn = (before, rest) =>
-    /\p{L}/u.test(textOf(before) + rest[0].text) &&
-    !endsOpen(before) &&
-    !isMaterial(textOf([...before, rest[0]])) &&
-    under(before).length > 0 &&
+    under(before).some(column => mayEnd(before, rest[0], column, line)) &&
     [...under(rest), ...under(rest.slice(0, 1))].some(
       column =>
         overlap(column, before.at(-1)) <= 0 &&

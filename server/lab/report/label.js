@@ -29,12 +29,15 @@ const withSex = ({ text, column }, _, ranges) => ({
 });
 
 export const rangeTextOf = ({ range, low, high }) => {
+  if (range.some(({ kind }) => kind === 'range') || !(low || high)) {
+    return textOf(range.map(withSex));
+  }
   if (low && high) {
     return `${low.text} - ${high.text}`;
   }
   const end = low ?? high;
-  if (end?.kind === 'number') {
+  if (end.kind === 'number') {
     return `${low ? '>' : '<'} ${end.text}`;
   }
-  return end?.text ?? textOf(range.map(withSex));
+  return end.text;
 };

@@ -39,10 +39,16 @@ export const partsOfWord = (word, pattern) =>
     sliceWord(word, index, index + part.length),
   );
 
+// A raised digit is a power only in a unit.
+const FOOTNOTE = /(?<!10|[mм])\^\d\)?/g;
+
 const blank = text => ' '.repeat(text.length);
 
 const tidy = text =>
   text
+    .replace(/[⁰¹²³⁴-⁹]+/g, raised => `^${raised.normalize('NFKC')}`)
+    .replace(/(?<=m|м)\^2/g, '²')
+    .replace(FOOTNOTE, blank)
     .replace(/[^№µ²]+/g, part => part.normalize('NFKC'))
     .replace(/[‐-―−\u00ad]/g, '-')
     .replace(/(?<=\d)(?=10[\^~*]\d+\/)/, ' ')

@@ -26,6 +26,9 @@ const isNormal = hasWord(`
   норм оптимал препоръч желател желан достатъч рефер реф$ отрицател (без|нисък|няма)_риск
   normal optimal recommend desirable sufficien ref$ reference negativ (no|low)_risk
 `);
+const isNextTier = hasWord(
+  'близо близк почти субоптим над_(оптим|норм) near above_(optim|norm) suboptim',
+);
 const isConditional = hasWord(`
   пушач непушач фаза фоликул лутеал овула менопауз постменопауз пременопауз бремен тримест деца
   дете новород сутрин вечер следобед smok non-?smok phase follicul luteal ovula menopaus
@@ -77,12 +80,13 @@ export const sexesIn = label =>
  */
 export const chooseRange = (text, sex) => {
   const alternatives = foldText(text)
-    .split(/;|(?<!\d),|,(?!\d)/)
+    .split(/[;·•]|(?<!\d),|,(?!\d)/)
     .flatMap(alternativesIn);
   const isBySex = alternatives.some(({ label }) => sexesIn(label).length === 1);
   const offered = alternatives
     .filter(({ label }) => !isBySex || sexesIn(label).includes(sex))
-    .filter(({ label }) => isNormal(label) || !isAbnormal(label));
+    .filter(({ label }) => isNormal(label) || !isAbnormal(label))
+    .filter(({ label }) => !isNextTier(label));
   // In `.5 - 10` the point may be a decimal one or a speck.
   if (offered.length !== 1 || /(^|[\s<>(-])[.,]\d/.test(text)) {
     return null;

@@ -53,6 +53,7 @@ export const sectionOf = ({ text, words }) => {
 /** Whether a line is a section's name and nothing more, wherever on the page it stands. */
 export const isHeading = line =>
   line.cells.length === 1 &&
+  !/^\p{Ll}/u.test(line.text) &&
   ['blood', 'other'].includes(sectionOf(line)) &&
   !/\d/.test(
     line.text.replace(DATE, '').replace(/24\W*[чh]|№ ?\d+|^\d+\./, ''),

@@ -4,6 +4,7 @@ import { fieldsOf } from './fields.js';
 import { spanOf } from './lines.js';
 import { isValue } from './measures.js';
 import { piecesOf } from './pieces.js';
+import { roleOfTitle } from './titles.js';
 import { isVerdict } from './vocabulary.js';
 
 // In type sizes.
@@ -81,7 +82,11 @@ const rowsOfStack = (labels, measures, slots) => {
 
 const stackAt = (lines, first, fewest) => {
   const results = resultCellsOf(lines[first]);
-  if (results.length < fewest || namesIn(lines[first]).length > 0) {
+  // A line titled as results needs no neighbours to show what it is.
+  const [{ text: title }] = lines[first].cells;
+  const isTitled = !/[\d:]/.test(title) && roleOfTitle(title) === 'value';
+  const needed = isTitled ? 1 : fewest;
+  if (results.length < needed || namesIn(lines[first]).length > 0) {
     return [];
   }
   const labels = [];
@@ -97,7 +102,7 @@ const stackAt = (lines, first, fewest) => {
   const named = results.filter(cell =>
     names.some(name => overlap(name, cell) > 0),
   );
-  if (named.length < results.length / 2 || names.length < fewest) {
+  if (named.length < results.length / 2 || names.length < needed) {
     return [];
   }
   const [measures] = runsOf(

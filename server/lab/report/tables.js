@@ -10,6 +10,7 @@ import { findProse } from './prose.js';
 import { withSecondScales } from './scales.js';
 import { isHeading } from './sections.js';
 import { findStacks } from './stacks.js';
+import { withParentNames } from './subtests.js';
 import { joinWrapped } from './wrapped.js';
 
 // A few tiles in a row may be of unequal heights, so they are first tried as lanes.
@@ -56,7 +57,7 @@ const rowsOfTable = (lines, header) => {
   const hasColumns = columns.some(({ pieces }) => pieces.length >= 3);
   // Beside a table, `HbA1c > 6.5 %` is advice, and any other figure in a sentence may be.
   const rows = withSecondScales(
-    joinWrapped(body.map(line => fieldsOf(line, columns))),
+    withParentNames(joinWrapped(body.map(line => fieldsOf(line, columns)))),
   )
     .map(row => ({
       ...row,

@@ -12,7 +12,7 @@ const SMALLER = 0.95;
 
 const gapBetween = (above, below) =>
   above && below
-    ? (below.line.y - above.line.y) / Math.min(above.line.size, below.line.size)
+    ? (below.line.y - above.line.y) / ((above.line.size + below.line.size) / 2)
     : Infinity;
 
 const nameOf = group => textOf(group.flatMap(({ name }) => name));
@@ -54,7 +54,7 @@ const affinity = (above, below) => {
   if (namesMarker(first) && namesMarker(second)) {
     return -1;
   }
-  return isTail(second) && !namesMarker(second) ? 1 : 0;
+  return isTail(second) && !namesMarker(nameOf(below.slice(0, 1))) ? 1 : 0;
 };
 
 const isRemark = ({ line, value, name, range }) =>
