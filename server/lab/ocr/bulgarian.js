@@ -1,7 +1,7 @@
 import { best, overlap, runsOf } from '../numbers.js';
 import { partsOfWord } from '../report/lines.js';
 import { widthOf } from './blobs.js';
-import { SURE, readTokens, spacedLike, spell } from './characters.js';
+import { SURE, readTokens, spacedLike } from './characters.js';
 import { stripOf } from './layout.js';
 import {
   fromLookAlikes,
@@ -9,10 +9,21 @@ import {
   isReportWord,
   mayBeCyrillic,
 } from './lexicon.js';
+import { spell } from './paddle.js';
+
+const LOOKS = [
+  { margin: 4, stretch: 0.9 },
+  { margin: 10, stretch: 1.1, zoom: 0.85 },
+];
+const POOR = 0.45;
 
 const isBulgarian = (word, rivals) => {
   const letters = word.text.match(/[а-яѝ№]+/gi);
   if (!letters || /\d/.test(word.text)) {
+    return false;
+  }
+  // `U/l` is often read as one letter, and no Cyrillic one is like a U.
+  if (letters.join('').length <= 2 && /^[I1l]?U/.test(spell(rivals))) {
     return false;
   }
   return (
@@ -46,32 +57,53 @@ const gapBetween = (before, after, { gaps, size }) => {
   );
 };
 
-const readWords = async ({ page, phrase, tesseract }, span, tokens) => {
-  const strip = stripOf(
-    page,
-    { ...phrase, ...span },
-    { margin: 4, stretch: 0.9 },
-  );
-  return (await tesseract.read(strip))
-    .flatMap(read => partsOfWord(read, /^(до|над|под)(?=.?\d)|.+/gi))
+const scoreOf = words =>
+  Math.min(...words.map(({ confidence }) => confidence), words.length) +
+  words.filter(({ text }) => isReportWord(text.replace(/\P{L}/gu, ''))).length;
+
+/** Tesseract's words with their places. It often fails on one strip and not on the same a little smaller. */
+const readPlaced = async ({ page, phrase, tesseract }, span) => {
+  const readings = [];
+  for (const look of LOOKS) {
+    const strip = stripOf(page, { ...phrase, ...span }, look);
+    readings.push(
+      (await tesseract.read(strip)).map(word => ({
+        ...word,
+        x0: strip.toPage(word.x0),
+        x1: strip.toPage(word.x1),
+      })),
+    );
+    const [words] = readings;
+    const isPoor =
+      words.length <= 2 &&
+      widthOf(span) > phrase.size &&
+      words.every(({ confidence }) => confidence < POOR);
+    if (!isPoor) {
+      break;
+    }
+  }
+  return best(readings, scoreOf);
+};
+
+const readWords = async (context, span, tokens) =>
+  (await readPlaced(context, span))
+    .flatMap(read => partsOfWord(read, /^(до|над|под|[мж][.:])(?=.?\d)|.+/gi))
     .map(read => {
-      const place = { x0: strip.toPage(read.x0), x1: strip.toPage(read.x1) };
       const rivals = tokens.filter(
-        token => overlap(token, place) > widthOf(token) / 2,
+        token => overlap(token, read) > widthOf(token) / 2,
       );
       // Tesseract sees a stop in many a blank margin.
       const hasStop = tokens.some(
-        token => overlap(token, place) > 0 && /[.,:;]/.test(token.text),
+        token => overlap(token, read) > 0 && /[.,:;]/.test(token.text),
       );
       const bare = read.text.replace(
         hasStop ? /[!/]+$/ : /(?<=.)[-.,:;!/]+$/,
         '',
       );
       const text = (/\d/.test(bare) && fromLookAlikes(bare)) || bare;
-      const word = { ...read, ...place, text };
+      const word = { ...read, text };
       return { ...word, isBulgarian: isBulgarian(word, rivals) };
     });
-};
 
 /** Tesseract's reading of tokens that may be Cyrillic, or null if none is. The rest among them goes back to Paddle, alone. */
 export const readAsBulgarian = async (context, tokens) => {

@@ -1,6 +1,8 @@
 import { best, runsOf } from '../numbers.js';
 import { widthOf } from './blobs.js';
+import { withPlainDates } from './dates.js';
 import { stripOf } from './layout.js';
+import { spell } from './paddle.js';
 import { withSkippedInk } from './signs.js';
 
 export const SURE = 0.9;
@@ -18,8 +20,6 @@ const SIGN_REACH = 0.25;
 const SIGN = /[/()]/;
 // `10^9/L`, and `l/l` as Paddle spells it.
 const UNIT_WITH_ONE = /^1(0[^/.,]{0,3})?\/[1Ia-zLμ]/;
-
-export const spell = characters => characters.map(({ text }) => text).join('');
 
 const isDigit = character => /\d/.test(character?.text);
 
@@ -69,7 +69,10 @@ const inkedWordsOf = (span, { gaps, size, letterGap }) => {
 };
 
 const isSpaceBefore = ([before, ...rest], { size, letterGap }) => {
-  const [{ text, gap, isSpaced }] = rest;
+  const [{ text, gap, isSpaced, isFixed, startsTime }] = rest;
+  if (startsTime || (isFixed && before.isFixed)) {
+    return startsTime;
+  }
   const pair = before.text + text;
   const room = gap ? (widthOf(gap) - letterGap) / size : 0;
   if (/^(\d[.,]|\.\d)$/.test(pair)) {
@@ -82,13 +85,14 @@ const isSpaceBefore = ([before, ...rest], { size, letterGap }) => {
       SPACE + (isParted ? 0 : ROOM_OF_ONE * (pair.split(/[1,]/).length - 0.6))
     );
   }
-  return room > (isSpaced ? SPACE / 2 : SPACE);
+  const startsWord = /^[a-z][A-Z\d]$/.test(pair);
+  return room > (isSpaced ? 0.5 : startsWord ? 0.75 : 1) * SPACE;
 };
 
 /** How wide a text can be, in type sizes. Wider ink holds a letter that touches its neighbour and was dropped. */
 const widestOf = text => {
-  if (/^[fLOo]$/.test(text)) {
-    return { f: 0.47, L: 0.62, O: 0.9, o: 0.8 }[text];
+  if (/^[a-z]$/i.test(text)) {
+    return { f: 0.42, L: 0.62 }[text] ?? (/[mw]/i.test(text) ? 1.1 : 0.87);
   }
   return /[a-z]/i.test(text) ? Infinity : 0.7 * text.length + 0.35;
 };
@@ -108,11 +112,12 @@ export const readTokens = async ({ page, phrase, paddle }, span, look) => {
       })),
     );
   }
+  const plain = withPlainDates(read);
   const characters = withSkippedInk(
-    read
+    plain
       .map((character, i) => ({
         ...character,
-        isSpaced: read[i - 1]?.text === ' ',
+        isSpaced: plain[i - 1]?.text === ' ',
       }))
       .filter(({ text }) => text !== ' '),
     inkedWordsOf(span, phrase),
@@ -135,8 +140,10 @@ export const readTokens = async ({ page, phrase, paddle }, span, look) => {
   });
   const runs = runsOf(
     characters,
-    (run, { text, isSpaced }) =>
-      !isSpaced && !/[/()<>≤≥%#:;-]/.test(run.at(-1).text + text),
+    (run, { text, isSpaced, isFixed }) =>
+      !isSpaced &&
+      ((isFixed && run.at(-1).isFixed) ||
+        !/[/()<>≤≥%#:;-]/.test(run.at(-1).text + text)),
   );
   const edgeBefore = (i, side) => {
     const [before, after] = [runs[i - 1].at(-1), runs[i][0]];
@@ -157,8 +164,12 @@ export const readTokens = async ({ page, phrase, paddle }, span, look) => {
     isSpaced: run[0].isSpaced,
     confidence: Math.min(...run.map(({ confidence }) => confidence)),
     isDoubted: doubts(run),
+    isFixed: run.every(({ isFixed }) => isFixed),
   }));
   return tokens.map(token => {
+    if (token.isFixed) {
+      return token;
+    }
     const glyphs =
       phrase.gaps.filter(({ x0, x1 }) => x0 > token.x0 && x1 < token.x1)
         .length + 1;

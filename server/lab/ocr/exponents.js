@@ -1,6 +1,6 @@
 import { heightOf, joinBoxes } from './blobs.js';
-import { spell } from './characters.js';
 import { stripOf } from './layout.js';
+import { spell } from './paddle.js';
 
 // Paddle gives a raised digit as a digit, as a sign, or not at all.
 const POWER = /^(.*10)[^/.,]{0,3}(\/[^/]{0,3})$/;

@@ -31,11 +31,21 @@ export const mayBeCyrillic = text =>
   /^[aeopcxyrnuk036AEOPCXYHTBMKN.,]+$|[a-z][A-Z]|JI|^[aAn][oO0]\d/.test(text) ||
   fromLookAlikes(text) !== null;
 
+const isKnown = text => isMarkerWord(keyWordsOf(text).join(''));
+
+/** `BAS0`, `Tnl` and `lgE` are `BASO`, `TnI` and `IgE`. */
+export const withLetters = text => {
+  const respelt = text
+    .replace(/(?<=^[A-Z].*)0/g, 'O')
+    .replace(/^l(?=[rg])|(?<=^[A-Z].+)l$/, 'I');
+  return !isKnown(text) && isKnown(respelt) ? respelt : text;
+};
+
 /** Whether a token is a flag, a part of a unit or a word of a marker's name. */
 export const isLatinWord = text =>
-  /^(up|to|of|non|no\.|my|name|edta)$/i.test(text) ||
+  /^(up|to|of|non|no\.|edta)$/i.test(text) ||
   /^[A-Z]$|^[munpμ]mo|^HbA|^[munpμ]?(mol|g|I?U)$|^[mdu]?[lL]$/.test(text) ||
-  (isMarkerWord(keyWordsOf(text.replace(/^l(?=[rg])/, 'I')).join('')) &&
+  (isKnown(withLetters(text)) &&
     (/^[A-Z\d]+$|[bf]/.test(text) ||
       SPELLINGS.has(text) ||
       !mayBeCyrillic(text)));
@@ -44,10 +54,10 @@ const LOOK_ALIKES = {
   а: '[aа]',
   б: '[6бb]',
   в: '[bв]',
-  г: '[rtfiг]',
+  г: '[rtfiгeе]',
   д: '[aniд]',
   е: '[eе]',
-  ж: '\\)?[x*kж]',
+  ж: '(\\)?[x*kж])?',
   з: '[3з]',
   и: '[unmhwи]',
   й: '[unmhwiй]?',
@@ -61,11 +71,13 @@ const LOOK_ALIKES = {
   с: '[cс]',
   т: '[tт]',
   у: '[yу]',
+  ф: '[odpфо]',
   х: '[xх]',
   ц: '[ulц]',
   ч: '[4uyч]',
   щ: '(ii|[uwщ])',
   ъ: '[bъ]',
+  я: '[raя]',
 };
 
 const PATTERNS = [...WORDS].map(word => ({

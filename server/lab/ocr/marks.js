@@ -1,10 +1,11 @@
 import { best, overlap } from '../numbers.js';
 import { heightOf, joinBoxes, widthOf } from './blobs.js';
-import { isBar, readPointer } from './shapes.js';
+import { isBar, isStar, isStroke, readPointer } from './shapes.js';
 
 // In type sizes.
 const BESIDE_POINTER = 0.13;
 const BESIDE_BAR = 0.2;
+const BESIDE_STROKE = 0.45;
 const LEADER_GAP = 0.55;
 
 const SHORTEST_LEADER = 4;
@@ -66,6 +67,7 @@ const joinsRange = (run, near, size) => {
     [widthOf, heightOf].every(of => Math.abs(of(dot) - of(first)) <= 2);
   const isDigitBeside = digit =>
     digit &&
+    run.every(dot => overlap(dot, digit) < 0) &&
     heightOf(digit) > 0.6 * size &&
     Math.abs(digit.y1 - first.y1) < 0.1 * size;
   return (
@@ -77,7 +79,7 @@ const joinsRange = (run, near, size) => {
 };
 
 /**
- * The ink that would mislead the engines, as boxes with their `glyphs`. Arrows, triangles and a
+ * The ink that would mislead the engines, as boxes with their `glyphs`. Arrows, triangles, stars and a
  * range's dots have a `text`. Bars and leaders mean nothing, and have none.
  */
 export const findMarks = (glyphs, size, page) => {
@@ -96,14 +98,21 @@ export const findMarks = (glyphs, size, page) => {
   const pointers = glyphs.filter(
     glyph => isSign(glyph) && isApart(glyph, BESIDE_POINTER, isSign),
   );
+  const isPale = glyph => glyph.isPale;
   const bars = glyphs.filter(
     glyph =>
       !isSign(glyph) &&
-      isBar(glyph, size, page) &&
-      isApart(glyph, BESIDE_BAR, other => other.isPale),
+      ((isBar(glyph, size, page) && isApart(glyph, BESIDE_BAR, isPale)) ||
+        (isStroke(glyph, size, page) && isApart(glyph, BESIDE_STROKE, isPale))),
   );
   return [
     ...pointers.map(glyph => markOf([glyph], signs.get(glyph))),
+    ...glyphs
+      .filter(
+        glyph =>
+          !isSign(glyph) && isStar(glyph, size) && near(glyph).length === 0,
+      )
+      .map(glyph => markOf([glyph], '*')),
     ...bars.map(glyph => markOf([glyph])),
     ...dottedRuns(glyphs, near, size).flatMap(run => {
       if (run.length >= SHORTEST_LEADER) {

@@ -2,7 +2,7 @@ import { runsOf } from '../numbers.js';
 import { readScannedUnit } from '../report/unitShapes.js';
 import { heightOf, widthOf } from './blobs.js';
 import { readAsBulgarian, readWholeWord } from './bulgarian.js';
-import { SURE, readTokens, spacedLike, spell } from './characters.js';
+import { SURE, readTokens, spacedLike } from './characters.js';
 import { readPower } from './exponents.js';
 import {
   fromLookAlikes,
@@ -10,11 +10,17 @@ import {
   isReportWord,
   mayBeCyrillic,
 } from './lexicon.js';
+import { spell } from './paddle.js';
 import { respell } from './spelling.js';
 
 const FIGURES = /^[\d.,=÷+<>≤≥-]+$/;
 const CLOSER_LOOKS = [{ stretch: 1.4 }, { stretch: 1.1, zoom: 1.2 }];
 const WIDE_LOOK = { stretch: 1.6 };
+
+// Some of a lone zero's chance goes to other round signs.
+const SURE_OF_ZERO = 0.6;
+const WELL_READ = 0.7;
+const ENGLISH_SHARE = 0.75;
 
 const spanOf = tokens => ({ x0: tokens[0].x0, x1: tokens.at(-1).x1 });
 const wordsOf = tokens => runsOf(tokens, (_, { isSpaced }) => !isSpaced);
@@ -38,6 +44,12 @@ const isLatin = (token, next, phrase) => {
       !hasSpareInk && confidence > 0.4 && !mayHideWord(token, next, phrase)
     );
   }
+  if (
+    /^[\d<>]/.test(next?.text) &&
+    /^(до|над|под)$/.test(fromLookAlikes(text))
+  ) {
+    return false;
+  }
   return isLatinWord(text)
     ? confidence > 0.6 && !hasSpareInk
     : confidence > 0.88 && !hasSpareInk && !mayBeCyrillic(text);
@@ -46,7 +58,10 @@ const isLatin = (token, next, phrase) => {
 /** Marks the tokens that are surely not Cyrillic. */
 const settle = (read, phrase) => {
   const tokens = wordsOf(read).flatMap(word => {
-    const isUnit = Boolean(readScannedUnit(spell(word).replace(/[;,]$/, '')));
+    const text = spell(word).replace(/[;,]$/, '');
+    const isUnit =
+      Boolean(readScannedUnit(text)) &&
+      widthOf(spanOf(word)) < (0.65 * text.length + 1.3) * phrase.size;
     return word.map(token => ({
       ...token,
       isUnit,
@@ -113,10 +128,27 @@ const isCut = word =>
   word.length > 1 &&
   (word.some(isMisspelt) || /^\p{L}+\)\p{L}/u.test(spell(word)));
 
+const isWellRead = ({ confidence }) => confidence > WELL_READ;
+
+/** Whether nearly all the words that Paddle read on a page are Latin ones. */
+export const isEnglish = tokens => {
+  const words = tokens.filter(({ text }) => /[a-z]{4}/i.test(text));
+  const latin = words.filter(
+    word => isWellRead(word) && !mayBeCyrillic(word.text),
+  );
+  return latin.length > ENGLISH_SHARE * words.length;
+};
+
 /** Where Tesseract finds no word that we know, Paddle's look-alikes may spell one. */
 const readOpen = async (context, run) => {
+  const alike = fromLookAlikes(spell(run));
+  if (context.isEnglish && !alike && run.every(isWellRead)) {
+    return null;
+  }
   const read = await readAsBulgarian(context, run);
-  const text = (!read || read.some(isMisspelt)) && fromLookAlikes(spell(run));
+  const text =
+    (!read || read.some(isMisspelt)) &&
+    (alike ?? (read && fromLookAlikes(spell(read))));
   return text
     ? spacedLike(run[0], [{ text, ...spanOf(run), isBulgarian: true }])
     : read;
@@ -133,32 +165,36 @@ const replaceRuns = async (runs, replace) => {
 const runsBy = (tokens, test) =>
   runsOf(tokens, ([first], token) => test(first) === test(token));
 
-/** With nothing beside it, Paddle cannot tell a zero from an O, or a 5 from an s. Their height can. */
-const readLone = (read, phrase) => {
-  const text = spell(read);
+/** With no letter or digit beside it, Paddle cannot tell a zero from an O, or a 5 from an s. Their height can. */
+const withLoneLetters = (read, phrase) => {
+  const others = spell(read.filter(({ text }) => !/^[o0]$/i.test(text)));
   const isSmall = heightOf(phrase) < 0.62 * phrase.size;
-  if (/^[o0]$/i.test(text) && !read[0].hasSpareInk) {
-    return {
-      text: '0',
-      isDoubted: read[0].confidence < (isSmall ? SURE : 0.6),
-    };
+  if (isSmall && /^[5S]$/.test(spell(read)) && read[0].confidence < SURE) {
+    return [{ ...read[0], text: 's', confidence: 1, isDoubted: true }];
   }
-  return /^[5S]$/.test(text) && isSmall && read[0].confidence < SURE
-    ? { text: 's', isDoubted: true }
-    : null;
+  return read.map(token => {
+    const { text, confidence, hasSpareInk } = token;
+    if (text === 'f' && hasSpareInk && phrase.letterGap === 0) {
+      return { ...token, text: 'fl' };
+    }
+    const isZero =
+      /^[o0]$/i.test(text) &&
+      !hasSpareInk &&
+      (others === '' || (/^[-()÷]+$/.test(others) && !isSmall));
+    const isDoubted = confidence < (isSmall ? SURE : SURE_OF_ZERO);
+    return isZero
+      ? { ...token, text: '0', confidence: SURE, isDoubted }
+      : token;
+  });
 };
 
-/** A phrase's words. Every digit comes from Paddle, and Tesseract sees only what may be Cyrillic. */
-export const readPhrase = async context => {
+/** A phrase's words, from Paddle's first reading of it. Every digit comes from Paddle, and Tesseract sees only what may be Cyrillic. */
+export const readPhrase = async (context, first) => {
   const { phrase } = context;
-  const read = await readTokens(context, phrase);
-  const lone = readLone(read, phrase);
-  if (lone) {
-    const { x0, x1, y, size } = phrase;
-    return [{ ...lone, x0, x1, y, size }];
-  }
+  const read = withLoneLetters(first, phrase);
   const isOneLetter = widthOf(phrase) < 0.7 * phrase.size;
-  const isFigure = ({ text, isUnit }) => FIGURES.test(text) && !isUnit;
+  const isFigure = ({ text, isUnit, isFixed }) =>
+    (FIGURES.test(text) && !isUnit) || (isFixed && !text.includes(':'));
   const isOpen = ({ isSettled }) => isSettled === false;
   const isOpenLatin = word =>
     word.some(isOpen) &&

@@ -1,10 +1,11 @@
 import { sum } from '../numbers.js';
 import { invertBanners } from './banners.js';
 import { widthOf } from './blobs.js';
+import { readTokens } from './characters.js';
 import { uncurl } from './curl.js';
 import { erase, findLayout, stripOf } from './layout.js';
 import { startPaddle } from './paddle.js';
-import { readPhrase } from './readPhrase.js';
+import { isEnglish, readPhrase } from './readPhrase.js';
 import { straighten } from './straighten.js';
 import { startTesseract } from './tesseract.js';
 import { whiten } from './whiten.js';
@@ -53,13 +54,22 @@ const isUpsideDown = async (page, { phrases, size }, paddle) => {
 
 /** On a page with many doubts, the engine may also be sure of a whole number whose point it never saw. */
 const readLayout = async (page, { marks, phrases }, engines) => {
-  const read = new Map();
   const signs = marks.filter(({ text }) => text);
-  for (const phrase of uncurl([...signs, ...phrases], page)) {
-    read.set(
-      phrase,
-      phrase.text ? [phrase] : await readPhrase({ page, phrase, ...engines }),
-    );
+  const placed = uncurl([...signs, ...phrases], page);
+  const first = new Map();
+  for (const phrase of placed.filter(({ text }) => !text)) {
+    first.set(phrase, await readTokens({ page, phrase, ...engines }, phrase));
+  }
+  const context = {
+    page,
+    ...engines,
+    isEnglish: isEnglish([...first.values()].flat()),
+  };
+  const wordsOf = (phrase, isWary) =>
+    readPhrase({ ...context, phrase, isWary }, first.get(phrase));
+  const read = new Map();
+  for (const phrase of placed) {
+    read.set(phrase, phrase.text ? [phrase] : await wordsOf(phrase));
   }
   const numbers = [...read.values()]
     .flat()
@@ -71,10 +81,7 @@ const readLayout = async (page, { marks, phrases }, engines) => {
   if (doubts > WARY_SHARE * numbers.length) {
     for (const [phrase, words] of read) {
       if (words.some(({ text }) => /(?<![\d.,])\d{2,5}(?![\d.,])/.test(text))) {
-        read.set(
-          phrase,
-          await readPhrase({ page, phrase, ...engines, isWary: true }),
-        );
+        read.set(phrase, await wordsOf(phrase, true));
       }
     }
   }

@@ -1,7 +1,7 @@
 import { median, sum } from '../numbers.js';
 import { boundsOf, heightOf, widthOf } from './blobs.js';
 
-const DARK = 110;
+const DARK = 150;
 
 /** How much ink each row of a box holds, in black pixels, and where its middle is. Blur changes neither. */
 const rowsOf = (box, page) =>
@@ -40,7 +40,7 @@ const hasStem = glyph => {
 const startsWithHead = rows => {
   const masses = rows.map(({ mass }) => mass);
   const peak = masses.indexOf(Math.max(...masses));
-  const tail = rows.slice(0.62 * rows.length);
+  const tail = rows.slice(0.68 * rows.length);
   const stem = median(tail.map(({ mass }) => mass));
   const axis = median(tail.map(({ centre }) => centre));
   const head = rows.slice(0, rows.length / 2).filter(({ mass }) => mass > stem);
@@ -49,8 +49,9 @@ const startsWithHead = rows => {
     sum(head.map(({ mass }) => mass - stem));
   return (
     peak > 0.13 * rows.length &&
-    peak < 0.45 * rows.length &&
-    masses[peak] > 1.4 * stem &&
+    peak < 0.5 * rows.length &&
+    masses[peak] > 1.5 * stem &&
+    masses[Math.round(0.55 * peak)] > 1.2 * stem &&
     tail.every(({ mass }) => mass < 1.3 * stem) &&
     Math.abs(lean) < 0.22 * masses[peak] &&
     head.every(({ centre }) => Math.abs(centre - axis) < 0.08 * rows.length)
@@ -60,7 +61,7 @@ const startsWithHead = rows => {
 const startsWithTip = (rows, width) =>
   rows.slice(1, -2).every(({ mass }, i) => {
     const filled = (i + 2) / (rows.length - 1);
-    return Math.abs(mass / width - 0.9 * filled) < 0.17;
+    return Math.abs(mass / width - 0.9 * filled) < 0.2;
   });
 
 /** `↑`, `↓`, `▲` or `▼` for a glyph of that shape. The engines take them for a 1 or a letter, which would join the result. */
@@ -80,9 +81,7 @@ export const readPointer = (glyph, size, page) => {
     return null;
   }
   const ends = [rows, rows.toReversed()];
-  const isSlim =
-    height >= (width < 0.22 * size ? 0.6 : 0.5) * size &&
-    width <= 0.85 * height;
+  const isSlim = height >= 0.45 * size && width <= 1.1 * height;
   return (
     (isSlim && '↑↓'[ends.findIndex(startsWithHead)]) ||
     (width > 0.75 * height &&
@@ -101,6 +100,34 @@ export const isBar = (glyph, size, page) => {
   return thick.length < 0.15 * rows.length && isUpright(rows, 2 * size);
 };
 
+/** The same of any height, when it has no flag or serif, or is too thin for type. */
+export const isStroke = (glyph, size, page) => {
+  if (heightOf(glyph) < 0.4 * size || widthOf(glyph) > 0.3 * size) {
+    return false;
+  }
+  const rows = rowsOf(glyph, page);
+  const masses = rows.map(({ mass }) => mass);
+  const stem = median(masses);
+  return (
+    stem < 0.048 * size ||
+    (heightOf(glyph) > 0.65 * size &&
+      Math.max(...masses) < 1.2 * stem &&
+      masses.slice(2, -2).every(mass => mass > 0.75 * stem) &&
+      isUpright(rows, size))
+  );
+};
+
+/** An asterisk is smaller than a letter, and has less ink than a bullet. */
+export const isStar = (glyph, size) => {
+  const [width, height] = [widthOf(glyph), heightOf(glyph)];
+  return (
+    !glyph.isPale &&
+    [width, height].every(side => side > 0.27 * size && side < 0.45 * size) &&
+    glyph.points.length > 0.4 * width * height &&
+    glyph.points.length < 0.75 * width * height
+  );
+};
+
 /** Whether glyphs are together no more than a filled box or disc, as the pointer on a scale is. */
 export const isBlot = (glyphs, page) => {
   if (glyphs.filter(({ isPale }) => !isPale).length > 1) {
@@ -116,9 +143,10 @@ export const isBlot = (glyphs, page) => {
       return all;
     }, {}),
   );
+  const isRound = heightOf(box) < 1.3 * widthOf(box);
   const middle = (box.x0 + box.x1 - 1) / 2;
   return (
-    dark.length > 0.72 * widthOf(box) * heightOf(box) &&
+    dark.length > (isRound ? 0.72 : 0.85) * widthOf(box) * heightOf(box) &&
     rows.length === heightOf(box) &&
     rows
       .slice(1, -1)

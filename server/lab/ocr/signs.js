@@ -1,18 +1,25 @@
 import { overlap } from '../numbers.js';
 import { boundsOf, heightOf, widthOf } from './blobs.js';
 
-/** `-` or `*` for ink of that shape, null for a speck, and otherwise nothing yet. */
+/** A dash, colon or star for ink of that shape, null for a speck, and otherwise nothing yet. */
 const signOf = (span, phrase) => {
   const { size, baseline } = phrase;
-  const points = phrase.glyphs
-    .filter(glyph => overlap(glyph, span) > 0)
-    .flatMap(glyph => glyph.points);
+  const glyphs = phrase.glyphs.filter(glyph => overlap(glyph, span) > 0);
+  const points = glyphs.flatMap(glyph => glyph.points);
   const box = boundsOf(points);
   const [width, height] = [widthOf(box) / size, heightOf(box) / size];
   if (height < 0.27) {
     const isRaised =
       baseline - box.y1 > 0.08 * size && baseline - box.y1 < 0.45 * size;
     return width > 1.2 * height && width > 0.2 && isRaised ? '-' : null;
+  }
+  if (
+    glyphs.length === 2 &&
+    width < 0.27 &&
+    height > 0.4 &&
+    glyphs.every(glyph => heightOf(glyph) < 0.36 * size)
+  ) {
+    return box.y1 - baseline > 0.07 * size ? ';' : ':';
   }
   const isSolid = points.some(
     ([x, y]) =>
@@ -38,12 +45,29 @@ export const withSkippedInk = (characters, spans, phrase) =>
       const text =
         widthOf(span) < 1.2 * phrase.size ? signOf(span, phrase) : '';
       const isMisread =
-        text === '-' && own.every(read => /[.,]/.test(read.text));
-      return text !== null && (own.length === 0 || isMisread)
-        ? [
-            ...all.filter(read => !own.includes(read)),
-            { text, confidence: text ? 1 : 0, x: (span.x0 + span.x1) / 2 },
-          ]
-        : all;
+        /[-:;]/.test(text) && own.every(read => !/[-~=÷+:;]/.test(read.text));
+      const [{ text: first, confidence } = {}] = own;
+      if (
+        own.length === 1 &&
+        first === '1' &&
+        confidence < 0.8 &&
+        widthOf(span) < 0.2 * phrase.size
+      ) {
+        return all.map(read =>
+          read === own[0] ? { ...read, text: 'I', confidence: 1 } : read,
+        );
+      }
+      if (text !== null && (own.length === 0 || isMisread)) {
+        return [
+          ...all.filter(read => !own.includes(read)),
+          { text, confidence: text ? 1 : 0, x: (span.x0 + span.x1) / 2 },
+        ];
+      }
+      // Of `ж.` only the point may be read.
+      const hidesLetter =
+        text === '' &&
+        widthOf(span) > 0.55 * phrase.size &&
+        own.every(read => /[.,:]/.test(read.text));
+      return hidesLetter ? [...all, { text, confidence: 0, x: span.x0 }] : all;
     }, characters)
     .sort((a, b) => a.x - b.x);

@@ -1,5 +1,5 @@
 import { partsOfWord } from '../report/lines.js';
-import { isMarkerWord, keyWordsOf } from '../report/nameIndex.js';
+import { withLetters } from './lexicon.js';
 
 const SEX_LABELS = { 'м.': /^[Mм]$/i, 'ж.': /^[)>]?[xkхкж*]{1,2}$/i };
 const LABEL = /^([^\d\s]{1,3})[.:]$/;
@@ -20,24 +20,11 @@ const withSexLabels = words =>
         : word;
     });
 
-/** `BAS0` and `Tnl` are `BASO` and `TnI`. */
-const withLetters = text =>
-  text.replace(/\b[A-Z][A-Za-z0]+(?![\d.,])/g, part => {
-    const isKnown = own => isMarkerWord(keyWordsOf(own).join(''));
-    const respelt = part.replaceAll('0', 'O').replace(/l$/, 'I');
-    return !isKnown(part) && isKnown(respelt) ? respelt : part;
-  });
-
-/** Paddle sees points beside a date's slashes, and no space before its time. No digit changes. */
-const withPlainDates = text =>
-  text
-    .replace(/(?<=\d\d)[.,']*\/[.,']*(?=\d\d)/g, '/')
-    .replace(/(?<=\d\d):{2,}(?=\d\d)/, ':')
-    .replace(/(?<=\d\d[./]\d\d[./]\d{4}),?(?=\d\d?:)/, ' ');
-
-/** A phrase's words without the slips that the engines make in labels, abbreviations and dates. */
+/** A phrase's words without the slips that the engines make in labels and abbreviations. */
 export const respell = words =>
   withSexLabels(words).map(word => ({
     ...word,
-    text: withPlainDates(withLetters(word.text)),
+    text: word.text
+      .replace(/\b[A-Za-z0]+(?![\d.,])/g, withLetters)
+      .replace(/\ba6c\b/, 'абс'),
   }));

@@ -12,7 +12,8 @@ export const shapeOfUnit = text =>
     .replace(/0/g, 'o')
     .replace(/²/g, '2')
     .replace(/[µμ]/g, 'u')
-    .replace(/(?<=^[munp]mo)(?:[lu][lt]{1,2}|u)$/, 'lll');
+    .replace(/(?<=^[munp]mo)(?:[luv][lt]{1,2}|[uv])$/, 'lll')
+    .replace(/^m.{2,7}l73m2?$/, 'mllminll73m2');
 
 const SHAPES = [
   'G/L',
@@ -43,17 +44,27 @@ export const nearestUnits = (text, accepts) => {
   return near.filter(({ slips }) => slips === fewest).map(({ unit }) => unit);
 };
 
+// A raised 9 melts into the slash, and of a raised 12 only the 2 may be read.
+const LOST_EXPONENT = /^[xх×]?10[%°*'"]?(2)?\/[lL1Iлn]?$/;
+
 /** The unit that a scanned word stands for, or null. Digits alone are always a number. */
 export const readScannedUnit = text =>
-  readUnit(text.replace(/^G\/[1I]$/, 'G/L')) ??
+  readUnit(
+    text
+      .replace(/^G\/[1I]$/, 'G/L')
+      .replace(/(?<=[а-я])\/$/, '/л')
+      .replace(LOST_EXPONENT, (_, two) => (two ? '10^12/L' : '10^9/L')),
+  ) ??
   ((/[\p{L}/]/u.test(text) && BY_SHAPE.get(shapeOfUnit(text))) || null);
+
+const GLUED_TO_NUMBER = /^(\d[\d.,]*(?=[a-hj-zµμ×].{3}))?(.*?)([;,]?)$/;
 
 /** A scanned word, spelt as a unit if it is one but for a confused stroke. */
 export const withSpeltUnit = word => {
-  const [, text, end] = /^(.*?)([;,]?)$/.exec(word.text);
+  const [, number = '', text, end] = GLUED_TO_NUMBER.exec(word.text);
   const unit =
     text.includes('/') || !isMarkerWord(keyWordsOf(text).join(''))
       ? !readUnit(text) && readScannedUnit(text)
       : null;
-  return unit ? { ...word, text: unit + end } : word;
+  return unit ? { ...word, text: `${number} ${unit}${end}`.trim() } : word;
 };
