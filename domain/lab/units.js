@@ -63,11 +63,25 @@ const BY_LOWER_CASE = new Map(
 );
 
 const BULGARIAN_PARTS = {
+  промили: '‰',
+  процента: '%',
+  секунди: 's',
+  минути: 'min',
+  микро: 'µ',
+  мили: 'm',
+  моль: 'mol',
   мол: 'mol',
+  хил: 'k',
+  млн: 'm',
+  осм: 'osm',
+  квм: 'm2',
+  мекв: 'meq',
+  гр: 'g',
+  бр: 'cells',
+  кл: 'cells',
   мин: 'min',
   сек: 's',
   час: 'h',
-  екв: 'eq',
   мк: 'µ',
   ме: 'iu',
   ед: 'u',
@@ -87,20 +101,32 @@ const BULGARIAN_PARTS = {
 const BULGARIAN_PART = new RegExp(Object.keys(BULGARIAN_PARTS).join('|'), 'g');
 
 const RESPELLINGS = [
-  [/^[xх×*·.]?10[\^~*e]?(3|6|9|12)\//, '10^$1/'],
+  [/\(?(feu|ddu)\)?|\(?(ngsp|dcct|ifcc)\)?|37°?c$|h2o$|[[\]{}_]/g, ''],
+  [/\\|per/, '/'],
+  [/(?<=.)cells?(?=\/)|^cells?(?=\/)|(?<=^pg)\/(cell|er)$/, ''],
+  [/\/(1l|lt|liter|litre)$/, '/l'],
+  [/^[xх×*·]?1000\//, 'k/'],
+  [/^[xх×*·]?(?:10(?:[\^~*'+(]|\*\*|e\+?)?|1e)(3|6|9|12)\)?\//, '10^$1/'],
   [/(^|\/)(?:u|mc|mk|micro)(?=mol|g\/|i?u\/|l$|kat)/, '$1µ'],
-  [/\/mm3$/, '/µl'],
-  [/^(10\^3|k)\/µl$|^\/nl$|^giga\/l$/, '10^9/l'],
-  [/^(10\^6|m)\/µl$|^\/pl$|^t(era)?\/l$/, '10^12/l'],
-  [/^(cells?|бр\.?)\//, '/'],
-  [/ui\//, 'iu/'],
-  [/g%$/, 'g/dl'],
+  [/\/(mm\^?3|cmm|cumm)$/, '/µl'],
+  [/^(10\^3|k|thou)\/µl$|^\/nl$|^(giga|gpt)\/l$/, '10^9/l'],
+  [/^(10\^6|m|mill?(ion)?)\/µl$|^\/pl$|^t(era|pt)?\/l$/, '10^12/l'],
+  [/^u(?=[il][ue]\/)/, 'µ'],
+  [/(ui|ie|lu)\//, 'iu/'],
+  [/^(units?|e)\//, 'u/'],
+  [/^g[rm]\//, 'g/'],
+  [/g(%|\/100ml)$/, 'g/dl'],
+  [/^([mµnp])m\/l$/, '$1mol/l'],
+  [/^mval/, 'meq'],
+  [/^mosmol/, 'mosm'],
   [/^µi?u\/ml$|^mu\/l$/, 'miu/l'],
-  [/^mm\/1?h(r|our)?$/, 'mm/h'],
-  [/^sec(onds?)?$/, 's'],
+  [/^mm\/(1|1st|i)?h(r|our)?$/, 'mm/h'],
+  [/^sec(ond)?s?$/, 's'],
+  [/^min(ute)?s$/, 'min'],
   [/^[uµ]m\^?3$/, 'fl'],
-  [/^ml\/min\/?1[.,]73(m\^?2?)?$/, 'ml/min/1.73m²'],
-  [/\(?feu\)?/, ''],
+  [/^vol%$|^\/100(wbc|leu)$/, '%'],
+  [/^(o\/oo|%o)$/, '‰'],
+  [/^ml\/\(?min[/*x×]?1[.,]73(m\^?2?|sqm)?\)?$/, 'ml/min/1.73m²'],
 ];
 
 const lookUp = text =>
@@ -113,8 +139,8 @@ export const readUnit = text => {
   const compact = text
     .normalize('NFKC')
     .replace(/μ/g, 'µ')
-    .replace(/\s|\.$/g, '')
-    .replace(/^[[(](.*)[\])]$/, '$1');
+    .replace(/\s|\.$|\.(?=\/)|(?<=кв)\./g, '')
+    .replace(/^\((.*)\)$|^\[(.*)\]$/, '$1$2');
   // Only the letter's case tells giga from gram.
   if (/^[GГ]\/[lLлЛ]$/.test(compact)) {
     return '10^9/L';

@@ -20,6 +20,30 @@ test('each unit has one spelling', () => {
   }
 });
 
+test("analysers', UCUM's and written-out units are read too", () => {
+  for (const [unit, spellings] of Object.entries({
+    '10^9/L': ['x10(9)/L', '10^9 кл/л', 'хил./мкл', 'x1000/µL', '10^3/cmm'],
+    '10^12/L': ['×101²/L', 'млн/мкл', 'mill/mm3'],
+    'g/L': ['гр./л', 'gr/l'],
+    'mg/dL': ['mg%', 'mg/100 ml'],
+    'µmol/L': ['мкмоль/л', 'umol/lt'],
+    'µg/mL': ['ugFEU/mL', 'µg/mL (DDU)'],
+    'mIU/L': ['m[IU]/L', 'u[IU]/mL', 'mlU/L'],
+    'U/L': ['ед./л', 'U/L 37°C'],
+    'mOsm/kg': ['мОсм/кг', 'mosmol/kg H2O'],
+    'mL/min/1.73m²': ['mL/min/{1.73_m2}', 'мл/мин/1,73 кв.м'],
+    '%': ['% NGSP', '/100 WBC'],
+    s: ['сек.', 'секунди'],
+  })) {
+    assert.deepEqual(new Set(spellings.map(readUnit)), new Set([unit]));
+  }
+});
+
+test('initials, methods and words are no units', () => {
+  const texts = ['П.Г.', 'м.и.н.', 'IFCC', 'FEU', 'super', 'бр.', 'гр.'];
+  assert.deepEqual(texts.filter(readUnit), []);
+});
+
 test('spelling a unit twice changes nothing, and an unknown one stays as typed', () => {
   for (const unit of UNITS.keys()) {
     assert.equal(readUnit(readUnit(unit)), readUnit(unit));

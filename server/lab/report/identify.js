@@ -6,6 +6,15 @@ import { nearestUnits } from './unitShapes.js';
 
 const CASE_TWINS = { 'g/L': '10^9/L', '10^9/L': 'g/L' };
 
+/** Multiples of a median, and amounts per creatinine, haemoglobin or weight. */
+const OTHER_UNITS =
+  /^[mм][oо][mм]$|\/\s?(mmol|ммол|[mµu]?g|гр?)(?!\p{L})|\/.*(crea|креат|hb)|copies|копия/iu;
+
+/** Blood has grams of these in a litre. Milligrams are what leaks into urine or plasma. */
+const BULK_PROTEINS = ['albumin', 'total_protein', 'haemoglobin'];
+
+const RATIO = /[/:]|ratio|отношение|индекс|index/i;
+
 export const usualUnitOf = marker => Object.keys(marker.units)[0];
 
 /** Whether a lab could report this value. Without a unit, any of the marker's will do. */
@@ -40,7 +49,11 @@ const nearUnit = (marker, printed, value) => {
 };
 
 const unitFor = (marker, { unit: printed, value, isScanned }) => {
-  const unit = fittingUnit(marker, readUnit(printed));
+  // A sedimentation rate is often printed without its hour.
+  const unit = fittingUnit(
+    marker,
+    /^(mm|мм)\.?$/i.test(printed) ? 'mm/h' : readUnit(printed),
+  );
   // The engine has no µ, and often gives p for it.
   const mayBeMicro =
     unit?.startsWith('p') &&
@@ -62,16 +75,31 @@ const spelledFor = ({ units }, unit) =>
 const narrowed = (markers, test) =>
   markers.some(test) ? markers.filter(test) : markers;
 
+/** A unit that we can read has to fit. Without one, the name alone decides. */
+const matchWithUnit = row => {
+  const { name, unit, isScanned } = row;
+  const fitting =
+    unit &&
+    matchName(name, {
+      isScanned,
+      hasUnit: true,
+      fits: marker => unitFor(marker, row),
+    });
+  return fitting && (fitting.markers.length > 0 || readUnit(unit))
+    ? fitting
+    : matchName(name, { isScanned });
+};
+
 /**
  * The marker that a row's name and unit agree on, as `{marker, unit, isAmbiguous}`, or null.
  * The unit tells a percentage from a count, and one HbA1c scale from the other.
  */
 export const identify = row => {
-  const { name, value, isScanned } = row;
-  const among = fits => matchName(name, { isScanned, fits });
-  const fitting = among(marker => row.unit && unitFor(marker, row));
-  const match =
-    fitting.markers.length > 0 || readUnit(row.unit) ? fitting : among();
+  const { name, value } = row;
+  const match = matchWithUnit(row);
+  if (match.mayBeOtherTest || OTHER_UNITS.test(row.unit)) {
+    return null;
+  }
   let { markers } = match;
   if (/%|процент/i.test(name)) {
     markers = narrowed(markers, marker => usualUnitOf(marker) === '%');
@@ -83,12 +111,17 @@ export const identify = row => {
   );
   markers = narrowed(
     markers,
-    ({ units }) => name.includes('/') || !units.ratio,
+    ({ units }) => RATIO.test(name) === 'ratio' in units,
   );
   // Latin `TP` is total protein, and Cyrillic `Тр` platelets.
   markers = narrowed(markers, ({ names }) => names.includes(name));
+  markers = narrowed(markers, ({ code }) =>
+    usualUnitsIn(code, readUnit(row.unit)),
+  );
   const [marker] = markers;
-  return marker
+  const isTrace =
+    BULK_PROTEINS.includes(marker?.code) && readUnit(row.unit) === 'mg/L';
+  return marker && !isTrace
     ? {
         marker,
         unit: spelledFor(marker, unitFor(marker, row)),

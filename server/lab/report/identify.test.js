@@ -18,6 +18,10 @@ test('every spelling of every marker is read as that marker', () => {
   assert.deepEqual(misread, []);
 });
 
+test('a sedimentation rate in millimetres is per hour', () => {
+  assert.equal(identify({ name: 'СУЕ', unit: 'мм', value: 12 }).unit, 'mm/h');
+});
+
 test('names are known in any order, shortened, split or in mixed alphabets', () => {
   for (const [name, unit, code] of [
     ['HGB ( Хемоглобин )', 'g/l', 'haemoglobin'],

@@ -1,115 +1,91 @@
 import { MARKERS } from '@neven/domain/lab/lookup';
-import { toLatinTwins } from '@neven/domain/lab/twins';
-import { foldText } from '@neven/domain/text/fold';
-import { distance } from 'fastest-levenshtein';
+import { groupBy } from '../../collections.js';
+import { ASIDES, METHOD_WORDS, SMALL_WORDS } from './nameAsides.js';
+import {
+  joinedFormsOf,
+  ownSpellingsOf,
+  senseOf,
+  sensesIn,
+} from './nameSenses.js';
+import { SPELLINGS } from './nameSpellings.js';
+import { keyWordsOf } from './nameTokens.js';
 
-const GREEK = { α: ' alpha ', β: ' beta ', ß: ' beta ', γ: ' gamma ' };
-
-/** A name's runs of letters or digits. Slashes and brackets part it into segments, each often a whole name. */
-export const tokensOf = name =>
-  foldText(name)
-    .replace(/[αβßγ]/g, letter => GREEK[letter])
-    .replace(/haem/g, 'hem')
-    .replace(/й/g, 'и')
-    .replace(/(?<=(?:ca|са)\s?)\+\+/, '2')
-    .split(/[/()[\],]| - /)
-    .flatMap((part, segment) =>
-      [...part.matchAll(/(\p{L}+|\d+)(\.?)/gu)].map(([, word, dot]) => ({
-        word: toLatinTwins(word),
-        isShortened: dot !== '',
-        segment,
-      })),
-    );
-
-export const keyWordsOf = text => tokensOf(text).map(({ word }) => word);
+export { isMarkerWord } from './nameSenses.js';
+export { keyWordsOf };
 
 /** Words that a name means the same without. */
 export const FILLERS = new Set(
-  keyWordsOf(`в на и от по за серум серумен серумна серумно серума плазма плазмен кръв кръвта
-    венозна капилярна пълна общ обща общо общи тотален брой бр абс абсолютен абсолютни процент
-    отн относителен количествено количествен гладно ниво концентрация изчислен изчислена тест
-    стойност in of the serum plasma blood whole venous total count abs absolute percent relative
-    quantitative fasting level concentration calculated calc test edta метод method ензимен
-    ензимно enzymatic jaffe яфе вестергрен westergren автоматично ise eclia clia cmia elisa hplc`),
+  keyWordsOf(`${SMALL_WORDS} ${METHOD_WORDS} ${ASIDES}`),
 );
 
-/** `Mean cell volume (MCV)` is two spellings, and each may be written without its spaces. */
-const spellingsOf = marker =>
-  marker.names
-    .flatMap(name => name.split(/ \((?=[^(]*\)$)/))
-    .map(keyWordsOf)
-    .flatMap(words => [
-      words.filter(
-        (word, i) =>
-          !FILLERS.has(word) ||
-          (word.length === 1 && !/^\p{L}{4}/u.test(words[i + 1] ?? '')),
-      ),
-      [words.join('')],
-    ]);
+const SMALL = new Set(keyWordsOf(SMALL_WORDS));
 
-const ENTRIES = MARKERS.map(marker => {
-  const spellings = spellingsOf(marker);
+// The `B` of `Vitamin B` is no preposition.
+const withoutSmallWords = words =>
+  words.filter(
+    (word, i) =>
+      !SMALL.has(word) ||
+      (word.length === 1 && !/^\p{L}{4}/u.test(words[i + 1] ?? '')),
+  );
+
+const neededIn = text => withoutSmallWords(keyWordsOf(text)).map(senseOf);
+
+/** A ratio's spelling also holds the senses on either side of its slash. */
+const spellingOf = (text, senses) => {
+  const [above, below] = text.split('/').map(neededIn);
+  return { senses, terms: below?.length > 0 ? [above.at(-1), below[0]] : null };
+};
+
+/** `a|b c` is `a c` and `b c`. */
+const choicesIn = pattern =>
+  pattern
+    .trim()
+    .split(' ')
+    .reduce(
+      (texts, words) =>
+        texts.flatMap(text => words.split('|').map(word => `${text} ${word}`)),
+      [''],
+    );
+
+const entryOf = marker => {
+  const [patterns, companions = ''] = (SPELLINGS[marker.code] ?? '').split('~');
+  const own = ownSpellingsOf(marker);
+  const spellings = [
+    ...own.flatMap(name => [
+      spellingOf(name, neededIn(name)),
+      ...joinedFormsOf(name).map(word => ({ senses: [senseOf(word)] })),
+    ]),
+    ...patterns
+      .split(';')
+      .flatMap(choicesIn)
+      .map(text => spellingOf(text, sensesIn(text))),
+  ].filter(({ senses }) => senses.length > 0);
   return {
     marker,
     spellings,
-    words: new Set([...spellings.flat(), ...marker.names.flatMap(keyWordsOf)]),
+    companions: new Set([...own, companions].flatMap(sensesIn)),
   };
-});
-
-const WORDS = new Set(ENTRIES.flatMap(({ words }) => [...words]));
-const SPACED_WORDS = [
-  ...new Set(MARKERS.flatMap(({ names }) => names.flatMap(keyWordsOf))),
-];
-
-export const isMarkerWord = word => WORDS.has(word);
-
-export const entriesWith = words =>
-  ENTRIES.filter(entry => words.some(word => entry.words.has(word)));
-
-const allowedSlips = (word, isScanned) => {
-  if (isScanned) {
-    return [4, 9, 16].filter(length => word.length >= length).length;
-  }
-  return word.length >= 8 ? 1 : 0;
 };
 
-/** An engine may drop the space between two words, or read a slash as a letter. */
-const gluedWordsIn = word =>
-  SPACED_WORDS.filter(
-    first => first.length >= 3 && word.startsWith(first),
-  ).flatMap(first =>
-    [word.slice(first.length), word.slice(first.length + 1)]
-      .filter(
-        second =>
-          (first.length >= 4 && /^л.{1,4}$/.test(second)) ||
-          (second.length >= 2 && (WORDS.has(second) || FILLERS.has(second))),
-      )
-      .flatMap(second => [first, second]),
-  );
+const ENTRIES = MARKERS.map(entryOf);
 
-/** The known words that a token may stand for: itself, what it shortens, or the nearest to a slip. */
-export const meaningsOf = ({ word, isShortened }, isScanned) => {
-  const longer =
-    isShortened && /^\p{L}{2}/u.test(word)
-      ? SPACED_WORDS.filter(known => known.startsWith(word))
-      : [];
-  if (WORDS.has(word) || longer.length > 0) {
-    return [word, ...longer];
-  }
-  if (isScanned && WORDS.has(word.replace(/^l/, 'i'))) {
-    return [word.replace(/^l/, 'i')];
-  }
-  for (let slips = 1; slips <= allowedSlips(word, isScanned); slips++) {
-    const near = [...WORDS].filter(
-      known =>
-        Math.abs(known.length - word.length) <= slips &&
-        known.length >= 5 &&
-        !/\d/.test(known) &&
-        distance(known, word) === slips,
-    );
-    if (near.length > 0) {
-      return near;
-    }
-  }
-  return isScanned ? gluedWordsIn(word) : [];
-};
+const BY_SENSE = groupBy(
+  ENTRIES.flatMap((entry, place) =>
+    [...new Set(entry.spellings.flatMap(({ senses }) => senses))].map(
+      sense => ({ sense, place }),
+    ),
+  ),
+  ({ sense }) => sense,
+);
+
+/** The markers that have one of these senses in a spelling, in their usual order. */
+export const entriesWith = senses =>
+  [
+    ...new Set(
+      senses
+        .flatMap(sense => BY_SENSE.get(sense) ?? [])
+        .map(({ place }) => place),
+    ),
+  ]
+    .sort((a, b) => a - b)
+    .map(place => ENTRIES[place]);

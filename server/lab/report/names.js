@@ -1,50 +1,59 @@
 import { sum } from '../numbers.js';
+import { HEADING_WORDS, METHOD_WORDS } from './nameAsides.js';
+import { FILLERS, entriesWith } from './nameIndex.js';
 import {
-  FILLERS,
-  entriesWith,
+  ANTIBODY_CLASSES,
+  MARKERS_WITH_KIN,
+  MODIFIERS,
+  OTHER_TEST_NAMES,
+  OTHER_TEST_WORDS,
+} from './nameQualifiers.js';
+import {
   isMarkerWord,
-  keyWordsOf,
-  meaningsOf,
-  tokensOf,
-} from './nameIndex.js';
+  senseOf,
+  sensedTokensOf,
+  sensesIn,
+  sensesOf,
+} from './nameSenses.js';
+import { SURE_ABBREVIATIONS } from './nameSpellings.js';
+import { keyWordsOf, tokensOf, withoutMisreadings } from './nameTokens.js';
 
 const LONGEST_NAME = 24;
 const LONGEST_SPLIT = 4;
 
-/** Words that turn one test into another, so that a name with one left over is not recognised. */
-const MODIFIERS =
-  keyWordsOf(`свобод директ индирект конюгир неконюгир йониз анти съотнош отнош
-  индекс клирънс мин час след натовар постпранд фракц изоензим насищ сатур незрел атипич реактивни
-  пръчк рецептор огтт профил free direct indirect conjug unconjug ioni anti ratio index clearance
-  min hour after post load fraction isoenz satur immature atypic band receptor ogtt non igg igm iga ige`);
+const MODIFIER_STEMS = keyWordsOf(MODIFIERS);
+const FILLER_SENSES = new Set([...FILLERS].map(senseOf));
+const HEADING_SENSES = new Set(sensesIn(HEADING_WORDS));
+const METHOD_SENSES = new Set(sensesIn(METHOD_WORDS));
+const OTHER_TEST_SENSES = new Set(sensesIn(OTHER_TEST_WORDS));
+const SURE_SENSES = new Set(sensesIn(SURE_ABBREVIATIONS));
 
-const modifies = word =>
-  /\d/.test(word) || MODIFIERS.some(stem => word.startsWith(stem));
+const modifies = ({ word }) =>
+  /\d/.test(word) || MODIFIER_STEMS.some(stem => word.startsWith(stem));
 
-/** Where each known word occurs among the tokens, also when it is split in two (`MC HC`). */
+const meansOneOf = (set, { senses }) => senses.some(sense => set.has(sense));
+
+/** Where each sense occurs among the tokens, also when its word is split in two (`MC HC`). */
 const placesOf = (tokens, isScanned) => {
   const places = new Map();
-  const add = (word, found) =>
-    places.set(word, [...(places.get(word) ?? []), ...found]);
+  const add = (sense, found) =>
+    places.set(sense, [...(places.get(sense) ?? []), ...found]);
   tokens.forEach((token, i) => {
-    const meanings = FILLERS.has(token.word)
-      ? [token.word]
-      : meaningsOf(token, isScanned);
-    meanings.forEach(word => add(word, [token]));
+    token.senses.forEach(sense => add(sense, [token]));
     const last = Math.min(i + LONGEST_SPLIT, tokens.length);
     for (let end = i + 2; end <= last; end++) {
       const parts = tokens.slice(i, end);
       const joined = parts.map(({ word }) => word).join('');
       if (isMarkerWord(joined)) {
-        add(joined, parts);
+        add(senseOf(joined), parts);
       } else if (
         isScanned &&
         parts.length === 2 &&
-        meanings.length === 0 &&
+        token.senses.length === 0 &&
         /^\D{7,}$/.test(joined)
       ) {
-        meaningsOf({ word: joined }, isScanned).forEach(word =>
-          add(word, parts),
+        sensesOf({ word: joined }, isScanned).forEach(sense =>
+          add(sense, parts),
         );
       }
     }
@@ -54,52 +63,106 @@ const placesOf = (tokens, isScanned) => {
 
 const lengthOf = tokens => sum([...tokens].map(({ word }) => word.length));
 
+/** An unfamiliar word, as in `по Фонио` or `цианиден метод`. */
+const isMethodName = (token, tokens) => {
+  const place = tokens.indexOf(token);
+  const [before, after] = [tokens[place - 1], tokens[place + 1]];
+  return (
+    token.senses.length === 0 &&
+    /^\D+$/.test(token.word) &&
+    ((before && meansOneOf(METHOD_SENSES, before)) ||
+      after?.senses.includes(senseOf('method')))
+  );
+};
+
 // `S-Glucose` and `Glucose (P)` name the material.
 const isFiller = (token, tokens) =>
   FILLERS.has(token.word) ||
+  isMethodName(token, tokens) ||
+  (meansOneOf(FILLER_SENSES, token) && !meansOneOf(OTHER_TEST_SENSES, token)) ||
   (/^f?[spb]$/.test(token.word) &&
     (token === tokens[0] ||
       tokens.filter(({ segment }) => segment === token.segment).length === 1));
 
-const compare = ({ marker, spellings, words }, tokens, places, isScanned) => {
-  const spelt = new Set(
-    spellings
-      .filter(spelling => spelling.every(word => places.has(word)))
-      .flatMap(spelling => spelling.flatMap(word => places.get(word))),
+const isSpelt = ({ senses, terms }, places) =>
+  senses.every(sense => places.has(sense)) &&
+  (!terms || places.get(terms[0])[0].segment < places.get(terms[1])[0].segment);
+
+const compare = ({ marker, spellings, companions }, reading) => {
+  const { meaningful, places, isScanned, hasUnit } = reading;
+  const senses = spellings
+    .filter(spelling => isSpelt(spelling, places))
+    .flatMap(spelling => spelling.senses);
+  const spelt = new Set(senses.flatMap(sense => places.get(sense)));
+  const related = new Set(
+    [...places].flatMap(([sense, found]) =>
+      companions.has(sense) ? found : [],
+    ),
   );
-  const related = new Set([...words].flatMap(word => places.get(word) ?? []));
-  const leftOver = tokens.filter(
-    token => !related.has(token) && !isFiller(token, tokens),
+  const leftOver = meaningful.filter(
+    token => !spelt.has(token) && !related.has(token),
   );
   const inWholeSegments = [...spelt].filter(
     token => !leftOver.some(({ segment }) => segment === token.segment),
   );
+  const isSure = hasUnit && senses.some(sense => SURE_SENSES.has(sense));
+  const standsApart = isSure || lengthOf(inWholeSegments) >= 3;
   return {
     marker,
     spelt,
     leftOver,
+    isSure,
     isPossible:
       spelt.size > 0 &&
       (leftOver.length === 0 ||
         (isScanned &&
           lengthOf(spelt) >= 7 &&
           /^(\d|\D\D?)$/.test(leftOver.map(({ word }) => word).join(''))) ||
-        (lengthOf(inWholeSegments) >= 3 &&
-          !leftOver.some(({ word }) => modifies(word)))),
+        (standsApart && !leftOver.some(modifies))),
   };
+};
+
+const isFullWord = ({ word }) => word.length >= 4;
+
+/** Whether the words that a marker leaves unexplained may make the name another test's. */
+const mayBeOtherTest = ({ marker, leftOver }, matches, reading) => {
+  const { isScanned, hasUnit } = reading;
+  // What an engine misreads often spells a short word.
+  const shortest = isScanned && hasUnit ? 4 : 2;
+  const namesAnother = token =>
+    meansOneOf(OTHER_TEST_SENSES, token) ||
+    (token.word.length >= shortest &&
+      matches.some(({ spelt }) => spelt.has(token)));
+  return (
+    leftOver.some(namesAnother) ||
+    ((ANTIBODY_CLASSES.has(marker.code) ||
+      (MARKERS_WITH_KIN.has(marker.code) && !isScanned)) &&
+      leftOver.some(isFullWord))
+  );
 };
 
 /**
  * The markers that a printed name may mean equally well, among those that `fits` accepts, and how
  * many of its letters none of them explains. No marker, when its parts name different ones.
+ * `hasUnit` says that `fits` goes by the row's unit.
  */
-export const matchName = (name, { isScanned, fits = () => true } = {}) => {
-  const tokens = tokensOf(name);
-  const places =
-    tokens.length > LONGEST_NAME ? new Map() : placesOf(tokens, isScanned);
+export const matchName = (
+  name,
+  { isScanned, hasUnit, mayBeHeading, fits = () => true } = {},
+) => {
+  const printed = tokensOf(isScanned ? withoutMisreadings(name) : name);
+  const tokens =
+    printed.length > LONGEST_NAME ? [] : sensedTokensOf(printed, isScanned);
+  const places = placesOf(tokens, isScanned);
+  const meaningful = tokens.filter(
+    token =>
+      (mayBeHeading && meansOneOf(HEADING_SENSES, token)) ||
+      !isFiller(token, tokens),
+  );
+  const reading = { meaningful, places, isScanned, hasUnit };
   const entries = entriesWith([...places.keys()]);
-  const found = entries
-    .map(entry => compare(entry, tokens, places, isScanned))
+  const matches = entries.map(entry => compare(entry, reading));
+  const found = matches
     .filter(({ isPossible, marker }) => isPossible && fits(marker))
     .map(match => ({
       ...match,
@@ -113,32 +176,41 @@ export const matchName = (name, { isScanned, fits = () => true } = {}) => {
       lengthOf(first.spelt),
   );
   if (!first || isDisputed) {
-    return { markers: [], unexplained: lengthOf(tokens) };
+    return { markers: [], unexplained: lengthOf(printed) };
   }
   return {
     markers: found
       .filter(({ score }) => score === first.score)
       .map(({ marker }) => marker),
     unexplained: lengthOf(first.leftOver),
+    mayBeOtherTest:
+      OTHER_TEST_NAMES.some(pattern => pattern.test(name)) ||
+      mayBeOtherTest(first, matches, reading),
     // `Bilirubin, drct` may be any bilirubin.
     mayBeRelative:
-      first.leftOver.length > 0 &&
-      entries.some(
-        ({ marker, words }) =>
-          marker !== first.marker &&
-          fits(marker) &&
-          [...first.spelt].every(
-            ({ word }) => words.has(word) || FILLERS.has(word),
-          ),
-      ),
+      (first.leftOver.some(isFullWord) &&
+        (isScanned
+          ? MARKERS_WITH_KIN.has(first.marker.code)
+          : !first.isSure)) ||
+      (first.leftOver.length > 0 &&
+        entries.some(
+          ({ marker, companions }) =>
+            marker !== first.marker &&
+            fits(marker) &&
+            [...first.spelt].every(
+              token => meansOneOf(companions, token) || FILLERS.has(token.word),
+            ),
+        )),
   };
 };
 
-export const namesMarker = text =>
-  matchName(text, { isScanned: true }).markers.length > 0;
+const matchText = text =>
+  matchName(text, { isScanned: true, mayBeHeading: true });
+
+export const namesMarker = text => matchText(text).markers.length > 0;
 
 /** Whether text is a marker's name and nothing else. */
 export const isWholeName = text => {
-  const { markers, unexplained } = matchName(text, { isScanned: true });
+  const { markers, unexplained } = matchText(text);
   return markers.length > 0 && unexplained === 0;
 };
