@@ -159,9 +159,12 @@ const settleRemarks = (figures, remarks) => {
 
 /** What the header alone can tell: a test's code or price, and whose range a column holds. */
 const settleTitled = (figures, header) => {
-  const isLabelled = column =>
-    figures.some(other => other !== column && sharesLines(column, other));
-  for (const column of figures.filter(isLabelled)) {
+  const results = figures.filter(
+    column => titleOver(column, header) === 'value',
+  );
+  const standsBeside = column =>
+    results.some(other => sharesLines(column, other));
+  for (const column of figures.filter(standsBeside)) {
     const titles = header.filter(title => overlap(title, column) > 0);
     const [{ role, sex } = {}] = titles;
     if (titles.length === 1 && ['index', 'other'].includes(role)) {

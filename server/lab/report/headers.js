@@ -7,6 +7,9 @@ import { roleOfTitle } from './titles.js';
 // In type sizes.
 const FARTHEST_WRAP = 1.6;
 
+// A letterhead has dates and a sex too, so a header needs one of these in words.
+const NAMING_ROLES = ['name', 'value', 'unit', 'range'];
+
 /** Titles can stand closer than a cell's gap: `Резултат Единици`. */
 const titlesIn = ({ words }) =>
   runsOf(words, (run, { text }) => {
@@ -67,7 +70,7 @@ export const readHeader = lines => {
     /\d|:./.test(withoutDates(text)),
   );
   return !hasFigures &&
-    titles.some(({ text }) => roleOfTitle(text)) &&
+    titles.some(({ text }) => NAMING_ROLES.includes(roleOfTitle(text))) &&
     found.size >= 2 &&
     known.length * 2 > roles.length &&
     (found.has('value') || found.has('range'))

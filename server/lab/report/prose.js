@@ -16,7 +16,7 @@ const ITEM = /\p{L}[^;]*[-:=]\s*[<>]?\s*\d[^;]*;|^от дата/iu;
 const TITLE = /^\p{Lu}\p{L}+( \p{L}+){0,3}:?$/u;
 
 const SERIES_STEP = /(,|\.\.|→|->)$/;
-const ITEM_END = /([;,.→]|->)+$/;
+const ITEM_END = /([;,.→]|->)+$|(?<=\d\)).$/;
 // A word is cut after a semicolon, and after the dots or the arrow of a series.
 const WORD_PART = /.*?(?:;|(?<=^[^(]*\d)(?:\.{2,}|→|->)(?=[<>]?\d))|.+/g;
 
@@ -47,6 +47,8 @@ const endsItem = (item, next) => {
   }
   return (
     text.endsWith(';') ||
+    // An engine may read the semicolon after a range as anything.
+    (/\d\).$/.test(text) && /^\p{Lu}/u.test(next.text)) ||
     (SERIES_STEP.test(text) && startsResult(next) && endsWithResult(item)) ||
     (startsName && isFluidHeading(textOf(item))) ||
     (DATE.test(textOf(item)) &&

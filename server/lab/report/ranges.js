@@ -74,14 +74,28 @@ const alternativesIn = part => {
 export const sexesIn = label =>
   Object.keys(SEXES).filter(sex => SEXES[sex](label));
 
+/** An engine reads Ж as K, X or a star. Beside a range for men, such a mark can only be for women. */
+const withMisreadSex = alternatives =>
+  alternatives.length === 2 &&
+  alternatives.some(({ label }) => SEXES.male(label))
+    ? alternatives.map(own =>
+        /^\W*([kкxхж*]{1,2})[\s.:)]*$/u.test(own.label)
+          ? { ...own, label: 'ж' }
+          : own,
+      )
+    : alternatives;
+
 /**
  * The printed `{low, high}` that apply to a person of `sex`, each possibly absent. Null when
  * the choice depends on what we don't know, such as smoking, age or the phase of a cycle.
  */
 export const chooseRange = (text, sex) => {
-  const alternatives = foldText(text)
-    .split(/[;·•]|(?<!\d),|,(?!\d)/)
-    .flatMap(alternativesIn);
+  const alternatives = withMisreadSex(
+    foldText(text)
+      .replace(/(?<=^|[\s;(])([\p{L}*]{1,2})\.(?=\d)/gu, '$1. ')
+      .split(/[;·•]|(?<!\d),|,(?!\d)/)
+      .flatMap(alternativesIn),
+  );
   const isBySex = alternatives.some(({ label }) => sexesIn(label).length === 1);
   const offered = alternatives
     .filter(({ label }) => !isBySex || sexesIn(label).includes(sex))

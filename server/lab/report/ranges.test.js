@@ -36,3 +36,11 @@ for (const [printed, sex, expected] of [
     assert.equal(range && [range.low, range.high].join('..'), expected);
   });
 }
+
+test('beside a range for men, a misread Ж still marks the one for women', () => {
+  for (const text of ['M.135 - 180; x.120 - 160', 'M: 135-180 )к: 120-160']) {
+    assert.deepEqual(chooseRange(text, 'female'), { low: '120', high: '160' });
+    assert.deepEqual(chooseRange(text, 'male'), { low: '135', high: '180' });
+    assert.equal(chooseRange(text, null), null);
+  }
+});

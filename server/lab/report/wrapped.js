@@ -71,7 +71,7 @@ const pitchOf = fields => {
       results
         .slice(1)
         .map((end, i) => Math.max(...gaps.slice(results[i], end))),
-    ) ?? Infinity
+    ) ?? (results.length === 1 ? Infinity : 0)
   );
 };
 
