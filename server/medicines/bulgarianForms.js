@@ -18,6 +18,7 @@ const FORMS = `tablet = таблетки
   lozenge = таблетки за смучене
   compressed lozenge = пресовани таблетки за смучене
   pastille = пастили
+  medicated chewing gum = лечебна дъвка
   capsule = капсули
   hard capsule = твърди капсули
   soft capsule = меки капсули

@@ -23,6 +23,15 @@ const formWords = form =>
 /** Equal for `capsules, hard` and `Hard capsule`. */
 export const formKey = remembered(form => formWords(form).sort().join(' '));
 
+const FORM_WORD =
+  /tablet|capsul|solution|suspension|powder|granule|syrup|drop|spray|gel\b|cream|ointment|lozenge|pastille|supposit|pessar|patch|plaster|pillul|emulsion|concentrate|shampoo|liquid|lyophil|inhalation|chewing.gum/i;
+
+export const namesAForm = text => FORM_WORD.test(text);
+
+/** Whether `form` has every word of `other`, as `eye drops, solution` has those of `eye drops`. */
+export const includesForm = (form, other) =>
+  formWords(other).every(word => formWords(form).includes(word));
+
 const SETS_APART =
   /^(prolonged|modified|release|gastro|resistant|effervescent|(oro)?dispersible|chewable|sublingual|vaginal|soft|hard)$/;
 

@@ -1,7 +1,12 @@
 import { wordsOf } from '@neven/domain/text/fold';
 import { soundOf } from '@neven/domain/text/sound';
 import { addTo, distinct, groupBy } from '../../collections.js';
-import { doseKey, formKey, pieceUnitOf } from '../../medicines/forms.js';
+import {
+  doseKey,
+  formKey,
+  includesForm,
+  pieceUnitOf,
+} from '../../medicines/forms.js';
 import { strengthKey } from '../../medicines/quantities.js';
 import { remembered } from '../../medicines/remembered.js';
 
@@ -31,6 +36,13 @@ const isOtherStrength = (...entries) => {
   );
 };
 
+const strengthOf = entry => figuresKey(strengthKey(entry.strength));
+
+/** Tablets against a liquid is a slip in the form only if both rows state the same strength. */
+const isOtherForm = (a, b) =>
+  pieceUnitOf(a.form) !== pieceUnitOf(b.form) &&
+  !(a.strength && strengthOf(a) === strengthOf(b));
+
 const longSounds = text =>
   wordsOf(text)
     .filter(word => word.length > 3)
@@ -43,13 +55,13 @@ const shareAWord = (a, b) =>
  * products at different times, but one homeopathic registration covers dozens of remedies.
  */
 const findAuthorised = (entry, authorised, siblings) => {
-  const strengthOf = other => figuresKey(strengthKey(other.strength));
   const hasOneStrength = distinct(siblings.map(strengthOf)).length <= 1;
   const hasFewNames =
     distinct(siblings.map(sibling => nameKey(sibling.name))).length <= 3;
   const related = authorised.filter(
     other =>
-      nameKey(other.name) === nameKey(entry.name) ||
+      (nameKey(other.name) === nameKey(entry.name) &&
+        !isOtherForm(other, entry)) ||
       (hasFewNames &&
         pieceUnitOf(other.form) === pieceUnitOf(entry.form) &&
         shareAWord(
@@ -79,6 +91,31 @@ const findAuthorised = (entry, authorised, siblings) => {
   );
 };
 
+/** NCPR may leave out the maker or the container, and so spell another product exactly. */
+const isShortFor = (entry, other) =>
+  nameKey(other.name).startsWith(nameKey(entry.name)) &&
+  includesForm(other.form, entry.form) &&
+  doseKey(other) === doseKey(entry);
+
+const vialMilligramsOf = ({ strength }) =>
+  Number(/\/ ?ml ?\([^)]*?(\d+) ?mg\)/.exec(strength)?.[1]);
+
+/** `25 mg/ml (100 mg)` and `25 mg/ml (150 mg)` are two products. The smallest vial keeps BDA's rows. */
+const splitByVial = group => {
+  const least = Math.min(...distinct(group.priced.map(vialMilligramsOf)));
+  const isLarger = entry => vialMilligramsOf(entry) > least;
+  return [
+    { ...group, priced: group.priced.filter(entry => !isLarger(entry)) },
+    ...[...groupBy(group.priced.filter(isLarger), vialMilligramsOf)].map(
+      ([milligrams, priced]) => ({
+        signature: `${group.signature}/in ${milligrams} mg`,
+        authorised: [],
+        priced,
+      }),
+    ),
+  ];
+};
+
 /** Sorts the registers' rows into products: `{authorised, priced}`, the BDA and NCPR rows of each. */
 export const groupEntries = (authorised, priced) => {
   const authorisedByRegistration = groupBy(
@@ -89,24 +126,28 @@ export const groupEntries = (authorised, priced) => {
   const authorisedBySignature = groupBy(authorised, signatureOf);
   const pricedBySignature = new Map();
   for (const entry of priced) {
+    const twin = findAuthorised(
+      entry,
+      authorisedByRegistration.get(entry.registration) ?? [],
+      pricedByRegistration.get(entry.registration),
+    );
     // A row that describes an authorised product exactly is that product, even under a mistyped registration number.
-    const twin = authorisedBySignature.has(signatureOf(entry))
-      ? entry
-      : findAuthorised(
-          entry,
-          authorisedByRegistration.get(entry.registration) ?? [],
-          pricedByRegistration.get(entry.registration),
-        );
-    addTo(pricedBySignature, signatureOf(twin ?? entry), entry);
+    const isTwin =
+      twin &&
+      (isShortFor(entry, twin) ||
+        !authorisedBySignature.has(signatureOf(entry)));
+    addTo(pricedBySignature, signatureOf(isTwin ? twin : entry), entry);
   }
   return distinct([
     ...authorisedBySignature.keys(),
     ...pricedBySignature.keys(),
   ])
     .sort()
-    .map(signature => ({
-      signature,
-      authorised: authorisedBySignature.get(signature) ?? [],
-      priced: pricedBySignature.get(signature) ?? [],
-    }));
+    .flatMap(signature =>
+      splitByVial({
+        signature,
+        authorised: authorisedBySignature.get(signature) ?? [],
+        priced: pricedBySignature.get(signature) ?? [],
+      }),
+    );
 };

@@ -1,4 +1,6 @@
 import { foldText, squeezeSpaces } from '@neven/domain/text/fold';
+import { distinct } from '../../collections.js';
+import { namesAForm, pieceUnitOf } from '../../medicines/forms.js';
 import { figuresIn } from '../../medicines/quantities.js';
 import { RowFault } from '../report.js';
 import { findBulgarianName } from './bulgarianName.js';
@@ -40,10 +42,9 @@ export const readAtcCode = text =>
 
 const STRENGTH_UNIT = String.raw`(?:micrograms?|mcg|[µμ]g|mg|g|ml|l|mmol|MBq|GBq|M?IU|(?:Ph\. ?Eur\. ?)?(?:units|U)|%(?: ?[vw]/[vw])?|doses?|actuation|h|hours)(?![a-z])`;
 const STRENGTH_FIGURE = String.raw`\d+(?:[.,]\d+| 000)*(?: ?${STRENGTH_UNIT})?`;
-const LEADING_STRENGTH = new RegExp(
-  `^${STRENGTH_FIGURE}(?: ?[/+] ?(?:${STRENGTH_FIGURE}|${STRENGTH_UNIT}))*`,
-  'i',
-);
+const STRENGTH = `${STRENGTH_FIGURE}(?: ?[/+] ?(?:${STRENGTH_FIGURE}|${STRENGTH_UNIT}))*`;
+const LEADING_STRENGTH = new RegExp(`^${STRENGTH}`, 'i');
+const TABLET_STRENGTHS = new RegExp(`${STRENGTH}(?= [a-z -]*tablet)`, 'gi');
 
 const leadingStrength = text => {
   const [strength = ''] =
@@ -51,6 +52,34 @@ const leadingStrength = text => {
       squeezeSpaces(text.replace(/(?<=IU) ?\(.*?\)/, '')),
     ) ?? [];
   return /[a-z%]/i.test(strength) ? strength : '';
+};
+
+const englishPartOf = description =>
+  squeezeSpaces(description.split(/\S*[а-я]{2}/i)[0]);
+
+/** A starter pack describes each of its tablets in turn, and is not the first of them. */
+const starterStrength = description => {
+  const strengths = distinct(
+    (englishPartOf(description).match(TABLET_STRENGTHS) ?? []).map(
+      leadingStrength,
+    ),
+  );
+  return strengths.length > 1 ? strengths.join(' + ') : '';
+};
+
+/** The form columns sometimes have the tablets or capsules of another row. The description is then right. */
+const readForm = ({ form, formBg, description }) => {
+  const english = englishPartOf(description);
+  const described = english
+    .replace(LEADING_STRENGTH, '')
+    .replace(/ [xх] ?\d.*/, '')
+    .trim();
+  const pieceUnit = pieceUnitOf(form);
+  return pieceUnit &&
+    namesAForm(described) &&
+    pieceUnitOf(english) !== pieceUnit
+    ? { form: described, formBg: '' }
+    : { form: squeezeSpaces(form), formBg: squeezeSpaces(formBg) };
 };
 
 export const readBdaEntry = fields => {
@@ -62,11 +91,12 @@ export const readBdaEntry = fields => {
     registration: fields.registration,
     name,
     nameBg: findBulgarianName(name, fields.description),
-    form: squeezeSpaces(fields.form),
-    formBg: squeezeSpaces(fields.formBg),
+    ...readForm(fields),
     // The description is the authorised name. The strength column is retyped, and sometimes wrong.
     strength:
-      leadingStrength(fields.description) || leadingStrength(fields.strength),
+      starterStrength(fields.description) ||
+      leadingStrength(fields.description) ||
+      leadingStrength(fields.strength),
     substance: squeezeSpaces(fields.substance),
     atcCode: readAtcCode(fields.atc),
     holder: squeezeSpaces(fields.holder),

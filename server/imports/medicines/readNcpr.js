@@ -1,6 +1,6 @@
 import { parseAmountMinor } from '@neven/domain/money';
 import { squeezeSpaces } from '@neven/domain/text/fold';
-import { pieceUnitOf } from '../../medicines/forms.js';
+import { namesAForm, pieceUnitOf } from '../../medicines/forms.js';
 import { figuresIn } from '../../medicines/quantities.js';
 import { RowFault } from '../report.js';
 import { readContent, readCount } from './packText.js';
@@ -57,8 +57,6 @@ const readNationalNumber = text => {
   return text;
 };
 
-const FORM_OPENING =
-  /tablet|capsul|solution|suspension|powder|granule|syrup|drop|spray|gel\b|cream|ointment|lozenge|pastille|supposit|pessar|patch|plaster|pillul|emulsion|concentrate|shampoo|liquid|lyophil|inhalation/i;
 const SOLD_BY_WEIGHT =
   /gel|cream|ointment|paste|pillul|foam|tea|cutaneous|drops|syrup|liquid|shampoo|spray|emulsion/i;
 
@@ -96,7 +94,7 @@ export const readDescription = description => {
   const formAt = Math.max(
     1,
     parts.findIndex(
-      (part, at) => at > 0 && /^\D/.test(part) && FORM_OPENING.test(part),
+      (part, at) => at > 0 && /^\D/.test(part) && namesAForm(part),
     ),
   );
   const doseAt = parts.findIndex(
