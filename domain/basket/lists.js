@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { packSchema, productSchema } from '../records/catalogue.js';
+import { answersTo, packSchema, productSchema } from '../records/catalogue.js';
 import { foldText, squeezeSpaces } from '../text/fold.js';
 import { areaSchema } from './area.js';
 
@@ -50,11 +50,11 @@ export const listFormSchema = takenNames =>
       ),
   });
 
-export const findItem = (items, packId) =>
-  items.find(({ pack }) => pack.id === packId);
+export const findItem = (items, pack) =>
+  items.find(item => answersTo(pack, item.pack.id));
 
-export const hasRoomFor = (items, packId) =>
-  items.length < MOST_ITEMS || Boolean(findItem(items, packId));
+export const hasRoomFor = (items, pack) =>
+  items.length < MOST_ITEMS || Boolean(findItem(items, pack));
 
 export const withoutItem = (items, packId) =>
   items.filter(({ pack }) => pack.id !== packId);
@@ -62,19 +62,21 @@ export const withoutItem = (items, packId) =>
 const replacing = (items, packId, item) =>
   items.map(other => (other.pack.id === packId ? item : other));
 
-/** A pack is listed once, so one that is there already takes the new quantity. */
-export const withItem = (items, item) =>
-  findItem(items, item.pack.id)
-    ? replacing(items, item.pack.id, item)
+/** A pack is listed once, so one that is there already, even by a former id, takes the new quantity. */
+export const withItem = (items, item) => {
+  const listed = findItem(items, item.pack);
+  return listed
+    ? replacing(items, listed.pack.id, { ...listed, quantity: item.quantity })
     : [...items, item];
+};
 
 /** Puts `item` in a pack's place. If its own pack is listed too, the quantities add up. */
 export const withSwap = (items, packId, item) => {
-  const listed = findItem(items, item.pack.id)?.quantity ?? 0;
-  return findItem(items, packId)
-    ? replacing(withoutItem(items, item.pack.id), packId, {
-        ...item,
-        quantity: item.quantity + listed,
+  const listed = findItem(withoutItem(items, packId), item.pack);
+  return findItem(items, { id: packId })
+    ? replacing(withoutItem(items, listed?.pack.id), packId, {
+        ...(listed ?? item),
+        quantity: item.quantity + (listed?.quantity ?? 0),
       })
     : items;
 };

@@ -28,11 +28,23 @@ test('a swap adds to a pack that is listed, and a second tap changes nothing', (
   assert.deepEqual(withSwap(swapped, 'a', item('c')), swapped);
 });
 
+test('a pack that is listed by a former id is not listed again', () => {
+  const merged = { pack: { id: 'new', formerIds: ['old'] }, quantity: 3 };
+  const items = [item('a'), item('old')];
+  assert.deepEqual(withItem(items, merged), [item('a'), item('old', 3)]);
+  assert.deepEqual(withSwap(items, 'a', merged), [item('old', 4)]);
+});
+
 test('a full list has room only for its own packs', () => {
   const items = Array.from({ length: MOST_ITEMS }, (_, at) => item(`p${at}`));
   assert.deepEqual(
-    [hasRoomFor(items, 'p0'), hasRoomFor(items, 'new')],
-    [true, false],
+    [
+      { id: 'p0' },
+      { id: 'new', formerIds: ['p0'] },
+      { id: 'new' },
+      undefined,
+    ].map(pack => hasRoomFor(items, pack)),
+    [true, true, false, false],
   );
 });
 

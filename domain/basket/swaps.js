@@ -30,7 +30,7 @@ export const swapsFor = (items, at, options) =>
     .filter(
       ({ pack, quantity }) =>
         quantity &&
-        quantity + (findItem(items, pack.id)?.quantity ?? 0) <= MOST_PACKS &&
+        quantity + (findItem(items, pack)?.quantity ?? 0) <= MOST_PACKS &&
         pack.id !== items[at].pack.id &&
         pack.lowestPriceMinor !== null &&
         (items[at].pack.rxRequired || !pack.rxRequired),

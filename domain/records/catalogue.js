@@ -76,11 +76,12 @@ export const packSchema = z.object({
   ...availability,
 });
 
-/** The pack that an id means, though the phone may have stored the id before the pack got another. */
+/** The phone may have stored an id before its pack got another. */
+export const answersTo = (pack, packId) =>
+  pack?.id === packId || pack?.formerIds?.includes(packId);
+
 export const packWithId = (packs, packId) =>
-  packs.find(
-    ({ id, formerIds }) => id === packId || formerIds?.includes(packId),
-  );
+  packs.find(pack => answersTo(pack, packId));
 
 export const offerSchema = z.object({
   packId: z.string(),

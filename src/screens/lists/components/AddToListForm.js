@@ -45,8 +45,8 @@ const AddToListForm = ({ product, packs, packId, onAdded }) => {
   const given =
     packs.length === 1 ? packs[0] : packs.find(({ id }) => id === packId);
   const pack = given ?? packs.find(({ id }) => id === pickedId);
-  const listed = list && findItem(list.items, pack?.id);
-  const isFull = Boolean(list) && !hasRoomFor(list.items, pack?.id);
+  const listed = list && findItem(list.items, pack);
+  const isFull = Boolean(list) && !hasRoomFor(list.items, pack);
   const item = { product, pack, quantity: counted ?? listed?.quantity ?? 1 };
 
   const add = async () => {

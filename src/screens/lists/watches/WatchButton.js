@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { townNear } from '@neven/domain/basket/area';
 import { MOST_WATCHES, sightingOf } from '@neven/domain/basket/watches';
+import { answersTo } from '@neven/domain/records/catalogue';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import ActionButton from '../../../components/ActionButton';
@@ -84,7 +85,7 @@ const WatchButton = ({ product, pack, offers, offlineSince }) => {
   const stop = useUnwatch();
   const [isOpen, setIsOpen] = useState(false);
   const { records } = useCollection(watches);
-  const watch = records.find(({ id }) => id === pack.id);
+  const watch = records.find(({ id }) => answersTo(pack, id));
   const title = t(watch ? 'lists.watch.active' : 'lists.watch.title');
 
   const start = async town => {
