@@ -13,14 +13,18 @@ import { spell } from './paddle.js';
 
 const LOOKS = [
   { margin: 4, stretch: 0.9 },
-  { margin: 10, stretch: 1.1, zoom: 0.85 },
+  { margin: 10, stretch: 1.35, zoom: 0.9 },
 ];
 const POOR = 0.45;
 
 const isBulgarian = (word, rivals) => {
   const letters = word.text.match(/[а-яѝ№]+/gi);
-  if (!letters || /\d/.test(word.text)) {
+  // Alone, these letters are more often digits.
+  if (!letters || /\d|^[еозб]$/.test(word.text)) {
     return false;
+  }
+  if (/^[мж][.:]$/.test(word.text)) {
+    return true;
   }
   // `U/l` is often read as one letter, and no Cyrillic one is like a U.
   if (letters.join('').length <= 2 && /^[I1l]?U/.test(spell(rivals))) {
@@ -57,9 +61,17 @@ const gapBetween = (before, after, { gaps, size }) => {
   );
 };
 
+const isKnown = ({ text }) => isReportWord(text.replace(/\P{L}/gu, ''));
+
+const isPoor = word =>
+  word.confidence < POOR ||
+  (/^[А-Яа-я]{2,3}$/.test(word.text) &&
+    word.confidence < 0.8 &&
+    !isKnown(word));
+
 const scoreOf = words =>
   Math.min(...words.map(({ confidence }) => confidence), words.length) +
-  words.filter(({ text }) => isReportWord(text.replace(/\P{L}/gu, ''))).length;
+  words.filter(isKnown).length;
 
 /** Tesseract's words with their places. It often fails on one strip and not on the same a little smaller. */
 const readPlaced = async ({ page, phrase, tesseract }, span) => {
@@ -74,16 +86,22 @@ const readPlaced = async ({ page, phrase, tesseract }, span) => {
       })),
     );
     const [words] = readings;
-    const isPoor =
-      words.length <= 2 &&
-      widthOf(span) > phrase.size &&
-      words.every(({ confidence }) => confidence < POOR);
-    if (!isPoor) {
+    const needsAnother =
+      words.length <= 2 && widthOf(span) > phrase.size && words.every(isPoor);
+    if (!needsAnother) {
       break;
     }
   }
   return best(readings, scoreOf);
 };
+
+const endsWithPoint = ({ x1 }, { glyphs, baseline, size }) =>
+  glyphs.some(
+    glyph =>
+      !glyph.isPale &&
+      Math.abs(glyph.x1 - x1) < 0.2 * size &&
+      glyph.y0 > baseline - 0.25 * size,
+  );
 
 const readWords = async (context, span, tokens) =>
   (await readPlaced(context, span))
@@ -93,14 +111,21 @@ const readWords = async (context, span, tokens) =>
         token => overlap(token, read) > widthOf(token) / 2,
       );
       // Tesseract sees a stop in many a blank margin.
-      const hasStop = tokens.some(
-        token => overlap(token, read) > 0 && /[.,:;]/.test(token.text),
-      );
+      const hasStop =
+        tokens.some(
+          token => overlap(token, read) > 0 && /[.,:;]/.test(token.text),
+        ) || endsWithPoint(read, context.phrase);
       const bare = read.text.replace(
         hasStop ? /[!/]+$/ : /(?<=.)[-.,:;!/]+$/,
         '',
       );
-      const text = (/\d/.test(bare) && fromLookAlikes(bare)) || bare;
+      // Tesseract leans to the words that it knows, and takes `ГПТ` for `гот`.
+      const text =
+        (read.confidence < 0.8 &&
+          /^\p{L}{3}$/u.test(bare) &&
+          fromLookAlikes(spell(rivals))) ||
+        (/\d/.test(bare) && fromLookAlikes(bare)) ||
+        bare;
       const word = { ...read, text };
       return { ...word, isBulgarian: isBulgarian(word, rivals) };
     });
@@ -122,9 +147,10 @@ export const readAsBulgarian = async (context, tokens) => {
   const result = [];
   for (const [i, [word]] of runs.entries()) {
     const part = { x0: cuts[i - 1]?.x1 ?? span.x0, x1: cuts[i]?.x0 ?? span.x1 };
-    const read = word.isBulgarian
-      ? [{ ...word, ...part }]
-      : await readTokens(context, part);
+    const read =
+      word.isBulgarian || spell(runs[i]) === ';'
+        ? [{ ...word, ...part }]
+        : await readTokens(context, part);
     result.push(...spacedLike({ isSpaced: true }, read));
   }
   return spacedLike(tokens[0], result);

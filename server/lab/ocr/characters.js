@@ -29,7 +29,9 @@ const doubts = characters =>
     const followsDigit = isDigit(characters[i - 1]);
     const isPoint =
       /[.,]/.test(character.text) && followsDigit && isDigit(characters[i + 1]);
+    const mayBeI = followsDigit && /^1U/.test(spell(characters.slice(i)));
     return (
+      mayBeI ||
       ((isPoint || isDigit(character)) && character.confidence < SURE) ||
       (/[<>≤≥]/.test(character.text) && character.confidence < SURE_OF_SIGN) ||
       (isDigit(character) &&
@@ -68,6 +70,12 @@ const inkedWordsOf = (span, { gaps, size, letterGap }) => {
   }));
 };
 
+/** In `34 IU/mL` read as `341U/mL`, the 1 stands nearer to the U. */
+const startsWithCapitalI = ([one, next, ...rest]) =>
+  /^1U\//.test(spell([one, next ?? {}, ...rest])) &&
+  one.gap &&
+  (!next.gap || widthOf(next.gap) < 0.6 * widthOf(one.gap));
+
 const isSpaceBefore = ([before, ...rest], { size, letterGap }) => {
   const [{ text, gap, isSpaced, isFixed, startsTime }] = rest;
   if (startsTime || (isFixed && before.isFixed)) {
@@ -76,10 +84,11 @@ const isSpaceBefore = ([before, ...rest], { size, letterGap }) => {
   const pair = before.text + text;
   const room = gap ? (widthOf(gap) - letterGap) / size : 0;
   if (/^(\d[.,]|\.\d)$/.test(pair)) {
-    return room > SPACE_IN_NUMBER;
+    return room > SPACE_IN_NUMBER + (pair.includes('1') ? ROOM_OF_ONE : 0);
   }
   if (/^[\d,]\d$/.test(pair)) {
-    const isParted = isSpaced || UNIT_WITH_ONE.test(spell(rest));
+    const isParted =
+      isSpaced || UNIT_WITH_ONE.test(spell(rest)) || startsWithCapitalI(rest);
     return (
       room >
       SPACE + (isParted ? 0 : ROOM_OF_ONE * (pair.split(/[1,]/).length - 0.6))

@@ -20,9 +20,10 @@ const baselineOf = phrase => {
 };
 
 /** What is left of a rule or a crease is pale, and too little of it stands in a row to be grey type. */
-const isSmudge = ({ glyphs }, size) =>
+const isSmudge = ({ glyphs, y0, y1 }, size) =>
   glyphs.every(({ isPale }) => isPale) &&
-  glyphs.filter(glyph => heightOf(glyph) > 0.4 * size).length < 3;
+  (y1 - y0 < 0.5 * size ||
+    glyphs.filter(glyph => heightOf(glyph) > 0.4 * size).length < 3);
 
 /** A whitened page's type size, its phrases, and the marks that are no letters. */
 export const findLayout = page => {
@@ -41,7 +42,9 @@ export const findLayout = page => {
     found.filter(glyph => !marked.has(glyph)),
     size,
   )
-    .filter(phrase => !isSmudge(phrase, size) && !isBlot(phrase.glyphs, page))
+    .filter(
+      phrase => !isSmudge(phrase, size) && !isBlot(phrase.glyphs, size, page),
+    )
     .map(phrase => ({
       ...phrase,
       gaps: gapsOf(phrase, size),

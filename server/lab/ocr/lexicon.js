@@ -36,7 +36,7 @@ const isKnown = text => isMarkerWord(keyWordsOf(text).join(''));
 /** `BAS0`, `Tnl` and `lgE` are `BASO`, `TnI` and `IgE`. */
 export const withLetters = text => {
   const respelt = text
-    .replace(/(?<=^[A-Z].*)0/g, 'O')
+    .replace(/(?<=^[A-Za-z].*)0/g, 'O')
     .replace(/^l(?=[rg])|(?<=^[A-Z].+)l$/, 'I');
   return !isKnown(text) && isKnown(respelt) ? respelt : text;
 };

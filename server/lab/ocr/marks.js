@@ -6,6 +6,7 @@ import { isBar, isStar, isStroke, readPointer } from './shapes.js';
 const BESIDE_POINTER = 0.13;
 const BESIDE_BAR = 0.2;
 const BESIDE_STROKE = 0.45;
+const BESIDE_STAR = 0.9;
 const LEADER_GAP = 0.55;
 
 const SHORTEST_LEADER = 4;
@@ -21,7 +22,7 @@ const createNeighbours = (glyphs, size) => {
   for (const glyph of glyphs) {
     bandsOf(glyph).forEach(band => (bands[band] ??= []).push(glyph));
   }
-  return glyph =>
+  return (glyph, reach = LEADER_GAP) =>
     bandsOf(glyph)
       .flatMap(band => bands[band])
       .filter(
@@ -29,7 +30,7 @@ const createNeighbours = (glyphs, size) => {
           other !== glyph &&
           other.y0 < glyph.y1 &&
           other.y1 > glyph.y0 &&
-          overlap(other, glyph) > -LEADER_GAP * size,
+          overlap(other, glyph) > -reach * size,
       );
 };
 
@@ -110,7 +111,9 @@ export const findMarks = (glyphs, size, page) => {
     ...glyphs
       .filter(
         glyph =>
-          !isSign(glyph) && isStar(glyph, size) && near(glyph).length === 0,
+          !isSign(glyph) &&
+          isStar(glyph, size, page) &&
+          near(glyph, BESIDE_STAR).length === 0,
       )
       .map(glyph => markOf([glyph], '*')),
     ...bars.map(glyph => markOf([glyph])),

@@ -1,6 +1,6 @@
-import { runsOf } from '../numbers.js';
+import { overlap, runsOf } from '../numbers.js';
 import { readScannedUnit } from '../report/unitShapes.js';
-import { heightOf, widthOf } from './blobs.js';
+import { heightOf, joinBoxes, widthOf } from './blobs.js';
 import { readAsBulgarian, readWholeWord } from './bulgarian.js';
 import { SURE, readTokens, spacedLike } from './characters.js';
 import { readPower } from './exponents.js';
@@ -114,7 +114,7 @@ const readCloser = async (context, figures) => {
   const isDoubted =
     digitsOf(first) !== digitsOf(second) ||
     second.length < first.length ||
-    readings.some(hasDoubt);
+    readings.some(own => hasDoubt(own.filter(({ text }) => /\d/.test(text))));
   return spacedLike(
     figures[0],
     readings[0].map(token => ({ ...token, isDoubted })),
@@ -165,6 +165,10 @@ const replaceRuns = async (runs, replace) => {
 const runsBy = (tokens, test) =>
   runsOf(tokens, ([first], token) => test(first) === test(token));
 
+const isLow = (token, phrase) =>
+  heightOf(joinBoxes(phrase.glyphs.filter(own => overlap(own, token) > 0))) <
+  0.65 * Math.min(phrase.size, heightOf(phrase));
+
 /** With no letter or digit beside it, Paddle cannot tell a zero from an O, or a 5 from an s. Their height can. */
 const withLoneLetters = (read, phrase) => {
   const others = spell(read.filter(({ text }) => !/^[o0]$/i.test(text)));
@@ -176,6 +180,9 @@ const withLoneLetters = (read, phrase) => {
     const { text, confidence, hasSpareInk } = token;
     if (text === 'f' && hasSpareInk && phrase.letterGap === 0) {
       return { ...token, text: 'fl' };
+    }
+    if (text === '8' && confidence < SURE && isLow(token, phrase)) {
+      return { ...token, text: 'B', isDoubted: false };
     }
     const isZero =
       /^[o0]$/i.test(text) &&

@@ -1,7 +1,13 @@
 import { median, sum } from '../numbers.js';
 import { boundsOf, heightOf, widthOf } from './blobs.js';
 
-const DARK = 150;
+const DARK = 110;
+const GREY = 150;
+
+const pointsBelow = (shade, glyphs, page) =>
+  glyphs
+    .flatMap(({ points }) => points)
+    .filter(([x, y]) => page.data[y * page.width + x] < shade);
 
 /** How much ink each row of a box holds, in black pixels, and where its middle is. Blur changes neither. */
 const rowsOf = (box, page) =>
@@ -72,7 +78,8 @@ export const readPointer = (glyph, size, page) => {
     height > 1.3 * size ||
     width < 0.15 * size ||
     width > 1.5 * height ||
-    !hasStem(glyph)
+    !hasStem(glyph) ||
+    pointsBelow(GREY, [glyph], page).length < height / 2
   ) {
     return null;
   }
@@ -118,24 +125,17 @@ export const isStroke = (glyph, size, page) => {
 };
 
 /** An asterisk is smaller than a letter, and has less ink than a bullet. */
-export const isStar = (glyph, size) => {
+export const isStar = (glyph, size, page) => {
   const [width, height] = [widthOf(glyph), heightOf(glyph)];
   return (
-    !glyph.isPale &&
     [width, height].every(side => side > 0.27 * size && side < 0.45 * size) &&
     glyph.points.length > 0.4 * width * height &&
-    glyph.points.length < 0.75 * width * height
+    glyph.points.length < 0.75 * width * height &&
+    pointsBelow(GREY, [glyph], page).length > 0.3 * width * height
   );
 };
 
-/** Whether glyphs are together no more than a filled box or disc, as the pointer on a scale is. */
-export const isBlot = (glyphs, page) => {
-  if (glyphs.filter(({ isPale }) => !isPale).length > 1) {
-    return false;
-  }
-  const dark = glyphs
-    .flatMap(({ points }) => points)
-    .filter(([x, y]) => page.data[y * page.width + x] < DARK);
+const isFilled = dark => {
   const box = boundsOf(dark);
   const rows = Object.values(
     dark.reduce((all, [x, y]) => {
@@ -155,5 +155,18 @@ export const isBlot = (glyphs, page) => {
           spreadOf(row) < row.length &&
           Math.abs(sum(row) / row.length - middle) <= 1,
       )
+  );
+};
+
+/** Whether glyphs are together no more than a filled box or disc, as the pointer on a scale is. */
+export const isBlot = (glyphs, size, page) => {
+  if (glyphs.filter(({ isPale }) => !isPale).length > 1) {
+    return false;
+  }
+  // The scale's own grey may cling to it, and the stem of a bold 1 is a thin box.
+  const dark = pointsBelow(DARK, glyphs, page);
+  return (
+    isFilled(pointsBelow(GREY, glyphs, page)) ||
+    (widthOf(boundsOf(dark)) > 0.25 * size && isFilled(dark))
   );
 };

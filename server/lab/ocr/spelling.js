@@ -25,6 +25,6 @@ export const respell = words =>
   withSexLabels(words).map(word => ({
     ...word,
     text: word.text
-      .replace(/\b[A-Za-z0]+(?![\d.,])/g, withLetters)
+      .replace(/\b[A-Za-z][A-Za-z0]*\d?\b(?![.,]\d)/g, withLetters)
       .replace(/\ba6c\b/, 'абс'),
   }));

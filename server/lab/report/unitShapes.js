@@ -51,7 +51,7 @@ const LOST_EXPONENT = /^[xх×]?10[%°*'"]?(2)?\/[lL1Iлn]?$/;
 export const readScannedUnit = text =>
   readUnit(
     text
-      .replace(/^G\/[1I]$/, 'G/L')
+      .replace(/(?<=^[Gg])\/[1I]?$/, '/L')
       .replace(/(?<=[а-я])\/$/, '/л')
       .replace(LOST_EXPONENT, (_, two) => (two ? '10^12/L' : '10^9/L')),
   ) ??
