@@ -1,4 +1,5 @@
 import { readUnit } from '@neven/domain/lab/units';
+import { withoutDates } from './dates.js';
 import { spanOf, textOf } from './lines.js';
 import {
   BARE_NUMBER,
@@ -50,17 +51,37 @@ const opensWithOwnName = words => {
   );
 };
 
-/** A result may stand close to a remark or the next column's word: `11.4 серум`, `1 на поле`. */
-const resultBeforeText = words => {
-  const end = words.findIndex(
-    (_, i) => i > 0 && !measuresOf(words.slice(0, i + 1))?.every(isKnown),
-  );
-  const [measures, rest] = [words.slice(0, end), words.slice(end)];
-  return end > 0 &&
-    BARE_NUMBER.test(words[0].text) &&
-    /^\p{L}{2}\D*$/u.test(textOf(rest))
-    ? [...measuresOf(measures), ...piecesOfCell(spanOf(rest))]
-    : null;
+const opensWithDate = text => DATE.exec(text)?.index === 0;
+
+/** Words that are wholly a date, a material or measures in known units, as their pieces. */
+const plainPiecesOf = words => {
+  const text = textOf(words);
+  if (opensWithDate(text) && /^\W*(г\.?)?\W*$/.test(withoutDates(text))) {
+    return [pieceOf('date', words)];
+  }
+  if (isMaterial(text)) {
+    return [pieceOf('material', words)];
+  }
+  const measures = measuresOf(words);
+  return measures?.every(isKnown) ? measures : null;
+};
+
+/** Neighbouring columns may run together in every row: `11.4 серум`, `10.5 03.05.2026`, `серум 5.4`. */
+const piecesOfCrowded = words => {
+  for (let end = words.length - 1; end > 0; end--) {
+    const [first, rest] = [
+      plainPiecesOf(words.slice(0, end)),
+      words.slice(end),
+    ];
+    const endsInRemark =
+      first?.[0].kind === 'number' && /^\p{L}{2}/u.test(rest[0].text);
+    const second =
+      first && (plainPiecesOf(rest) ?? (endsInRemark && [textPiece(rest)]));
+    if (second) {
+      return [...first, ...second];
+    }
+  }
+  return null;
 };
 
 /** What the words of one cell are. A line's first cell may be a name that starts with a number. */
@@ -68,8 +89,9 @@ export const piecesOfCell = ({ words, text }, isFirst) => {
   if (words.length > LONGEST_CELL) {
     return [pieceOf('text', words)];
   }
-  if (DATE.exec(text)?.index === 0) {
-    return [pieceOf('date', words)];
+  if (opensWithDate(text)) {
+    const crowded = !plainPiecesOf(words) && piecesOfCrowded(words);
+    return crowded || [pieceOf('date', words)];
   }
   if (isMaterial(text)) {
     return [pieceOf('material', words)];
@@ -106,6 +128,6 @@ export const piecesOfCell = ({ words, text }, isFirst) => {
   }
   const isSpoilt = !measures?.every(isKnown) && isMaterial(words.at(-1).text);
   return (
-    (!isSpoilt && measures) || (!isFirst && resultBeforeText(words)) || [asText]
+    (!isSpoilt && measures) || (!isFirst && piecesOfCrowded(words)) || [asText]
   );
 };

@@ -24,6 +24,10 @@ const LAYOUTS = {
   'a material close behind the result': `
     Глюкоза    mmol/l    3.3-6.1    5.1 серум
     Урея       mmol/l    3.2-7.4    9.2 H серум`,
+  'a date close behind the range, and a material before the result': `
+    Тест       Резултат     Ед.       Мин.    Макс.
+    Глюкоза    серум 5.1    mmol/l    3.3     6.1 03.05.2026 11:20
+    Урея       серум 9.2    mmol/l    3.2     7.4 03.05.2026 11:20`,
   'a drawing of the range': `
     Глюкоза    5.1    mmol/l    3.3-6.1    [*     ]
     Урея       9.2    mmol/l    3.2-7.4    [      ]*`,

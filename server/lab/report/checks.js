@@ -80,6 +80,13 @@ const rangeIsOnOtherScale = ({ row, known, measured: { unit, refHigh } }) =>
       ({ text }) => (convertValue(known.marker.code, 1, text, unit) ?? 1) !== 1,
     ));
 
+/** Where a range's ends stand in two columns, one end alone may be all that was read. */
+const rangeMayBeCut = ({ row: { low, high, line } }) =>
+  Boolean(low) !== Boolean(high) &&
+  line.pieces.some(
+    ({ kind, text, x0 }) => kind === 'text' && x0 > line.x0 && /^\d/.test(text),
+  );
+
 const rangeIsBackwards = ({ measured: { refLow, refHigh } }) =>
   refLow !== null && refHigh !== null && refLow > refHigh;
 
@@ -119,6 +126,7 @@ const ALWAYS = [
   isImplausible,
   mayBeUrine,
   rangeIsOnOtherScale,
+  rangeMayBeCut,
   rangeIsBackwards,
   mayBeThousands,
   mayBeRange,

@@ -1,10 +1,11 @@
 import { foldText } from '@neven/domain/text/fold';
 import { z } from 'zod';
 import { overlap } from '../numbers.js';
+import { textOf } from './lines.js';
 import { DATE, hasWord } from './vocabulary.js';
 
 const EARLIEST = '1990';
-const TIME = /\d\d?:\d\d/;
+const TIME = /\d\d?:\d\d(:\d\d)?/;
 const MONTHS =
   'яну|jan фев|feb мар|mar апр|apr май|may юни|jun юли|jul авг|aug сеп|sep окт|oct ное|nov дек|dec'.split(
     ' ',
@@ -62,14 +63,29 @@ export const readDate = text => {
 export const withoutDates = text =>
   withMonthNumbers(text).replace(new RegExp(DATE, 'g'), '').replace(TIME, '');
 
-const labelledDates = (line, above) =>
+/** A label that is wrapped stands half above its date's line, and half below. */
+const labelAround = (line, c, others) => ({
+  text: textOf(
+    others
+      .filter(other => other && Math.abs(other.y - line.y) < line.size)
+      .flatMap(({ cells }) =>
+        cells.filter(
+          ({ x0, x1 }) =>
+            x1 < line.cells[c].x0 && x0 > (line.cells[c - 1]?.x1 ?? -Infinity),
+        ),
+      ),
+  ),
+});
+
+const labelledDates = (line, above, below) =>
   line.cells.flatMap((cell, c) => {
     const text = withMonthNumbers(cell.text);
     const matches = [...text.matchAll(new RegExp(DATE, 'g'))];
     const neighbours = [
+      labelAround(line, c, [above, below]),
       line.cells[c - 1],
       above?.cells.find(other => overlap(other, cell) > 0),
-    ].filter(other => other && !/\d|:./.test(other.text));
+    ].filter(other => other?.text && !/\d|:./.test(other.text));
     const neighbour =
       neighbours.find(other =>
         [isOtherDate, ...LABELS].some(test => test(foldText(other.text))),
@@ -98,7 +114,9 @@ const labelledDates = (line, above) =>
 export const findTestDate = (lines, today) => {
   const dates = lines
     .flatMap((line, i) =>
-      /\d\d/.test(line.text) ? labelledDates(line, lines[i - 1]) : [],
+      /\d\d/.test(line.text)
+        ? labelledDates(line, lines[i - 1], lines[i + 1])
+        : [],
     )
     .filter(({ label }) => !isOtherDate(label.split(' ').slice(-4).join(' ')));
   const surest = LABELS.map(test =>

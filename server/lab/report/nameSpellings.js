@@ -167,6 +167,7 @@ export const SPELLINGS = {
     'anti тиреопероксидаза|thyroperoxidase; anti thyroid peroxidase ~ anti thyroid',
   anti_tg: 'anti htg ~ anti',
   trab: 'trak; anti tsh|тсх|тиреотропин|thyrotropin receptor|r; atshr; tshr ~ anti',
+  calcitonin: '~ hct ct',
   pth: 'parathyroid|паратироиден|паращитовиден hormone; pth|паратхормон|птх 1 84 ~ intact интактен',
   osteocalcin: 'osteoc ~ n mid',
   beta_ctx:
@@ -239,7 +240,7 @@ export const SPELLINGS = {
   lithium: `~ ${DRUG}`,
   valproate: `депакин; depakine; конвулекс; valp ~ ${DRUG}`,
   carbamazepine: `cbz; тегретол; tegretol ~ ${DRUG}`,
-  digoxin: `digo ~ ${DRUG}`,
+  digoxin: `digo; dig ~ ${DRUG}`,
 };
 
 /** Abbreviations of one test only. With its unit, such a one needs no help from the words beside it. */

@@ -20,6 +20,7 @@ import {
 import { isPaperwork } from './vocabulary.js';
 
 const MOST_DOUBTED_SHARE = 0.5;
+const MOST_NAME_WORDS = 14;
 
 /** The rows that have a result, each with its page and the section that it stands in. */
 const resultRows = (pages, lines) =>
@@ -81,6 +82,7 @@ const isTestRow = (row, marker, isPersonal) => {
   return (
     ((hasUnit && hasRange) || signs.length >= (row.isListed ? 2 : 3)) &&
     /\p{L}/u.test(name) &&
+    name.split(' ').length <= MOST_NAME_WORDS &&
     !isPaperwork(name) &&
     !mayBePerson(row) &&
     ![name, row.value.text].some(isPersonal)
