@@ -84,7 +84,8 @@ const rangeIsOnOtherScale = ({ row, known, measured: { unit, refHigh } }) =>
 const rangeMayBeCut = ({ row: { low, high, line } }) =>
   Boolean(low) !== Boolean(high) &&
   line.pieces.some(
-    ({ kind, text, x0 }) => kind === 'text' && x0 > line.x0 && /^\d/.test(text),
+    ({ kind, text, x0 }) =>
+      kind === 'text' && x0 > line.x0 && /^\d(?!\d?:)/.test(text),
   );
 
 const rangeIsBackwards = ({ measured: { refLow, refHigh } }) =>

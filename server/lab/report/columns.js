@@ -281,3 +281,9 @@ export const columnOf = (piece, columns) => {
     columns.find(({ pieces }) => pieces.some(p => p.words === piece.words));
   return own || best(touched, column => column.pieces.length);
 };
+
+/** Pieces from the best-used column to the least, where a chart's or a remark's come last. */
+export const byColumnSize = pieces =>
+  pieces.toSorted(
+    (a, b) => (b.column?.pieces.length ?? 0) - (a.column?.pieces.length ?? 0),
+  );

@@ -17,13 +17,13 @@ const isOtherDate = hasWord(`
   issue report result releas approv generated previous version
 `);
 const isSampling = hasWord(
-  'взет взем взима пробовзем пробонаб проба материал collect sampl draw specimen taken',
+  'взет взем взима пробовзем пробонаб венепункц проба материал collect sampl draw specimen taken',
 );
 
 /** From the surest label of the sample's date to the weakest. */
 const LABELS = [
   isSampling,
-  hasWord('от_дата изследвани[яе]_от$'),
+  hasWord('от_дата (изследвани[яе]|кръв)_от$'),
   hasWord(`визита посещен регистр прием приет получ постъп заявк поръчк изследван
     visit regist receiv order test`),
   label => /(дата|date)( и час|\/час| and time|\/time)?\P{L}*$/u.test(label),

@@ -1,5 +1,5 @@
 import { best, overlap } from '../numbers.js';
-import { columnOf } from './columns.js';
+import { byColumnSize, columnOf } from './columns.js';
 import { isValue } from './measures.js';
 import { namesMarker } from './names.js';
 import { labelsRange } from './ranges.js';
@@ -164,9 +164,7 @@ export const fieldsOf = (line, columns) => {
     name: all('name'),
     value,
     rivals: spare.filter(({ kind }) => kind === 'number'),
-    unit: all('unit').sort(
-      (a, b) => (b.column?.pieces.length ?? 0) - (a.column?.pieces.length ?? 0),
-    ),
+    unit: byColumnSize(all('unit')),
     range: [...all('range'), ...[...spare, ...all('stray')].filter(isLimit)],
     low: all('low')[0],
     high: all('high')[0],

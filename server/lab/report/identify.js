@@ -13,6 +13,9 @@ const OTHER_UNITS =
 /** Blood has grams of these in a litre. Milligrams are what leaks into urine or plasma. */
 const BULK_PROTEINS = ['albumin', 'total_protein', 'haemoglobin'];
 
+/** Without a unit, this is what a microscope showed, and no measure of RDW. */
+const SMEAR_FINDING = /^(анизоцитоза|anisocytosis)$/i;
+
 const RATIO = /[/:]|ratio|отношение|индекс|index/i;
 
 export const usualUnitOf = marker => Object.keys(marker.units)[0];
@@ -97,7 +100,11 @@ const matchWithUnit = row => {
 export const identify = row => {
   const { name, value } = row;
   const match = matchWithUnit(row);
-  if (match.mayBeOtherTest || OTHER_UNITS.test(row.unit)) {
+  if (
+    match.mayBeOtherTest ||
+    OTHER_UNITS.test(row.unit) ||
+    (SMEAR_FINDING.test(name) && !row.unit)
+  ) {
     return null;
   }
   let { markers } = match;

@@ -40,7 +40,7 @@ export const partsOfWord = (word, pattern) =>
   );
 
 // A raised digit is a power only in a unit.
-const FOOTNOTE = /(?<!10|[mм])\^\d\)?/g;
+const FOOTNOTE = /(?<!10|[mм])\^\d\)?|\[\d\]/g;
 
 const blank = text => ' '.repeat(text.length);
 

@@ -54,11 +54,11 @@ const isWord = (text, words) =>
   /^\(?(\++|\+\/-|\d\+)\)?$|^[(/]-[)/]$|^[<>]?1:\d+$/.test(text) ||
   (words.length <= 3 && !hasLimits(text) && isWordResult(text));
 
-const rangeWithUnit = words => {
+const withUnit = (kind, words) => {
   const unit = words.at(-1);
   return words.length > 1 && unit.text.length > 1 && readUnit(unit.text)
-    ? [pieceOf('range', words.slice(0, -1)), pieceOf('unit', [unit])]
-    : [pieceOf('range', words)];
+    ? [pieceOf(kind, words.slice(0, -1)), pieceOf('unit', [unit])]
+    : [pieceOf(kind, words)];
 };
 
 /** After a result, a short word or one with a slash is a unit, though we may not know it. */
@@ -93,11 +93,11 @@ export const measuresOf = words => {
   }
   const text = textOf(words);
   if (isRangeText(text)) {
-    return rangeWithUnit(words);
+    return withUnit('range', words);
   }
   // A result and its norm may stand close together.
   if (words.length === 2 && words.every(word => isWordResult(word.text))) {
     return words.map(word => pieceOf('word', [word]));
   }
-  return isWord(text, words) ? [pieceOf('word', words)] : null;
+  return isWord(text, words) ? withUnit('word', words) : null;
 };

@@ -30,7 +30,7 @@ export const SPELLINGS = {
   mcv: `mean volume erythrocyte|cell ~ ${RED}`,
   mch: `mean hemoglobin; content hemoglobin erythrocyte ~ content mass тегло ${RED}`,
   mchc: `mch concentration; concentration hemoglobin erythrocyte ~ ${RED}`,
-  rdw: `rdwc; erythrocyte|red distribution|variation|anisocytosis; anisocytosis index|степен ~ ${SPREAD} red cv`,
+  rdw: `rdwc; erythrocyte|red distribution|variation|anisocytosis; anisocytosis index|степен; анизоцитоза ~ ${SPREAD} red cv`,
   rdw_sd: `rdws; rdwa; erythrocyte|red distribution|variation|anisocytosis|deviation; anisocytosis index ~ ${SPREAD} red standard`,
   ...both('reticulocytes', '~ erythrocyte'),
   reticulocyte_haemoglobin:

@@ -1,5 +1,6 @@
 import { readUnit } from '@neven/domain/lab/units';
 import { overlap, runsOf } from '../numbers.js';
+import { advises, statesResult } from './comments.js';
 import { fieldsOf } from './fields.js';
 import { lineOf, linesOf, partsOfWord, spanOf, textOf } from './lines.js';
 import { isValue } from './measures.js';
@@ -158,6 +159,20 @@ const listsMarkers = line =>
 const opensList = line =>
   flows(line) && (ITEM.test(line.text) || listsMarkers(line));
 
+const isNoAdvice = ({ name: [name], value }) =>
+  !value || statesResult(name, value) || !advises(name?.text ?? '');
+
+/** A comment has the same punctuation as a list, but few plain results. */
+const listsResults = ({ lines, rows }) =>
+  lines.some(({ text }) => advises(text))
+    ? rows.filter(({ name, value }) => statesResult(name[0], value)).length >=
+      Math.min(FEWEST_LISTED, Math.max(rows.length, 2))
+    : rows.some(
+        ({ name, unit }) =>
+          name[0]?.isName ||
+          unit.some(({ text }) => text.includes('/') && readUnit(text)),
+      );
+
 /**
  * Finds the paragraphs in which a discharge letter lists `name - value;`.
  * Gives each as `{lines, rows}`, where an item may run over the end of a line.
@@ -173,11 +188,5 @@ export const findProse = lines =>
       line.y - run.at(-1).y < FARTHEST_LINE * line.size,
   )
     .filter(([first]) => opensList(first))
-    .map(run => ({ lines: run, rows: rowsOf(run) }))
-    .filter(({ rows }) =>
-      rows.some(
-        ({ name, unit }) =>
-          name[0]?.isName ||
-          unit.some(({ text }) => text.includes('/') && readUnit(text)),
-      ),
-    );
+    .map(run => ({ lines: run, rows: rowsOf(run).filter(isNoAdvice) }))
+    .filter(listsResults);

@@ -1,5 +1,6 @@
 import { runsOf } from '../numbers.js';
 import { findColumns } from './columns.js';
+import { withoutComments } from './comments.js';
 import { describeLine } from './describeLine.js';
 import { fieldsOf } from './fields.js';
 import { partCrowdedCells } from './gutters.js';
@@ -101,7 +102,7 @@ export const rowsOfPages = pages => {
       lines,
       [...findProse(lines), ...findStacks(lines, WIDE_STACK)],
       others =>
-        lanesOf(others).flatMap(lane =>
+        lanesOf(withoutComments(others)).flatMap(lane =>
           rowsAround(lane, findStacks(lane, NARROW_STACK), rowsOfTables),
         ),
     ),

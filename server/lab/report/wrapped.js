@@ -1,4 +1,5 @@
 import { median, runsOf } from '../numbers.js';
+import { byColumnSize } from './columns.js';
 import { textOf } from './lines.js';
 import { isWholeName, namesMarker } from './names.js';
 import { labelsRange } from './ranges.js';
@@ -20,7 +21,7 @@ const rangeOf = group => textOf(group.flatMap(({ range }) => range));
 const hasValue = group => group.some(({ value }) => value);
 
 const isUnfinished = text =>
-  /[-/,(]$|(^| )(на|в|за|от|of|in)$/.test(text) ||
+  /[-,(]$|(?<!(^| )\/[^/]+)\/$|(^| )(на|в|за|от|of|in)$/.test(text) ||
   text.split('(').length > text.split(')').length;
 
 const isTail = text => /^([(/)]|\p{Ll}{2,}( |$)|[вс] )/u.test(text);
@@ -107,7 +108,7 @@ const merge = group => {
       group.length === 2 &&
       main.name.length === 0 &&
       gapBetween(...group) < OVERLAID,
-    unit: all('unit'),
+    unit: byColumnSize(all('unit')),
     range: all('range'),
     flag: all('flag'),
     material: all('material').find(Boolean) ?? captions[0]?.[0],
