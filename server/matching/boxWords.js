@@ -15,22 +15,63 @@ const ON_THE_BOX = [
   [/^braunol\|/, '', '2000'],
   [/^lidocain-egis\|.*spray/, '', '10%'],
   [/^gaviscon (cool|peppermint|liquid)/, 'ментол мента'],
-  [/^acc.*powder/, 'гореща напитка акут'],
-  [/^(acc|lorano)\|/, 'акут лонг'],
+  [/^acc(?! direct).*powder/, 'гореща напитка акут'],
+  [/^(acc|lorano|prospan)\|/, 'акут лонг'],
   [/^tantum verde .*lozenge/, 'р'],
   [/^neo-angin/, 'n'],
-  [/^brufen retard/, 'sr'],
+  [/^(brufen|voltaren) retard/, 'sr'],
   [/^tylol hot d\|/, 'без захар'],
   [/^theraflu max grip/, 'горски плодове'],
   [/^theraflu cold and flu/, 'екстра'],
   [/^gripex hot/, 'актив'],
+  [/^acc syrup/, 'деца череша'],
+  [/^fervex adults\|/, 'лимон'],
+  [/^smecta\|/, 'портокал ванилия'],
+  [/^nalgesin\|/, 's'],
+  [/^bronchipret\|.*tablet/, 'тп'],
+  [/^mucoplant spitzwegerich/, 'живовляк'],
+  [/^otrivin\|/, 'овлажняващ хидратиращ'],
+  [/^(deep heat|finalgon)/, 'загряващ'],
+  [/^humexgrip/, 'ден нощ'],
+  [/^sinecod\|.*tablet/, 'депо depot'],
+  [/^okitask/, '', '40 mg'],
+  [/^fortrans\|/, '', '74 g'],
+];
+
+/** Former and everyday names, which count only when written in full: `[name and form, name]`. */
+const ALSO_SOLD_AS = [
+  [/^fervex (baby|rapid)\||^fervex children\|/, 'ефералган'],
+  [/^fervex vitamin c\|/, 'ефералган витамин c'],
+  [/^troxevasin duo\|/, 'индовазин'],
+  [/^dulcolax pico\|/, 'гуталакс'],
+  [/^allegra\|/, 'телфаст'],
+  [/^no-spa max\|/, 'но-шпа форте'],
+  [/^linforte\|/, 'линекс форте'],
+  [/^ruvexin\|/, 'асперан'],
+  [/^aspetax adipharm\|/, 'аспетин'],
+  [/^ellaone\|/, 'елауан'],
+  [/^arnigel/, 'арнижел'],
+  [/^zeel t\|/, 'цел т'],
+  [/^myrtol\|/, 'геломиртол'],
+  // A brand's first flavour had no name of its own.
+  [/^strepsils? intensive cherry and mint\|/, 'стрепсилс интензив'],
+  [/^septolete total eucalyptus\|/, 'септолете тотал'],
+  [/^gaviscon peppermint tablets\|/, 'гавискон'],
+  // These went by the brand alone.
+  [/^diclac max\|/, 'диклак'],
+  [/^mobilat emulgel\|/, 'мобилат'],
+  [/^mucoplant anisol\|/, 'анисол'],
+  [/^mucoplant spitzwegerich/, 'тайс живовляк'],
+  [/^mucoplant cough syrup ivy\|/, 'тайс бръшлян'],
+  [/^mucoplant eukalyptus/, 'тайс евкалиптов балсам'],
 ];
 
 export const boxTextOf = ({ name, form }) => {
-  const rows = ON_THE_BOX.filter(([pattern]) =>
-    pattern.test(`${name}|${form}`.toLowerCase()),
-  );
+  const key = `${name}|${form}`.toLowerCase();
+  const rowsOf = table => table.filter(([pattern]) => pattern.test(key));
+  const rows = rowsOf(ON_THE_BOX);
   return {
+    names: rowsOf(ALSO_SOLD_AS).map(([, other]) => other),
     words: rows.map(([, words]) => words),
     strengths: rows.flatMap(([, , strength]) => strength ?? []),
   };

@@ -9,6 +9,9 @@ const SOLID_UNIT = /tablet|capsule|lozenge|suppository|pessary|patch/;
 const SPIRIT_DENSITY = 0.8;
 // A watery liquid's grams and millilitres differ by no more than this.
 const DENSITY_MARGIN = 0.09;
+const SYRUP_DENSITY = 1.3;
+// A nasal spray's bottle, with its overfill, holds this many grams for each puff.
+const GRAMS_A_PUFF = { least: 0.075, most: 0.2 };
 
 const isClose = (a, b, margin = 0.011) =>
   Math.abs(a - b) <= margin * Math.max(a, b);
@@ -53,8 +56,14 @@ const isSameStrength = (figure, strength, content) => {
     (concentration === null ||
       (figure.per.amount === 1 && strength.per?.amount === content?.amount)) &&
     isClose(amounts[0], amountOf(figure));
+  // `7,5/100Г` lacks its first unit.
+  const isUnitOmitted =
+    !figure.unit &&
+    figure.value === strength.value &&
+    figure.per.amount === strength.per?.amount;
   return (
     isWholeDose ||
+    isUnitOmitted ||
     isClose(stated, concentration ?? amounts[0] / content?.amount)
   );
 };
@@ -95,8 +104,32 @@ const strengthAgreement = (figures, strength, content, { rxRequired }) => {
     : 1;
 };
 
+/** A syrup of 30 mg/5 ml is also written `30/5`, `30МГ/5МГ` and `30МГ/МЛ`. */
+const withSpoonMended = (figures, { strengthFigures: [dose, ...others] }) => {
+  const [first, second, ...rest] = figures;
+  if (
+    !(dose?.per?.amount > 1) ||
+    others.some(other => other.per && other.value !== dose.value) ||
+    first?.value !== dose.value
+  ) {
+    return figures;
+  }
+  const mended = { ...dose, isMended: true };
+  if (first.per?.amount === 1) {
+    return [mended, ...figures.slice(1)];
+  }
+  return !first.per &&
+    second?.value === dose.per.amount &&
+    second.unit === first.unit
+    ? [mended, ...rest]
+    : figures;
+};
+
 /** A listing's figures, with what they imply for this product. */
 const figuresFor = ({ figures }, profile, content) => {
+  if (profile.isOralLiquid) {
+    return withSpoonMended(figures, profile);
+  }
   if (!profile.isInMicrograms && !profile.isInjected) {
     return figures;
   }
@@ -131,7 +164,8 @@ const figuresFor = ({ figures }, profile, content) => {
  * Holds each figure of a listing against a pack. `strength` and `size` are each true when the
  * listing confirms them, false when it contradicts them, and null when it does not say.
  * `isStrained` marks strengths in another order, or a size in another unit. `isGuessed` marks a
- * size that was worked out, not stated.
+ * size that was worked out, not stated, and `isUnitGuessed` a bare number taken for the size.
+ * `hasUnchecked` marks a figure that the registers give nothing to compare with.
  */
 export const compareFigures = (listing, profile, pack) => {
   const { count, content } = sizeOf(wholePackOf(pack, profile));
@@ -146,7 +180,10 @@ export const compareFigures = (listing, profile, pack) => {
     profile.isLiquid &&
     !isInjected &&
     ['g ml', 'ml g'].includes(`${unit} ${content?.unit}`) &&
-    isClose(content.amount, value, DENSITY_MARGIN);
+    (isClose(content.amount, value, DENSITY_MARGIN) ||
+      (profile.product.form === 'syrup' &&
+        unit === 'ml' &&
+        isClose(content.amount, value * SYRUP_DENSITY)));
   const isStrength = figure =>
     !(figure.per?.unit === 'ml' && SOLID_UNIT.test(pack.unit)) &&
     profile.strengthFigures.some(each => isSameStrength(figure, each, content));
@@ -158,53 +195,95 @@ export const compareFigures = (listing, profile, pack) => {
   const gramsAreDose = isInjected || (!content && strengths.some(isInGrams));
   let isNumberedName = false;
   let isGuessed = listing.isMultiplied;
+  // `ТЕМПАЛГИН 20` counts tablets, though its second ingredient weighs 20 mg.
+  const isLoneSize = ({ value, unit, per }) =>
+    !unit &&
+    !per &&
+    (count === 1 && content ? isContent(value) : value === count) &&
+    listing.counts.length === 0 &&
+    listing.figures.length === 1 &&
+    strengths.every(
+      ([first]) => first.value !== value || (first.per && !profile.isLiquid),
+    );
+  // A spray's strength is registered by the puff, which no percentage can be held against.
+  const isComparableStrength = ({ unit }) =>
+    strengths.length > 0 &&
+    !(unit === '%' && profile.isInMicrograms && profile.isNasal);
+  const isOtherBottle = ({ value, unit }) =>
+    profile.isNasal &&
+    unit === 'dose' &&
+    (content.amount < value * GRAMS_A_PUFF.least ||
+      content.amount > value * GRAMS_A_PUFF.most);
   let isSlip = false;
+  let isUnitGuessed = false;
+  let hasUnchecked = false;
 
   for (const stated of listing.counts) {
     const isVolume = count === 1 && stated !== 1 && isContent(stated);
     found[isVolume ? 'contents' : 'counts'].push(stated);
+    isUnitGuessed ||= isVolume;
   }
   for (const figure of figuresFor(listing, profile, content)) {
     const { value, unit, per } = figure;
     const isSize = MEASURED_UNITS.includes(unit) && !per;
     if ((isSize || (unit === 'g' && !isInjected)) && isContent(value)) {
       found.contents.push(value);
-    } else if ((!isSize || unit === 'g') && isStrength(figure)) {
+    } else if (unit === 'dose' && value === count && !per) {
+      found.counts.push(value);
+    } else if (
+      (!isSize || unit === 'g') &&
+      isStrength(figure) &&
+      !isLoneSize(figure)
+    ) {
       found.strengths.push(figure);
+      isSlip ||= Boolean(figure.isMended);
     } else if (
       !isSize &&
       !per &&
+      !(unit === '%' && strengths.length > 0) &&
       nameFigures.some(each => each.value === value)
     ) {
       isNumberedName = true;
+    } else if (
+      figure === listing.tailFigure &&
+      (!profile.product.rxRequired || found.strengths.length > 0) &&
+      !isContent(value)
+    ) {
+      hasUnchecked = true;
     } else if (isSize && isContentByWeight(figure)) {
       found.contents.push(content.amount);
       isGuessed = isSlip = true;
     } else if (isSize && !(unit === 'g' && gramsAreDose)) {
       const isComparable = content
-        ? (content.unit === 'dose') === (unit === 'dose')
+        ? (content.unit === 'dose') === (unit === 'dose') ||
+          isOtherBottle(figure)
         : SOLID_UNIT.test(pack.unit);
       found.contents.push(...(isComparable ? [value] : []));
+      hasUnchecked ||= !isComparable && unit === 'g';
     } else if (!unit && isContent(per?.amount) && isStrength({ value })) {
       found.strengths.push({ value });
       found.contents.push(per.amount);
     } else if (
       !per &&
       isContent(value) &&
-      (!unit || (unit === 'mg' && !statesSize))
+      !statesSize &&
+      (!unit || unit === 'mg')
     ) {
       // `170 МГ` on a bottle of 170 ml is a slip of the finger.
       found.contents.push(value);
       isSlip ||= unit === 'mg';
+      isUnitGuessed = true;
     } else if (!unit && listing.counts.length === 0 && value === count) {
       found.counts.push(value);
-      isGuessed = true;
+      isGuessed = isUnitGuessed = true;
     } else if (
       !unit ||
-      strengths.length > 0 ||
+      isComparableStrength(figure) ||
       nameFigures.some(each => each.unit === unit)
     ) {
       found.strays.push(figure);
+    } else {
+      hasUnchecked = true;
     }
   }
 
@@ -230,6 +309,8 @@ export const compareFigures = (listing, profile, pack) => {
     size: !isSizeWrong && (sizes.length > 0 || null),
     strengthCount: found.strengths.length,
     isGuessed,
+    isUnitGuessed,
+    hasUnchecked,
     isStrained:
       agreement === 1 ||
       isSlip ||

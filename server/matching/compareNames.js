@@ -52,14 +52,21 @@ export const isMistyped = (a, b) =>
   Math.abs(a.length - b.length) <= 1 &&
   (distance(a, b) === 1 || (a.length === b.length && hasSwappedLetters(a, b)));
 
-// Bulgarian says a last в as ф: Relief is Релийв and Рилийф.
-const devoiced = meaning => meaning.replace(/v$/, 'f');
+// Bulgarian says a last в as ф, and д as т: Relief is Релийв and Рилийф.
+export const devoiced = meaning =>
+  meaning.replace(/[bvgd]$/, letter => 'pfkt'['bvgd'.indexOf(letter)]);
+
+// Endings differ between languages: Camphorae and camphoratus, regeneration and регенерация.
+const STEM_LENGTH = 6;
+const shareStem = (a, b) =>
+  a.length >= STEM_LENGTH && b.startsWith(a.slice(0, STEM_LENGTH));
 
 const isNearMiss = (word, other) =>
   TWIN_LETTERS.test(word.text + other.text) ||
   (!VARIANT_MEANINGS.has(other.meaning) &&
     (isMistyped(word.meaning, other.meaning) ||
       isMistyped(word.text, other.text) ||
+      shareStem(word.meaning, other.meaning) ||
       soundAlike(devoiced(word.meaning), devoiced(other.meaning))));
 
 /**

@@ -10,7 +10,7 @@ const match = await createMatcher(
     Analgin|Аналгин|Metamizole sodium|N02BB02|tablet|500 mg|20;30|Софарма АД
     Analgin|Аналгин|Metamizole sodium|N02BB02|solution for injection|500 mg/ml|10 of 2 ml;10 of 5 ml|Софарма АД
     Dialgin|Диалгин|Metamizole sodium|N02BB02|oral drops, solution|500 mg/ml|1 of 20 ml|Химакс Фарма ЕООД
-    Dialgin Kids|Диалгин за деца|Metamizole sodium|N02BB02|oral drops, solution|500 mg/ml|1 of 20 ml|Химакс Фарма ЕООД
+    Dialgin Kids|Диалгин за деца|Metamizole sodium|N02BB02|oral drops, solution|500 mg/ml|1 of 20 ml;1 of 50 ml|Химакс Фарма ЕООД
     Diclac|Диклак|Diclofenac|M02AA15|gel|1%|1 of 50 g
     Diclac Max|Диклак Макс|Diclofenac|M02AA15|gel|5%|1 of 50 g;1 of 150 g
     Nurofen Forte|Нурофен Форте|Ibuprofen|M01AE01|coated tablet|400 mg|10
@@ -67,7 +67,8 @@ const UNMATCHED = {
   'АНАЛГИН АМП 500МГ/МЛ Х 10': /several/,
   'АНАЛГИН АМП 500МГ/МЛ 2МЛ': /size is not stated/,
   'КАМФОРОВ СПИРТ 100МЛ': /several/,
-  'ДИКЛАК ГЕЛ 150ГР': /no pack of this size/,
+  'ДИКЛАК ГЕЛ 50ГР': /several/,
+  'ДИАЛГИН СОЛ 50МЛ': /no pack of this size/,
   'АНАЛГИН ФОРТЕ ТАБЛ 500МГ Х 20': /no registered pack/,
   'АНАЛГИН НАТУРА ТАБЛ Х 20': /no registered pack/,
   'АНАЛГИН ЗА ДЕЦА ТАБЛ Х 20': /no registered pack/,

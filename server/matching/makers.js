@@ -1,10 +1,10 @@
 import { meaningOf } from './vocabulary.js';
 
 // Each line is one company: its name in the registers, then its former names, parts and short names.
-const KIN = `софарма sopharma нихфи унифарм unipharm медика
-  тева teva актавис actavis ак акт бф балканфарма balkanpharma ратиофарм плива
-  дансон ds дс ветпром
-  sandoz хексал лек
+const KIN = `софарма sopharma нихфи унифарм unipharm медика вт вета ветафарма
+  тева teva актавис actavis ак акт бф балканфарма balkanpharma ратиофарм плива троя
+  дансон danhson ds дс ветпром
+  sandoz хексал лек sdz
   viatris виатрис mylan майлан милан meda upjohn
   haleon хейлиън хелеон glaxosmithkline gsk гск глаксо
   opella санофи sanofi авентис
@@ -22,11 +22,22 @@ const KIN = `софарма sopharma нихфи унифарм unipharm меди
   heel хеел хил
   angelini анджелини csc цсц
   perrigo периго
-  theiss тайс натурпродукт`
+  theiss тайс натурпродукт
+  stada щада
+  чайкафарма чайка
+  химакс хим chemax
+  адифарм ади
+  антибиотик разград абр
+  сайра сз
+  polpharma полфарма полфа варшава wzf
+  pharmacia usp юсп`
   .split('\n')
   .map(line => line.trim().split(' ').map(meaningOf));
 
 export const MAKER_MEANINGS = new Set(KIN.flat());
+
+export const isOneCompany = (a, b) =>
+  KIN.some(names => names.includes(a.meaning) && names.includes(b.meaning));
 
 /** The other names by which shops know a company that has these words. */
 export const otherNamesOf = companyWords =>

@@ -1,14 +1,15 @@
 import { addTo, distinct } from '../collections.js';
 import { mapInTurns } from '../mapInTurns.js';
+import { strengthKey } from '../medicines/quantities.js';
 import { remembered } from '../medicines/remembered.js';
 import { boxTextOf } from './boxWords.js';
-import { isAmong, isMistyped, runsOf, skeletonOf } from './compareNames.js';
+import { isAmong, runsOf, skeletonOf } from './compareNames.js';
 import { MAKER_MEANINGS, otherNamesOf } from './makers.js';
 import { figuresOf, potenciesIn, readFigures } from './readFigures.js';
 import { readWords } from './readWords.js';
 import { isFlavour, meaningOf, VARIANT_MEANINGS } from './vocabulary.js';
 
-const SHORTEST_TO_RESPELL = 7;
+const FEWEST_OF_A_LARGE_COMPANY = 12;
 const DAY_AND_NIGHT = ['day', 'night'].map(meaningOf);
 
 const wordsIn = text => readWords(readFigures(text).rest);
@@ -52,9 +53,11 @@ const distinctSpellings = names => [
 const profileOf = product => {
   const box = boxTextOf(product);
   const companyWords = meaningsIn(product.companies);
-  const names = distinctSpellings(
-    product.names.flatMap(synonymsIn).map(readName),
-  );
+  const names = distinctSpellings([
+    ...product.names.flatMap(synonymsIn).map(readName),
+    ...box.names.map(name => ({ ...readName(name), isUnregistered: true })),
+  ]);
+  const isInSachets = product.packs.every(({ unit }) => unit === 'sachet');
   const nameWords = names.flatMap(({ words }) =>
     words.map(word => word.meaning),
   );
@@ -65,15 +68,18 @@ const profileOf = product => {
   return {
     product,
     names,
+    forms: product.forms.map(form => (isInSachets ? `${form} sachet` : form)),
     nameFigures: product.names.flatMap(figuresOf),
     nameWords,
     potencies: product.names.flatMap(potenciesIn),
+    strength: strengthKey(product.strength),
     strengths,
     strengthFigures: strengths.flat(),
     companyWords,
     otherMakerNames: otherNamesOf(companyWords),
     isMaker: word =>
       !VARIANT_MEANINGS.has(word.meaning) && isAmong(companyWords, word),
+    innWords: meaningsIn([product.substance ?? '', product.substanceBg ?? '']),
     substanceWords: meaningsIn([
       ...product.substances,
       product.substanceBg ?? '',
@@ -87,6 +93,9 @@ const profileOf = product => {
     hasPotency: /^\d+ ?CH$/.test(product.strength),
     isInjected: /injection|infusion/.test(product.form),
     isLiquid: /solution|syrup|drop|spray|liquid|suspension/.test(product.form),
+    isDrops: /drop/.test(product.form),
+    isNasal: /nasal/.test(product.form),
+    isOralLiquid: /syrup|^oral (solution|suspension)/.test(product.form),
     ingredientCount: figuresOf(product.strength.replace(/\(.*/, '')).length,
     hasTwoParts:
       /tablets? and capsule/.test(product.form) ||
@@ -126,6 +135,12 @@ export const indexProfiles = async products => {
   const holders = distinct(products.flatMap(({ companies }) => companies)).map(
     meaningsOf,
   );
+  const productsByCompany = new Map();
+  await mapInTurns(products, product =>
+    distinct(product.companies.map(company => meaningsOf(company)[0])).forEach(
+      first => addTo(productsByCompany, first, product),
+    ),
+  );
   const companyPairs = new Set(holders.map(meanings => pairsOf(meanings)[0]));
 
   const qualifiers = new Set(
@@ -135,11 +150,13 @@ export const indexProfiles = async products => {
   const brands = distinct(names.map(({ words }) => words[0].meaning));
   const profilesNamedIn = ({ runs }) =>
     distinct(runs.flatMap(run => byBrand.get(skeletonOf(run.meaning)) ?? []));
+  const brandOf = ({ names: [name] }) =>
+    byBrand.get(skeletonOf(name.words[0].meaning));
   /** The products of this one's brand that come in the same unit, itself among them. */
-  const kinOf = ({ names: [name], product }) =>
-    byBrand
-      .get(skeletonOf(name.words[0].meaning))
-      .filter(other => other.product.packs[0]?.unit === product.packs[0]?.unit);
+  const kinOf = profile =>
+    brandOf(profile).filter(
+      other => other.product.packs[0]?.unit === profile.product.packs[0]?.unit,
+    );
 
   return {
     /** Whether makers add their own names to this one, as to `Етилов спирт`. */
@@ -148,24 +165,31 @@ export const indexProfiles = async products => {
     isVariant: ({ meaning }) =>
       VARIANT_MEANINGS.has(meaning) ||
       (qualifiers.has(meaning) && !companyWords.has(meaning)),
-    companyNames: new Set([
-      ...holders.map(([first]) => first),
-      ...MAKER_MEANINGS,
-    ]),
+    isVariantOf: (profile, { meaning }) =>
+      VARIANT_MEANINGS.has(meaning) ||
+      brandOf(profile).some(other => other.nameWords.includes(meaning)),
+    isCompany: ({ meaning }) =>
+      MAKER_MEANINGS.has(meaning) || productsByCompany.has(meaning),
+    isLargeCompany: ({ meaning }) =>
+      MAKER_MEANINGS.has(meaning) ||
+      productsByCompany.get(meaning)?.length >= FEWEST_OF_A_LARGE_COMPANY,
     profilesNamedIn,
     comesInFlavours: profile =>
-      kinOf(profile).some(other =>
-        other.names.some(({ words }) => words.some(isFlavour)),
+      kinOf(profile).some(
+        other =>
+          other.strength === profile.strength &&
+          other.names.some(({ words }) => words.some(isFlavour)),
       ),
-    hasKin: profile => kinOf(profile).length > 1,
-    /** The only brand that is one slip away from a word. */
-    brandNear: ({ meaning }) => {
-      const near =
-        meaning.length < SHORTEST_TO_RESPELL
-          ? []
-          : brands.filter(brand => isMistyped(brand, meaning));
-      return near.length === 1 ? near[0] : undefined;
-    },
+    /** Whether this is the only syrup, or the only drops, of its brand that has a state price. */
+    isOnlyOfItsLiquid: profile =>
+      [each => each.isOralLiquid, each => each.isDrops].some(
+        isKind =>
+          isKind(profile) &&
+          !kinOf(profile).some(
+            other => other !== profile && other.isPriced && isKind(other),
+          ),
+      ),
+    brands,
     /** The words that spell a company together: the МЕД of `БЕСТА МЕД` is no flavour. */
     companiesIn: ({ words }) =>
       new Set(

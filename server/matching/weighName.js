@@ -20,18 +20,20 @@ const formDoubt = (words, text) => {
     : Infinity;
 };
 
+/** Some firms have everyday names, so straight after a brand only a large one counts: `СМЕКТА ФЛОРА`. */
 const isCompany = (word, listing, index) =>
   listing.companies.has(word) ||
   (word.text.length > 3 &&
-    index.companyNames.has(word.meaning) &&
+    (word.isInName && word !== listing.words[0]
+      ? index.isLargeCompany(word)
+      : index.isCompany(word)) &&
     !VARIANT_MEANINGS.has(word.meaning));
 
-/** `сироп за деца` describes a brand's only syrup, but `ЗА ДЕЦА сироп` may name another. */
+/** `сироп за деца` describes a brand's only syrup, but `КИДС сироп` may name another. */
 const mayNameChildrens = (word, profile, index) =>
   audienceOf(word) === 'children' &&
-  (word.isInName ||
-    !/syrup/.test(profile.product.form) ||
-    index.hasKin(profile));
+  ((word.isInName && !/^де[цт]/.test(word.text)) ||
+    !index.isOnlyOfItsLiquid(profile));
 
 const hasOtherPotency = ({ hasPotency, potencies }, listing) =>
   (hasPotency && !listing.words.some(word => word.text === 'ch')) ||
@@ -40,16 +42,17 @@ const hasOtherPotency = ({ hasPotency, potencies }, listing) =>
 
 const weighSpelling = (name, profile, listing, index) => {
   const comparison = compareNames(name, listing);
-  if (!comparison) {
+  if (!comparison || (name.isUnregistered && comparison.missing.length > 0)) {
     return undefined;
   }
   const { brandWord, isExact, extra } = comparison;
-  const { missing, remarks, unexplained, isGeneric, isWholeBrand, lacksMaker } =
-    explainWords(name, comparison, profile, listing, index);
+  const explained = explainWords(name, comparison, profile, listing, index);
+  const { missing, remarks, unexplained, isGeneric, lacksMaker } = explained;
   const lacksVariant = missing.some(
     word => !isGeneric || VARIANT_MEANINGS.has(word.meaning),
   );
-  const leadsTitle = isWholeBrand && !extra.includes(listing.words[0]);
+  const leadsTitle =
+    missing.length === 0 && !lacksMaker && !extra.includes(listing.words[0]);
   const unknown = unexplained.filter(
     word => !audienceOf(word) && !isCompany(word, listing, index),
   );
@@ -71,6 +74,15 @@ const weighSpelling = (name, profile, listing, index) => {
         )
       : undefined;
 
+  // After the figures, another brand's variant may be a mere note.
+  const borrowed = long.filter(
+    word =>
+      !word.isInTitle &&
+      !lacksMaker &&
+      index.isVariant(word) &&
+      !index.isVariantOf(profile, word),
+  );
+
   const isForeign = word => {
     const { text, meaning } = word;
     if (NOT_MEDICINE.test(text)) {
@@ -90,25 +102,36 @@ const weighSpelling = (name, profile, listing, index) => {
     }
     return (
       (word.isInName && word !== oddWord) ||
-      (text.length > 1 && index.isVariant(word)) ||
-      (text.length > 2 && (lacksMaker || missing.length > 0))
+      (text.length > 1 && index.isVariant(word) && !borrowed.includes(word)) ||
+      (text.length > 2 &&
+        (lacksMaker ||
+          name.isUnregistered ||
+          (missing.length > 0 && word.isInTitle)))
     );
   };
 
   const looseForms = Math.min(
-    ...profile.product.forms.map(form => formDoubt(extra, form)),
+    ...profile.forms.map(form => formDoubt(extra, form)),
   );
   // Tablets called Alzancer are likelier to be Alzancer than Alzancer ODT.
   const omittedForms = extra.some(word => word.form)
     ? comparison.missing.filter(word => word.form).length
     : 0;
+  // An importer may be registered for one variant of a brand and carry them all.
+  const ownCompanies = isGeneric ? [] : explained.ownCompanies;
   return {
     profile,
     brandWord,
     isExact,
     missing,
+    isFullyExplained: unexplained.length === 0,
+    isGeneric,
+    lacksVariant,
+    lacksMaker,
     looseForms,
+    audience: unexplained.map(audienceOf).find(Boolean),
     hasOddWord: Boolean(oddWord),
+    needsSize: missing.length > 0 && unknown.some(word => word.text.length > 2),
     isRuledOut:
       looseForms === Infinity ||
       hasOtherPotency(profile, listing) ||
@@ -118,6 +141,7 @@ const weighSpelling = (name, profile, listing, index) => {
     needsStrength:
       isProse ||
       oddPurposes.length > 0 ||
+      borrowed.length > 0 ||
       // Some shops put the form inside the name: `ОТРИВИН спрей БРИЙД КЛИЙН`.
       long.some(word => word.isInTitle && !word.isPurpose) ||
       profile.hasPotency ||
@@ -126,11 +150,11 @@ const weighSpelling = (name, profile, listing, index) => {
         !listing.words.some(word => audienceOf(word) && !extra.includes(word))),
     doubts: [
       Number(!isExact),
-      unexplained.length,
+      unexplained.length + ownCompanies.length,
       Number(lacksVariant),
       Number(lacksMaker),
       looseForms,
-      remarks.length + omittedForms,
+      remarks.length + omittedForms + Number(explained.isMakerApart),
     ],
   };
 };
