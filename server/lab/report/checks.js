@@ -81,12 +81,13 @@ const rangeIsOnOtherScale = ({ row, known, measured: { unit, refHigh } }) =>
     ));
 
 /** Where a range's ends stand in two columns, one end alone may be all that was read. */
-const rangeMayBeCut = ({ row: { low, high, line } }) =>
+const rangeMayBeCut = ({ row: { low, high, line, rivals } }) =>
   Boolean(low) !== Boolean(high) &&
-  line.pieces.some(
-    ({ kind, text, x0 }) =>
-      kind === 'text' && x0 > line.x0 && /^\d(?!\d?:)/.test(text),
-  );
+  (rivals.length > 0 ||
+    line.pieces.some(
+      ({ kind, text, x0 }) =>
+        kind === 'text' && x0 > line.x0 && /^\d(?!\d?:)/.test(text),
+    ));
 
 const rangeIsBackwards = ({ measured: { refLow, refHigh } }) =>
   refLow !== null && refHigh !== null && refLow > refHigh;

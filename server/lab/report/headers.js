@@ -71,9 +71,10 @@ export const readHeader = lines => {
   );
   return !hasFigures &&
     titles.some(({ text }) => NAMING_ROLES.includes(roleOfTitle(text))) &&
+    (titles.length > 3 || lines.some(({ cells }) => cells.length > 1)) &&
     found.size >= 2 &&
     known.length * 2 > roles.length &&
-    (found.has('value') || found.has('range'))
+    ['value', 'range', 'high'].some(role => found.has(role))
     ? known
     : null;
 };

@@ -2,6 +2,7 @@ import { readUnit } from '@neven/domain/lab/units';
 import { spanOf, textOf } from './lines.js';
 import { namesMarker } from './names.js';
 import { NUMBER, hasLimits, labelsRange, startsWithLimits } from './ranges.js';
+import { roleOfTitle } from './titles.js';
 import { isWordResult } from './vocabulary.js';
 
 const LONGEST_PIECE = 5;
@@ -44,7 +45,8 @@ export const pieceOf = (kind, words) => ({ kind, ...spanOf(words) });
 
 export const textPiece = words => ({
   ...pieceOf('text', words),
-  isName: namesMarker(textOf(words)),
+  // `М. ед.` titles the units, though it spells copper.
+  isName: namesMarker(textOf(words)) && roleOfTitle(textOf(words)) !== 'unit',
 });
 
 const isRangeText = text =>

@@ -150,11 +150,17 @@ const rowsOf = lines => {
 };
 
 /** Without `name - value;`, it takes several markers to tell a list from a sentence. */
-const listsMarkers = line =>
-  line.text.split(/[;,] /).length >= FEWEST_LISTED &&
-  rowsOf([line]).filter(
-    ({ name, value }) => name[0]?.isName && value?.kind === 'number',
-  ).length >= FEWEST_LISTED;
+const listsMarkers = line => {
+  const results = /[;,] /.test(line.text)
+    ? rowsOf([line]).filter(
+        ({ name, value }) => name[0]?.isName && value?.kind === 'number',
+      )
+    : [];
+  return (
+    results.length >= FEWEST_LISTED ||
+    results.filter(({ unit }) => unit.length > 0).length > 1
+  );
+};
 
 const opensList = line =>
   flows(line) && (ITEM.test(line.text) || listsMarkers(line));

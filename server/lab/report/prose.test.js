@@ -51,3 +51,15 @@ test('urine opens its part of a list with or without a colon', () => {
     );
   }
 });
+
+test('a list may be parted by commas, with a range after each result', () => {
+  const rows = rowsIn(`
+    Blood count: Hb 168 g/L (139 - 185), Er 5.18 T/L (4.53 - 6.08), Ht 0.469 L/L (0.388 -
+    0.514), Leu 7.65 G/L (3.60 - 10.81).`);
+  assert.deepEqual(rows, [
+    'haemoglobin 168 g/L 139..185 normal',
+    'rbc 5.18 10^12/L 4.53..6.08 normal',
+    'haematocrit 0.469 L/L 0.388..0.514 normal',
+    'wbc 7.65 10^9/L 3.6..10.81 normal',
+  ]);
+});

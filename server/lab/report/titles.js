@@ -10,7 +10,7 @@ const TITLES = Object.entries({
   unit: hasWord('единиц мерн мярка м\\._ед ед$ ме$ дименси unit'),
   index: hasWord('№ no$ nr$ код$ code$ # loinc шифър'),
   value: hasWord(
-    'резултат стойност текущ данни$ намерен измерен result value current data$ conc$',
+    'резултат рез$ стойност текущ данни$ намерен измерен result value current data$ conc$',
   ),
   name: hasWord(
     'име$ тест изследван показател параметър анализ наименован (био)?маркер test analy parameter name$ investigation (bio)?marker item$',

@@ -61,8 +61,8 @@ const affinity = (above, below) => {
 const isRemark = ({ line, value, name, range }) =>
   !value &&
   range.length === 0 &&
-  (isPaperwork(line.text) ||
-    (textOf(name).split(' ').length > 8 && !name[0].isName));
+  !name[0]?.isName &&
+  (isPaperwork(line.text) || textOf(name).split(' ').length > 8);
 
 /** The usual distance between rows, which is the widest gap between one result and the next. */
 const pitchOf = fields => {
