@@ -1,6 +1,7 @@
-import { median } from '../numbers.js';
+import { median, runsOf } from '../numbers.js';
 
 const RIM = 4;
+// How many times brighter than its ground light type is, at least.
 const LIGHT = 1.3;
 const INK = 160;
 
@@ -12,54 +13,112 @@ const rowsOf = ({ data, width }, { x0, x1 }, from, to) =>
 const levelOf = (shades, share) =>
   shades.toSorted()[Math.floor(share * (shades.length - 1))];
 
-/** The rows of light text in a phrase's box, which have dark ones above and below. Null for other text. */
-const lightTextIn = (photo, phrase) => {
-  const top = Math.max(0, phrase.y0 - RIM);
-  const rows = rowsOf(photo, phrase, top, phrase.y1 + RIM);
-  const ground = median(rows.map(row => levelOf(row, 0.4)));
-  const isLit = rows.map(row => levelOf(row, 0.88) > LIGHT * ground);
-  const [above, below] = [isLit.indexOf(false), isLit.lastIndexOf(false)];
-  const first = isLit.indexOf(true, above);
-  const last = isLit.lastIndexOf(true, below);
-  // Bold type has dark rows too, but fewer and closer together.
-  const isBand =
-    above >= 0 &&
-    below - above > 0.95 * phrase.size &&
-    Math.min(first - above, below - last) >= RIM - 1;
-  if (!isBand || last - first < 0.3 * phrase.size) {
-    return null;
+/** The lines of light text that cross a phrase's box: runs of lit rows, with dark rows above and below. */
+const lightLinesIn = (photo, phrase) => {
+  const { size } = phrase;
+  // The box may hold only the gaps between small letters.
+  const top = Math.max(0, Math.round(phrase.y0 - 0.5 * size));
+  const bottom = Math.min(photo.height, Math.round(phrase.y1 + 0.5 * size));
+  const own = rowsOf(photo, phrase, phrase.y0, phrase.y1);
+  const usual = median(own.map(row => levelOf(row, 0.25)));
+  const peak = levelOf(
+    Uint8Array.from(own, row => levelOf(row, 0.95)),
+    0.75,
+  );
+  if (peak < LIGHT * usual) {
+    return [];
   }
-  // Ascenders and descenders are too few to light a row.
-  const reach = Math.round(0.25 * phrase.size);
-  return {
-    y0: top + Math.max(above + (above > 0 ? 2 : 0), first - reach),
-    y1: top + Math.min(below - 1, last + reach),
-    ground,
-    light: median(rows.slice(first, last).map(row => Math.max(...row))),
-  };
+  const isLight = shade => shade > usual + 0.35 * (peak - usual);
+  const runs = runsOf(
+    rowsOf(photo, phrase, top, bottom).map((shades, i) => ({
+      shades,
+      y: top + i,
+      isLit: isLight(levelOf(shades, 0.88)),
+    })),
+    ([first], row) => first.isLit === row.isLit,
+  );
+  return runs.slice(1, -1).flatMap((run, i) => {
+    const [above, below] = [runs[i], runs[i + 2]];
+    const isLine =
+      run[0].isLit &&
+      run.length > 0.3 * size &&
+      run[0].y < phrase.y1 &&
+      run.at(-1).y > phrase.y0 &&
+      // Bold type has dark rows too, but fewer and closer together.
+      Math.min(above.length, below.length) >= RIM &&
+      above.length + run.length + below.length > size &&
+      // Between a table's rule and its type, whole rows are light.
+      !run.some(({ shades }) => isLight(levelOf(shades, 0.08)));
+    // Ascenders and descenders are too few to light a row.
+    const [first, last] = [above.toReversed(), below].map(
+      rows => rows[Math.min(rows.length - 2, Math.round(0.3 * size))],
+    );
+    return isLine
+      ? {
+          y0: first.y,
+          y1: last.y,
+          ground: levelOf(first.shades, 0.5),
+          light: median(run.map(({ shades }) => Math.max(...shades))),
+        }
+      : [];
+  });
+};
+
+const isDark = (photo, { ground }, x, y) =>
+  photo.data[y * photo.width + x] < LIGHT * ground;
+
+const isOnBand = (photo, text, x) =>
+  [-2, 0, 2].every(step =>
+    [text.y0, text.y1].some(y => isDark(photo, text, x + step, y)),
+  );
+
+/** Where the text ends on one side, which may be far beyond the ink that gave it away. */
+const endOf = (photo, text, start, step, size) => {
+  const isLit = x =>
+    Array.from({ length: text.y1 - text.y0 }, (_, i) => text.y0 + i).some(
+      y => photo.data[y * photo.width + x] > (text.ground + text.light) / 2,
+    );
+  let [x, lastLit] = [start, start];
+  while (
+    x > 0 &&
+    x < photo.width - 1 &&
+    Math.abs(x - lastLit) < size &&
+    isOnBand(photo, text, x)
+  ) {
+    lastLit = isLit(x) ? x : lastLit;
+    x += step;
+  }
+  return x;
+};
+
+const paint = (page, { x0, x1, y0, y1 }, shadeAt) => {
+  for (let y = y0; y <= y1; y++) {
+    for (let x = x0; x <= x1; x++) {
+      const at = y * page.width + x;
+      page.data[at] = shadeAt(x, at);
+      page.ink[at] = page.data[at] < INK ? 1 : 0;
+    }
+  }
 };
 
 /** Redraws light text on a dark band or badge in black on white. Says whether there was any. */
 export const invertBanners = (photo, page, phrases) => {
-  const banners = phrases
-    .map(phrase => [phrase, lightTextIn(photo, phrase)])
-    .filter(([, text]) => text);
-  for (const [phrase, { y0, y1, ground, light }] of banners) {
-    const isDark = (x, y) => photo.data[y * photo.width + x] < LIGHT * ground;
-    const left = Math.max(0, phrase.x0 - 3 * RIM);
-    const right = Math.min(photo.width, phrase.x1 + 3 * RIM);
-    for (let x = left; x < right; x++) {
-      const isOnBand = [-2, 0, 2].every(
-        step => isDark(x + step, y0) || isDark(x + step, y1),
-      );
-      for (let y = phrase.y0 - RIM; y < phrase.y1 + RIM; y++) {
-        const at = y * page.width + x;
-        const lightness = (photo.data[at] - ground) / (light - ground);
-        page.data[at] =
-          isOnBand && y >= y0 && y <= y1 ? 255 - 225 * lightness : 255;
-        page.ink[at] = page.data[at] < INK ? 1 : 0;
-      }
-    }
+  const banners = phrases.flatMap(phrase =>
+    lightLinesIn(photo, phrase).map(text => [phrase, text]),
+  );
+  for (const [{ x0, x1, y0, y1 }] of banners) {
+    const box = { x0: x0 - RIM, x1: x1 + RIM, y0: y0 - RIM, y1: y1 + RIM };
+    paint(page, box, () => 255);
+  }
+  for (const [phrase, text] of banners) {
+    const { ground, light } = text;
+    const x0 = endOf(photo, text, phrase.x0, -1, phrase.size);
+    const x1 = endOf(photo, text, phrase.x1, 1, phrase.size);
+    paint(page, { ...text, x0, x1 }, (x, at) =>
+      isOnBand(photo, text, x)
+        ? 255 - (225 * (photo.data[at] - ground)) / (light - ground)
+        : 255,
+    );
   }
   return banners.length > 0;
 };

@@ -1,7 +1,7 @@
 import { best, overlap, runsOf } from '../numbers.js';
 import { partsOfWord } from '../report/lines.js';
 import { widthOf } from './blobs.js';
-import { SURE, readTokens, spacedLike } from './characters.js';
+import { readTokens } from './characters.js';
 import { stripOf } from './layout.js';
 import {
   fromLookAlikes,
@@ -9,7 +9,7 @@ import {
   isReportWord,
   mayBeCyrillic,
 } from './lexicon.js';
-import { spell } from './paddle.js';
+import { SURE, spacedLike, spanOf, spell } from './tokens.js';
 
 const LOOKS = [
   { margin: 4, stretch: 0.9 },
@@ -23,11 +23,11 @@ const isBulgarian = (word, rivals) => {
   if (!letters || /\d|^[еозб]$/.test(word.text)) {
     return false;
   }
-  if (/^[мж][.:]$/.test(word.text)) {
+  if (/^([мж][.:]|Д)$/.test(word.text)) {
     return true;
   }
-  // `U/l` is often read as one letter, and no Cyrillic one is like a U.
-  if (letters.join('').length <= 2 && /^[I1l]?U/.test(spell(rivals))) {
+  // `U/l` and `G/l` are often read as one letter.
+  if (letters.join('').length <= 2 && /^([I1l]?U|G)/.test(spell(rivals))) {
     return false;
   }
   return (
@@ -37,7 +37,7 @@ const isBulgarian = (word, rivals) => {
     ) &&
       !rivals.some(
         ({ text, confidence }) =>
-          /^[\d.,()<>-]+$/.test(text) && confidence > SURE,
+          /^[.,]?\d[\d.,]*$/.test(text) && confidence > SURE,
       ) &&
       word.confidence >
         Math.min(
@@ -73,7 +73,7 @@ const scoreOf = words =>
   Math.min(...words.map(({ confidence }) => confidence), words.length) +
   words.filter(isKnown).length;
 
-/** Tesseract's words with their places. It often fails on one strip and not on the same a little smaller. */
+/** Tesseract's words with their places. It often fails on one strip and not on the same one stretched. */
 const readPlaced = async ({ page, phrase, tesseract }, span) => {
   const readings = [];
   for (const look of LOOKS) {
@@ -126,13 +126,16 @@ const readWords = async (context, span, tokens) =>
           fromLookAlikes(spell(rivals))) ||
         (/\d/.test(bare) && fromLookAlikes(bare)) ||
         bare;
-      const word = { ...read, text };
+      // The D of `D-димер` is no О.
+      const initial =
+        /^.-/.test(text) && /^[DFGLS](?=-)/.exec(spell(rivals))?.[0];
+      const word = { ...read, text: initial ? initial + text.slice(1) : text };
       return { ...word, isBulgarian: isBulgarian(word, rivals) };
     });
 
 /** Tesseract's reading of tokens that may be Cyrillic, or null if none is. The rest among them goes back to Paddle, alone. */
 export const readAsBulgarian = async (context, tokens) => {
-  const span = { x0: tokens[0].x0, x1: tokens.at(-1).x1 };
+  const span = spanOf(tokens);
   const words = await readWords(context, span, tokens);
   if (!words.some(word => word.isBulgarian)) {
     return null;

@@ -2,24 +2,19 @@ import { best, runsOf } from '../numbers.js';
 import { widthOf } from './blobs.js';
 import { withPlainDates } from './dates.js';
 import { stripOf } from './layout.js';
-import { spell } from './paddle.js';
 import { withSkippedInk } from './signs.js';
+import { inkedWordsOf, placeSpaces } from './spaces.js';
+import { SURE, spell } from './tokens.js';
 
-export const SURE = 0.9;
 // The model has many signs like `<`, and hesitates among them.
 const SURE_OF_SIGN = 0.6;
 const POSSIBLE_POINT = 0.005;
 
-// In type sizes. Digits stand far apart in some fonts, so it takes more to part them.
-const SPACE = 0.24;
-const SPACE_IN_NUMBER = 0.5;
-const ROOM_OF_ONE = 0.1;
+// In type sizes.
 const LONGEST_STRIP = 16;
 const SIGN_REACH = 0.25;
 
 const SIGN = /[/()]/;
-// `10^9/L`, and `l/l` as Paddle spells it.
-const UNIT_WITH_ONE = /^1(0[^/.,]{0,3})?\/[1Ia-zLμ]/;
 
 const isDigit = character => /\d/.test(character?.text);
 
@@ -57,51 +52,13 @@ const partsOf = (span, { gaps, size }) => {
     : [span];
 };
 
-const inkedWordsOf = (span, { gaps, size, letterGap }) => {
-  const spaces = gaps.filter(
-    gap =>
-      gap.x0 > span.x0 &&
-      gap.x1 < span.x1 &&
-      widthOf(gap) - letterGap > SPACE * size,
-  );
-  return [{ x1: span.x0 }, ...spaces].map(({ x1 }, i) => ({
-    x0: x1,
-    x1: spaces[i]?.x0 ?? span.x1,
-  }));
-};
-
-/** In `34 IU/mL` read as `341U/mL`, the 1 stands nearer to the U. */
-const startsWithCapitalI = ([one, next, ...rest]) =>
-  /^1U\//.test(spell([one, next ?? {}, ...rest])) &&
-  one.gap &&
-  (!next.gap || widthOf(next.gap) < 0.6 * widthOf(one.gap));
-
-const isSpaceBefore = ([before, ...rest], { size, letterGap }) => {
-  const [{ text, gap, isSpaced, isFixed, startsTime }] = rest;
-  if (startsTime || (isFixed && before.isFixed)) {
-    return startsTime;
-  }
-  const pair = before.text + text;
-  const room = gap ? (widthOf(gap) - letterGap) / size : 0;
-  if (/^(\d[.,]|\.\d)$/.test(pair)) {
-    return room > SPACE_IN_NUMBER + (pair.includes('1') ? ROOM_OF_ONE : 0);
-  }
-  if (/^[\d,]\d$/.test(pair)) {
-    const isParted =
-      isSpaced || UNIT_WITH_ONE.test(spell(rest)) || startsWithCapitalI(rest);
-    return (
-      room >
-      SPACE + (isParted ? 0 : ROOM_OF_ONE * (pair.split(/[1,]/).length - 0.6))
-    );
-  }
-  const startsWord = /^[a-z][A-Z\d]$/.test(pair);
-  return room > (isSpaced ? 0.5 : startsWord ? 0.75 : 1) * SPACE;
-};
-
 /** How wide a text can be, in type sizes. Wider ink holds a letter that touches its neighbour and was dropped. */
 const widestOf = text => {
   if (/^[a-z]$/i.test(text)) {
-    return { f: 0.42, L: 0.62 }[text] ?? (/[mw]/i.test(text) ? 1.1 : 0.87);
+    return { f: 0.42, L: 0.54 }[text] ?? (/[mw]/i.test(text) ? 1.1 : 0.87);
+  }
+  if (/^[AEOPCXHTBK]+$/.test(text)) {
+    return 0.76 * text.length + 0.15;
   }
   return /[a-z]/i.test(text) ? Infinity : 0.7 * text.length + 0.35;
 };
@@ -132,21 +89,7 @@ export const readTokens = async ({ page, phrase, paddle }, span, look) => {
     inkedWordsOf(span, phrase),
     phrase,
   );
-  for (const gap of phrase.gaps.filter(
-    ({ x0, x1 }) => x1 > characters[0]?.x && x0 < characters.at(-1).x,
-  )) {
-    const middle = (gap.x0 + gap.x1) / 2;
-    const next = best(characters.slice(1), ({ x }, i) =>
-      Math.min(middle - characters[i].x, x - middle),
-    );
-    if (next && !(next.gap && widthOf(next.gap) > widthOf(gap))) {
-      next.gap = gap;
-    }
-  }
-  characters.forEach((character, i) => {
-    character.isSpaced =
-      i > 0 && isSpaceBefore(characters.slice(i - 1), phrase);
-  });
+  placeSpaces(characters, phrase);
   const runs = runsOf(
     characters,
     (run, { text, isSpaced, isFixed }) =>
@@ -188,11 +131,7 @@ export const readTokens = async ({ page, phrase, paddle }, span, look) => {
     return {
       ...token,
       hasSpareInk,
-      isDoubted: token.isDoubted || (hasSpareInk && /\d/.test(token.text)),
+      isDoubted: token.isDoubted || (hasSpareInk && /[\d<>]/.test(token.text)),
     };
   });
 };
-
-/** Tokens that take another's place, with the space before it. */
-export const spacedLike = ({ isSpaced }, tokens) =>
-  tokens.map((token, i) => (i === 0 ? { ...token, isSpaced } : token));

@@ -1,6 +1,6 @@
 import { heightOf, joinBoxes } from './blobs.js';
 import { stripOf } from './layout.js';
-import { spell } from './paddle.js';
+import { hasDoubt, spanOf, spell } from './tokens.js';
 
 // Paddle gives a raised digit as a digit, as a sign, or not at all.
 const POWER = /^(.*10)[^/.,]{0,3}(\/[^/]{0,3})$/;
@@ -12,7 +12,7 @@ const isRaised = (glyph, { baseline, size }) =>
 /** A word such as `10⁹/L`, with its exponent read alone and enlarged. Null for any other word. */
 export const readPower = async ({ page, phrase, paddle }, word) => {
   const [, base, per] = POWER.exec(spell(word)) ?? [];
-  const [{ x0 }, { x1 }] = [word[0], word.at(-1)];
+  const { x0, x1 } = spanOf(word);
   const raised = phrase.glyphs.filter(
     glyph => glyph.x0 > x0 && glyph.x1 < x1 && isRaised(glyph, phrase),
   );
@@ -30,7 +30,7 @@ export const readPower = async ({ page, phrase, paddle }, word) => {
         ...word[0],
         text: `${base}^${exponent}${per}`,
         x1,
-        isDoubted: word.some(({ isDoubted }) => isDoubted),
+        isDoubted: hasDoubt(word),
       },
     ]
   );

@@ -7,6 +7,7 @@ import { isBlot } from './shapes.js';
 import { warp } from './warp.js';
 
 const SMALLEST_GLYPH = 6;
+const LARGER = 1.17;
 const PALE = 165;
 
 /** The last row of pixels that is still well inked, which leaves out descenders. */
@@ -17,6 +18,12 @@ const baselineOf = phrase => {
   );
   const usual = median(rows);
   return phrase.y0 + rows.findLastIndex(count => count >= 0.6 * usual) + 1;
+};
+
+/** The page's type size, unless the phrase's is clearly larger, as a result's on a card may be. */
+const ownSizeOf = ({ glyphs }, baseline, size) => {
+  const own = typeSizeOf(glyphs.map(({ y0 }) => ({ y0, y1: baseline })));
+  return own > LARGER * size ? own : size;
 };
 
 /** What is left of a rule or a crease is pale, and too little of it stands in a row to be grey type. */
@@ -45,11 +52,11 @@ export const findLayout = page => {
     .filter(
       phrase => !isSmudge(phrase, size) && !isBlot(phrase.glyphs, size, page),
     )
-    .map(phrase => ({
-      ...phrase,
-      gaps: gapsOf(phrase, size),
-      baseline: baselineOf(phrase),
-    }));
+    .map(phrase => {
+      const baseline = baselineOf(phrase);
+      const own = ownSizeOf(phrase, baseline, size);
+      return { ...phrase, baseline, size: own, gaps: gapsOf(phrase, own) };
+    });
   // A typewriter's letters stand apart.
   const letterGap =
     Math.max(
@@ -70,7 +77,6 @@ export const findLayout = page => {
     })),
     phrases: phrases.map(phrase => ({
       ...phrase,
-      size,
       letterGap,
       y: phrase.baseline - 0.35 * size,
     })),
@@ -102,6 +108,16 @@ export const stripOf = (
   }
   return { ...strip, toPage: x => left + x * across };
 };
+
+/** A strip several times over, side by side. */
+export const repeated = ({ data, width, height }, times) => ({
+  data: Uint8Array.from(
+    { length: times * data.length },
+    (_, i) => data[Math.floor(i / (times * width)) * width + (i % width)],
+  ),
+  width: times * width,
+  height,
+});
 
 export const erase = ({ data, width }, { x0, y0, x1, y1 }) => {
   for (let y = y0 - 2; y < y1 + 2; y++) {

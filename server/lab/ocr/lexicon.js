@@ -3,7 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import { isMarkerWord, keyWordsOf } from '../report/nameIndex.js';
 
 const OTHER_WORDS = `до над под от на за мъже жени мъж жена пол дата пациент урина седимент серум
-  кръв плазма резултат единици референтни стойности граници норма метод материал флаг изследване
+  кръв плазма резултат единици реф референтни стойности граници норма метод материал флаг изследване
   показател отрицателен положителен пушачи непушачи оптимално препоръчителни нива раждане проба ммол мкмол нмол пмол`;
 
 const WORDS = new Set(
@@ -14,7 +14,7 @@ const WORDS = new Set(
 );
 
 const SPELLINGS = new Set(
-  MARKERS.flatMap(({ names }) => names.join(' ').split(' ')),
+  MARKERS.flatMap(({ names }) => names.join(' ').split(/[ ()]/)),
 );
 
 /** Whether Cyrillic letters spell a word of lab reports, or miss a long one by a letter. */
@@ -45,6 +45,7 @@ export const withLetters = text => {
 export const isLatinWord = text =>
   /^(up|to|of|non|no\.|edta)$/i.test(text) ||
   /^[A-Z]$|^[munpμ]mo|^HbA|^[munpμ]?(mol|g|I?U)$|^[mdu]?[lL]$/.test(text) ||
+  (/^(?=.*[DFGLSVZ]).{3}/.test(text) && SPELLINGS.has(text.toUpperCase())) ||
   (isKnown(withLetters(text)) &&
     (/^[A-Z\d]+$|[bf]/.test(text) ||
       SPELLINGS.has(text) ||
@@ -71,11 +72,11 @@ const LOOK_ALIKES = {
   с: '[cс]',
   т: '[tт]',
   у: '[yу]',
-  ф: '[odpфо]',
+  ф: '[odpфо]?',
   х: '[xх]',
   ц: '[ulц]',
   ч: '[4uyч]',
-  щ: '(ii|[uwщ])',
+  щ: '(ii|[uwmщ])',
   ъ: '[bъ]',
   я: '[raя]',
 };
@@ -93,3 +94,9 @@ export const fromLookAlikes = text => {
   const [found, other] = PATTERNS.filter(({ pattern }) => pattern.test(text));
   return found && !other ? found.word : null;
 };
+
+const LIMIT_WORDS = PATTERNS.filter(({ word }) => /^(до|над|под)$/.test(word));
+
+/** Whether look-alikes spell a word that goes before a limit, as `non` does `под`. */
+export const mayBeLimitWord = text =>
+  LIMIT_WORDS.some(({ pattern }) => pattern.test(text));

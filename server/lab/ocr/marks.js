@@ -1,12 +1,19 @@
 import { best, overlap } from '../numbers.js';
 import { heightOf, joinBoxes, widthOf } from './blobs.js';
-import { isBar, isStar, isStroke, readPointer } from './shapes.js';
+import {
+  isBar,
+  isOnRule,
+  isStroke,
+  readPointer,
+  readSmallSign,
+} from './shapes.js';
 
 // In type sizes.
 const BESIDE_POINTER = 0.13;
-const BESIDE_BAR = 0.2;
+const BESIDE_BAR = 0.15;
 const BESIDE_STROKE = 0.45;
-const BESIDE_STAR = 0.9;
+const BESIDE_SIGN = 1.05;
+const BESIDE_REMNANT = 0.3;
 const LEADER_GAP = 0.55;
 
 const SHORTEST_LEADER = 4;
@@ -79,9 +86,67 @@ const joinsRange = (run, near, size) => {
   );
 };
 
+const markOf = (glyphs, text) => ({ ...joinBoxes(glyphs), glyphs, text });
+
+/** What is left of a table's rules, and a typewriter's bars. */
+const findRules = (glyphs, { size, page, isApart }) => {
+  const onRules = new Set(glyphs.filter(glyph => isOnRule(glyph, page)));
+  const isFaint = glyph => glyph.isPale || onRules.has(glyph);
+  // Next to type, only a hair-thin upright bit is surely no point or letter.
+  const isSplinter = glyph =>
+    widthOf(glyph) < 0.15 * size && heightOf(glyph) > 0.35 * size;
+  const remnants = [...onRules].filter(
+    glyph => isSplinter(glyph) || isApart(glyph, BESIDE_REMNANT, isFaint),
+  );
+  const bars = glyphs.filter(glyph => isBar(glyph, size, page));
+  const lone = [
+    ...bars.filter(glyph => isApart(glyph, BESIDE_BAR, isFaint)),
+    ...glyphs.filter(
+      glyph =>
+        isStroke(glyph, size, page) && isApart(glyph, BESIDE_STROKE, isFaint),
+    ),
+  ];
+  // A bar may touch the text, but stands in line with others.
+  const isInLine = ({ x0, x1 }) =>
+    x1 - x0 < 0.25 * size &&
+    lone.filter(bar => Math.abs(bar.x0 + bar.x1 - x0 - x1) <= 4).length > 2;
+  return { remnants, bars: [...lone, ...bars.filter(isInLine)] };
+};
+
+/** Arrows and triangles. A letter that looks like one, such as a blurred t, nearly touches its neighbours. */
+const findPointers = (glyphs, { size, page, isApart }) => {
+  const signs = new Map(
+    glyphs.map(glyph => [glyph, readPointer(glyph, size, page)]),
+  );
+  const isSign = glyph => signs.get(glyph);
+  return glyphs
+    .filter(glyph => isSign(glyph) && isApart(glyph, BESIDE_POINTER, isSign))
+    .map(glyph => markOf([glyph], signs.get(glyph)));
+};
+
+/** Stars and dashes with no phrase to join. */
+const findLoneSigns = (glyphs, { size, page, near }) =>
+  glyphs.flatMap(glyph => {
+    const text = readSmallSign(glyph, size, page);
+    return text && near(glyph, BESIDE_SIGN).length === 0
+      ? markOf([glyph], text)
+      : [];
+  });
+
+const findDots = (glyphs, { size, near }) =>
+  dottedRuns(glyphs, near, size).flatMap(run => {
+    if (run.length >= SHORTEST_LEADER) {
+      return run.map(dot => markOf([dot]));
+    }
+    const mark = markOf(run, '..');
+    return joinsRange(run, near, size)
+      ? { ...mark, y: mark.y1 - 0.35 * size }
+      : [];
+  });
+
 /**
- * The ink that would mislead the engines, as boxes with their `glyphs`. Arrows, triangles, stars and a
- * range's dots have a `text`. Bars and leaders mean nothing, and have none.
+ * The ink that would mislead the engines, as boxes with their `glyphs`. Arrows, triangles, lone signs
+ * and a range's dots have a `text`. Bars, bits of rules and leaders mean nothing, and have none.
  */
 export const findMarks = (glyphs, size, page) => {
   const near = createNeighbours(glyphs, size);
@@ -89,43 +154,21 @@ export const findMarks = (glyphs, size, page) => {
     near(glyph).every(
       other => isFriend(other) || overlap(other, glyph) <= -room * size,
     );
-  const markOf = (own, text) => ({ ...joinBoxes(own), glyphs: own, text });
-
-  const signs = new Map(
-    glyphs.map(glyph => [glyph, readPointer(glyph, size, page)]),
-  );
-  const isSign = glyph => signs.get(glyph);
-  // A letter that looks like an arrow, such as a blurred t, nearly touches its neighbours.
-  const pointers = glyphs.filter(
-    glyph => isSign(glyph) && isApart(glyph, BESIDE_POINTER, isSign),
-  );
-  const isPale = glyph => glyph.isPale;
-  const bars = glyphs.filter(
-    glyph =>
-      !isSign(glyph) &&
-      ((isBar(glyph, size, page) && isApart(glyph, BESIDE_BAR, isPale)) ||
-        (isStroke(glyph, size, page) && isApart(glyph, BESIDE_STROKE, isPale))),
-  );
+  const context = { size, page, near, isApart };
+  const { remnants, bars } = findRules(glyphs, context);
+  const spent = new Set(remnants);
+  const others = glyphs.filter(glyph => !spent.has(glyph));
+  const pointers = findPointers(others, context);
+  const pointing = new Set(pointers.flatMap(mark => mark.glyphs));
   return [
-    ...pointers.map(glyph => markOf([glyph], signs.get(glyph))),
-    ...glyphs
-      .filter(
-        glyph =>
-          !isSign(glyph) &&
-          isStar(glyph, size, page) &&
-          near(glyph, BESIDE_STAR).length === 0,
-      )
-      .map(glyph => markOf([glyph], '*')),
-    ...bars.map(glyph => markOf([glyph])),
-    ...dottedRuns(glyphs, near, size).flatMap(run => {
-      if (run.length >= SHORTEST_LEADER) {
-        return run.map(dot => markOf([dot]));
-      }
-      if (!joinsRange(run, near, size)) {
-        return [];
-      }
-      const mark = markOf(run, '..');
-      return { ...mark, y: mark.y1 - 0.35 * size };
-    }),
+    ...pointers,
+    ...findLoneSigns(
+      others.filter(glyph => !pointing.has(glyph)),
+      context,
+    ),
+    ...findDots(glyphs, context),
+    ...[...new Set([...remnants, ...bars])]
+      .filter(glyph => !pointing.has(glyph))
+      .map(glyph => markOf([glyph])),
   ];
 };

@@ -34,8 +34,6 @@ const LOOK_ALIKES = {
 };
 const PRINTABLE = /^[ -~÷×μ≤≥‰↑↓αβ]$/;
 
-export const spell = characters => characters.map(({ text }) => text).join('');
-
 const run = async (session, { data, width, height }) => {
   const input = new Float32Array(3 * data.length);
   for (let i = 0; i < data.length; i++) {

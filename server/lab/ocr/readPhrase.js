@@ -1,30 +1,33 @@
-import { overlap, runsOf } from '../numbers.js';
+import { runsOf } from '../numbers.js';
 import { readScannedUnit } from '../report/unitShapes.js';
-import { heightOf, joinBoxes, widthOf } from './blobs.js';
+import { widthOf } from './blobs.js';
 import { readAsBulgarian, readWholeWord } from './bulgarian.js';
-import { SURE, readTokens, spacedLike } from './characters.js';
+import { readTokens } from './characters.js';
 import { readPower } from './exponents.js';
 import {
   fromLookAlikes,
   isLatinWord,
   isReportWord,
   mayBeCyrillic,
+  mayBeLimitWord,
 } from './lexicon.js';
-import { spell } from './paddle.js';
+import { mayBeLoneZero, readAsZero, withLoneLetters } from './lone.js';
 import { respell } from './spelling.js';
+import {
+  SURE,
+  hasDoubt,
+  spacedLike,
+  spanOf,
+  spell,
+  wordsOf,
+} from './tokens.js';
 
 const FIGURES = /^[\d.,=÷+<>≤≥-]+$/;
 const CLOSER_LOOKS = [{ stretch: 1.4 }, { stretch: 1.1, zoom: 1.2 }];
 const WIDE_LOOK = { stretch: 1.6 };
 
-// Some of a lone zero's chance goes to other round signs.
-const SURE_OF_ZERO = 0.6;
 const WELL_READ = 0.7;
 const ENGLISH_SHARE = 0.75;
-
-const spanOf = tokens => ({ x0: tokens[0].x0, x1: tokens.at(-1).x1 });
-const wordsOf = tokens => runsOf(tokens, (_, { isSpaced }) => !isSpaced);
-const hasDoubt = tokens => tokens.some(({ isDoubted }) => isDoubted);
 
 /** Paddle reads `общ` as `06`, and `до 55` as `1055` or `055`. A gap after the 0 gives it away. */
 const mayHideWord = (token, next, { gaps, size, letterGap }) =>
@@ -44,10 +47,7 @@ const isLatin = (token, next, phrase) => {
       !hasSpareInk && confidence > 0.4 && !mayHideWord(token, next, phrase)
     );
   }
-  if (
-    /^[\d<>]/.test(next?.text) &&
-    /^(до|над|под)$/.test(fromLookAlikes(text))
-  ) {
+  if (/^[\d<>]/.test(next?.text) && mayBeLimitWord(text)) {
     return false;
   }
   return isLatinWord(text)
@@ -165,36 +165,6 @@ const replaceRuns = async (runs, replace) => {
 const runsBy = (tokens, test) =>
   runsOf(tokens, ([first], token) => test(first) === test(token));
 
-const isLow = (token, phrase) =>
-  heightOf(joinBoxes(phrase.glyphs.filter(own => overlap(own, token) > 0))) <
-  0.65 * Math.min(phrase.size, heightOf(phrase));
-
-/** With no letter or digit beside it, Paddle cannot tell a zero from an O, or a 5 from an s. Their height can. */
-const withLoneLetters = (read, phrase) => {
-  const others = spell(read.filter(({ text }) => !/^[o0]$/i.test(text)));
-  const isSmall = heightOf(phrase) < 0.62 * phrase.size;
-  if (isSmall && /^[5S]$/.test(spell(read)) && read[0].confidence < SURE) {
-    return [{ ...read[0], text: 's', confidence: 1, isDoubted: true }];
-  }
-  return read.map(token => {
-    const { text, confidence, hasSpareInk } = token;
-    if (text === 'f' && hasSpareInk && phrase.letterGap === 0) {
-      return { ...token, text: 'fl' };
-    }
-    if (text === '8' && confidence < SURE && isLow(token, phrase)) {
-      return { ...token, text: 'B', isDoubted: false };
-    }
-    const isZero =
-      /^[o0]$/i.test(text) &&
-      !hasSpareInk &&
-      (others === '' || (/^[-()÷]+$/.test(others) && !isSmall));
-    const isDoubted = confidence < (isSmall ? SURE : SURE_OF_ZERO);
-    return isZero
-      ? { ...token, text: '0', confidence: SURE, isDoubted }
-      : token;
-  });
-};
-
 /** A phrase's words, from Paddle's first reading of it. Every digit comes from Paddle, and Tesseract sees only what may be Cyrillic. */
 export const readPhrase = async (context, first) => {
   const { phrase } = context;
@@ -209,7 +179,9 @@ export const readPhrase = async (context, first) => {
     !word.every(isFigure);
 
   let tokens = await replaceRuns(wordsOf(read), word =>
-    readPower(context, word),
+    mayBeLoneZero(word, phrase)
+      ? readAsZero(context, word)
+      : readPower(context, word),
   );
   tokens = settle(
     read.length > 0

@@ -103,8 +103,7 @@ export const scanPage = async (image, engines) => {
     layout = findLayout(page);
   }
   if (await isUpsideDown(page, layout, engines.paddle)) {
-    page.data.reverse();
-    page.ink.reverse();
+    [page.data, page.ink, page.paper].forEach(pixels => pixels.reverse());
     layout = findLayout(page);
   }
 

@@ -57,6 +57,8 @@ const startsWithHead = rows => {
     peak > 0.13 * rows.length &&
     peak < 0.5 * rows.length &&
     masses[peak] > 1.5 * stem &&
+    sum(masses.slice(0, rows.length / 2)) >
+      1.2 * sum(masses.slice(-rows.length / 2)) &&
     masses[Math.round(0.55 * peak)] > 1.2 * stem &&
     tail.every(({ mass }) => mass < 1.3 * stem) &&
     Math.abs(lean) < 0.22 * masses[peak] &&
@@ -104,35 +106,58 @@ export const isBar = (glyph, size, page) => {
   }
   const rows = rowsOf(glyph, page);
   const thick = rows.filter(({ mass }) => mass > 0.15 * size);
-  return thick.length < 0.15 * rows.length && isUpright(rows, 2 * size);
+  return thick.length < 0.15 * rows.length && isUpright(rows, 0.7 * size);
 };
 
 /** The same of any height, when it has no flag or serif, or is too thin for type. */
 export const isStroke = (glyph, size, page) => {
-  if (heightOf(glyph) < 0.4 * size || widthOf(glyph) > 0.3 * size) {
+  if (heightOf(glyph) < 0.4 * size || widthOf(glyph) > 0.7 * size) {
     return false;
   }
   const rows = rowsOf(glyph, page);
   const masses = rows.map(({ mass }) => mass);
   const stem = median(masses);
   return (
-    stem < 0.048 * size ||
+    (stem < 0.048 * size && isUpright(rows, 2 * size)) ||
     (heightOf(glyph) > 0.65 * size &&
+      widthOf(glyph) <= 0.3 * size &&
       Math.max(...masses) < 1.2 * stem &&
       masses.slice(2, -2).every(mass => mass > 0.75 * stem) &&
       isUpright(rows, size))
   );
 };
 
-/** An asterisk is smaller than a letter, and has less ink than a bullet. */
-export const isStar = (glyph, size, page) => {
+/** Whether ink lies along a rule that was taken out, which leaves bits where it bends or meets another. */
+export const isOnRule = ({ points }, { paper, width }) => {
+  const isLine = (at, across) =>
+    paper[at] < 0.9 * Math.min(paper[at - across], paper[at + across]);
+  const isOnLine = ([x, y]) =>
+    [-12, 0, 12].some(
+      along =>
+        isLine(y * width + x + along, 5 * width) ||
+        isLine((y + along) * width + x, 5),
+    );
+  return points.filter(isOnLine).length > 0.75 * points.length;
+};
+
+/** `*` or `-` for a glyph of that shape. An asterisk is smaller than a letter, and has less ink than a bullet. */
+export const readSmallSign = (glyph, size, page) => {
   const [width, height] = [widthOf(glyph), heightOf(glyph)];
-  return (
+  const area = width * height;
+  if (
+    width < 0.24 * size ||
+    pointsBelow(GREY, [glyph], page).length < 0.3 * area
+  ) {
+    return null;
+  }
+  if (height < 0.2 * size && width > 1.7 * height && width < 1.1 * size) {
+    return '-';
+  }
+  const isStar =
     [width, height].every(side => side > 0.27 * size && side < 0.45 * size) &&
-    glyph.points.length > 0.4 * width * height &&
-    glyph.points.length < 0.75 * width * height &&
-    pointsBelow(GREY, [glyph], page).length > 0.3 * width * height
-  );
+    glyph.points.length > 0.4 * area &&
+    glyph.points.length < 0.75 * area;
+  return isStar ? '*' : null;
 };
 
 const isFilled = dark => {

@@ -32,8 +32,21 @@ const signOf = (span, phrase) => {
     : '';
 };
 
+/** A bare stroke that Paddle was unsure of, as in `Тропонин I`, with no figure beside it. */
+const isCapitalI = ([read, other], all, span, { size }) =>
+  read?.text === '1' &&
+  !other &&
+  read.confidence < 0.8 &&
+  widthOf(span) < 0.2 * size &&
+  !all.some(
+    own =>
+      own !== read &&
+      /[\d.,]/.test(own.text) &&
+      Math.abs(own.x - read.x) < size,
+  );
+
 /**
- * Paddle passes over lone dashes, stars and short Cyrillic words without a trace. The first two
+ * Paddle passes over lone signs and short Cyrillic words without a trace. The signs
  * are known by their shape. Other skipped ink gets an empty character, so that it is not forgotten.
  */
 export const withSkippedInk = (characters, spans, phrase) =>
@@ -46,13 +59,7 @@ export const withSkippedInk = (characters, spans, phrase) =>
         widthOf(span) < 1.2 * phrase.size ? signOf(span, phrase) : '';
       const isMisread =
         /[-:;]/.test(text) && own.every(read => !/[-~=÷+:;]/.test(read.text));
-      const [{ text: first, confidence } = {}] = own;
-      if (
-        own.length === 1 &&
-        first === '1' &&
-        confidence < 0.8 &&
-        widthOf(span) < 0.2 * phrase.size
-      ) {
+      if (isCapitalI(own, all, span, phrase)) {
         return all.map(read =>
           read === own[0] ? { ...read, text: 'I', confidence: 1 } : read,
         );

@@ -20,11 +20,22 @@ const withSexLabels = words =>
         : word;
     });
 
+const SLIPS = [
+  [/\b[A-Za-z][A-Za-z0]*\d?\b(?![.,]\d)/g, withLetters],
+  [/\ba6c\b/, 'абс'],
+  [/^[An]-[pр]$/, 'д-р'],
+  [/^(?<bracket>[[(]?)pe[dpo]?\.(?=\d|$)/, '$<bracket>реф. '],
+  [/^Ме(?=:?$)/, '№'],
+];
+
+const isPreposition = (word, next) =>
+  word.text === 'B' && /^[а-я]{2}/.test(next?.text);
+
 /** A phrase's words without the slips that the engines make in labels and abbreviations. */
 export const respell = words =>
-  withSexLabels(words).map(word => ({
+  withSexLabels(words).map((word, i, all) => ({
     ...word,
-    text: word.text
-      .replace(/\b[A-Za-z][A-Za-z0]*\d?\b(?![.,]\d)/g, withLetters)
-      .replace(/\ba6c\b/, 'абс'),
+    text: isPreposition(word, all[i + 1])
+      ? 'в'
+      : SLIPS.reduce((text, slip) => text.replace(...slip), word.text),
   }));

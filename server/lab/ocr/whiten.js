@@ -79,7 +79,7 @@ const localBlacks = shades => {
   );
 };
 
-/** Black text on white: without shadows, stripes or a table's rules. */
+/** Black text on white: without shadows, stripes or a table's rules, which stay in `paper`. */
 export const whiten = async image => {
   const { width, height } = image;
   const smooth = await toGrey(fromGrey(image).blur(1));
@@ -110,5 +110,5 @@ export const whiten = async image => {
     data[i] = 255 - (225 * (white - shade)) / contrast;
     ink[i] = shades[i] < thresholds[tile] ? 1 : 0;
   });
-  return { data, ink, width, height };
+  return { data, ink, paper, width, height };
 };

@@ -47,17 +47,20 @@ export const nearestUnits = (text, accepts) => {
 // A raised 9 melts into the slash, and of a raised 12 only the 2 may be read.
 const LOST_EXPONENT = /^[xх×]?10[%°*'"]?(2)?\/[lL1Iлn]?$/;
 
-/** The unit that a scanned word stands for, or null. Digits alone are always a number. */
+/** The unit that a scanned word stands for, or null. Digits alone are a number, also before a range's closing slash. */
 export const readScannedUnit = text =>
-  readUnit(
-    text
-      .replace(/(?<=^[Gg])\/[1I]?$/, '/L')
-      .replace(/(?<=[а-я])\/$/, '/л')
-      .replace(LOST_EXPONENT, (_, two) => (two ? '10^12/L' : '10^9/L')),
-  ) ??
-  ((/[\p{L}/]/u.test(text) && BY_SHAPE.get(shapeOfUnit(text))) || null);
+  /^\d+\/$/.test(text)
+    ? null
+    : (readUnit(
+        text
+          .replace(/^9(?=\/[1Il]$)/, 'g')
+          .replace(/(?<=^[Gg])\/[1I]?$/, '/L')
+          .replace(/(?<=[а-я])\/$/, '/л')
+          .replace(LOST_EXPONENT, (_, two) => (two ? '10^12/L' : '10^9/L')),
+      ) ??
+      ((/[\p{L}/]/u.test(text) && BY_SHAPE.get(shapeOfUnit(text))) || null));
 
-const GLUED_TO_NUMBER = /^(\d[\d.,]*(?=[a-hj-zµμ×].{3}))?(.*?)([;,]?)$/;
+const GLUED_TO_NUMBER = /^(\d[\d.,]*(?=[a-hj-zµμ×].{3}|g\/))?(.*?)([;,]?)$/;
 
 /** A scanned word, spelt as a unit if it is one but for a confused stroke. */
 export const withSpeltUnit = word => {

@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readScannedUnit, withSpeltUnit } from './unitShapes.js';
+
+test('a unit is known through the slips of an engine', () => {
+  for (const [read, unit] of Object.entries({
+    umolt: 'µmol/L',
+    mmout: 'mmol/L',
+    'мкмол/': 'µmol/L',
+    'g/1': 'g/L',
+    'G/1': '10^9/L',
+    'x10%/L': '10^9/L',
+    'x102/1': '10^12/L',
+    'mVmin/1.73m2': 'mL/min/1.73m²',
+  })) {
+    assert.equal(readScannedUnit(read), unit, read);
+  }
+});
+
+test('the end of a range in slashes is no unit', () => {
+  assert.deepEqual(['106/', '10/', '109'].map(readScannedUnit), [
+    null,
+    null,
+    null,
+  ]);
+});
+
+test('a misread unit is parted from its result, which stays as it is', () => {
+  const spelt = text => withSpeltUnit({ text }).text;
+  assert.equal(spelt('405umoVL'), '405 µmol/L');
+  assert.equal(spelt('0.3741/I'), '0.3741/I');
+});
