@@ -45,9 +45,10 @@ const mayBeRange = ({ row: { value, range, isAmongRanges }, known }) =>
 
 const flagDisagrees = ({ row, measured, printsFlags }) => {
   const flag = flagOf(measured);
-  const printed = row.flag.flatMap(
-    ({ text }) => readFlag(text) ?? SIGN_FLAGS[text] ?? [],
-  );
+  // A typed Cyrillic Н may stand for H, or for `нисък` or `норма`.
+  const printed = row.flag
+    .filter(({ text }) => row.isScanned || text !== 'Н')
+    .flatMap(({ text }) => readFlag(text) ?? SIGN_FLAGS[text] ?? []);
   if (flag === 'unknown') {
     return false;
   }

@@ -49,7 +49,9 @@ const continues = (above, line) =>
   line.y - above.y < FARTHEST_LINE * line.size &&
   Math.abs(line.x0 - above.x0) < 2 * line.size &&
   (line.cells[0].words.length >= FEWEST_WORDS ||
-    (line.cells.length === 1 && !above.text.endsWith('.'))) &&
+    (line.cells.length === 1 &&
+      !above.text.endsWith('.') &&
+      /^\P{Lu}/u.test(line.text))) &&
   !line.pieces[0]?.isName &&
   !isRow(line);
 
