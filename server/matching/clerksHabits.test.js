@@ -128,6 +128,10 @@ testRules(match, {
     'ФАРИНГАЛ СЪС ЗАХАР Х 20': 'Faringal 3 mg/20',
     'БРОНХАЛ СИРОП БЕЗ ЗАХАР 130Г': 'Bronchal 5 g/100 g/1x130',
   },
+  'a herb may be named in Bulgarian, if the medicine has it': {
+    'БРОНХАЛ СИРОП С МАЩЕРКА 130Г': 'Bronchal 5 g/100 g/1x130',
+    'БРОНХАЛ СИРОП БРЪШЛЯН 130Г': null,
+  },
   'a former name counts only in full': {
     'ТЕЛФАСТ 120МГ Х 10': 'Allegra 120 mg/10',
     'ТЕЛФАСТ 120МГ Х 10 ДЕКОНГ': null,

@@ -1,9 +1,11 @@
 import { MEASURED_UNITS } from '@neven/domain/records/catalogue';
+import { amountOf } from '../medicines/quantities.js';
 import {
-  amountOf,
-  concentrationOf,
-  couldBeSwapped,
-} from '../medicines/quantities.js';
+  isClose,
+  isSameStrength,
+  strengthAgreement,
+} from './compareStrengths.js';
+import { figuresFor } from './impliedFigures.js';
 
 const SOLID_UNIT = /tablet|capsule|lozenge|suppository|pessary|patch/;
 const SPIRIT_DENSITY = 0.8;
@@ -12,9 +14,6 @@ const DENSITY_MARGIN = 0.09;
 const SYRUP_DENSITY = 1.3;
 // A nasal spray's bottle, with its overfill, holds this many grams for each puff.
 const GRAMS_A_PUFF = { least: 0.075, most: 0.2 };
-
-const isClose = (a, b, margin = 0.011) =>
-  Math.abs(a - b) <= margin * Math.max(a, b);
 
 export const sizeOf = pack =>
   MEASURED_UNITS.includes(pack.unit)
@@ -32,133 +31,6 @@ const isInGrams = ([figure, ...others]) =>
   !figure.per &&
   /g$/.test(figure.unit) &&
   amountOf(figure) >= 1000;
-
-/** Whether a listing's figure is one of a register's, in any unit: 50% is 500 mg/ml, and 1 g in 2 ml. */
-const isSameStrength = (figure, strength, content) => {
-  const stated = concentrationOf(figure);
-  const concentration = concentrationOf(strength);
-  const amounts = [
-    strength.unit === '%' ? concentration : amountOf(strength),
-    concentration * content?.amount,
-  ];
-  if (stated === null) {
-    // A bare `0,25` is in grams, as on a prescription.
-    const inGrams =
-      figure.value < 1 && !strength.per ? amountOf(strength) / 1000 : NaN;
-    const bare = figure.unit
-      ? []
-      : [strength.value, concentration / 10, inGrams];
-    return [...amounts, ...bare].some(each => isClose(each, amountOf(figure)));
-  }
-  // Shops write `50 mg/ml` for an ampoule's 50 mg/2 ml, but a syrup may truly come in both.
-  const isWholeDose =
-    figure.unit !== '%' &&
-    (concentration === null ||
-      (figure.per.amount === 1 && strength.per?.amount === content?.amount)) &&
-    isClose(amounts[0], amountOf(figure));
-  // `7,5/100Г` lacks its first unit.
-  const isUnitOmitted =
-    !figure.unit &&
-    figure.value === strength.value &&
-    figure.per.amount === strength.per?.amount;
-  return (
-    isWholeDose ||
-    isUnitOmitted ||
-    isClose(stated, concentration ?? amounts[0] / content?.amount)
-  );
-};
-
-/** 2 when the figures are a strength's own in its order, 1 in another order, 0 when they are not. */
-const strengthAgreement = (figures, strength, content, { rxRequired }) => {
-  const taken = [];
-  for (const figure of figures) {
-    const fits = strength.map(each => isSameStrength(figure, each, content));
-    const free = fits.findIndex((fit, at) => fit && !taken.includes(at));
-    // A single strength may be restated, but 10/10 is not 10/5.
-    if (free < 0 && !(strength.length === 1 && fits[0])) {
-      return 0;
-    }
-    taken.push(Math.max(free, 0));
-  }
-  const amounts = strength.map(amountOf);
-  // A combination may go by its first or its largest figure, but Augmentin 125 is not 875/125.
-  // Nor is a bare digit enough: the 3 of `ЯСМИН 3 Х 21` may count blisters.
-  const isMinor = at =>
-    at > 0 &&
-    (amounts[at] < Math.max(...amounts) ||
-      (!figures[0].unit && /^\d$/.test(figures[0].value)));
-  if (rxRequired && taken.length === 1 && !content && isMinor(taken[0])) {
-    return 0;
-  }
-  const swaps = taken.flatMap((at, step) =>
-    taken
-      .slice(0, step)
-      .filter(earlier => earlier > at)
-      .map(earlier => [amounts[earlier], amounts[at]]),
-  );
-  if (swaps.length === 0) {
-    return 2;
-  }
-  return (rxRequired || strength.length === 2) && swaps.some(couldBeSwapped)
-    ? 0
-    : 1;
-};
-
-/** A syrup of 30 mg/5 ml is also written `30/5`, `30МГ/5МГ` and `30МГ/МЛ`. */
-const withSpoonMended = (figures, { strengthFigures: [dose, ...others] }) => {
-  const [first, second, ...rest] = figures;
-  if (
-    !(dose?.per?.amount > 1) ||
-    others.some(other => other.per && other.value !== dose.value) ||
-    first?.value !== dose.value
-  ) {
-    return figures;
-  }
-  const mended = { ...dose, isMended: true };
-  if (first.per?.amount === 1) {
-    return [mended, ...figures.slice(1)];
-  }
-  return !first.per &&
-    second?.value === dose.per.amount &&
-    second.unit === first.unit
-    ? [mended, ...rest]
-    : figures;
-};
-
-/** A listing's figures, with what they imply for this product. */
-const figuresFor = ({ figures }, profile, content) => {
-  if (profile.isOralLiquid) {
-    return withSpoonMended(figures, profile);
-  }
-  if (!profile.isInMicrograms && !profile.isInjected) {
-    return figures;
-  }
-  const registered = profile.strengthFigures;
-  const states = unit => figures.some(figure => figure.unit === unit);
-  return figures.flatMap(figure => {
-    const { value, unit, per } = figure;
-    // `ЕУТИРОКС 50` is in micrograms.
-    if (
-      !unit &&
-      profile.isInMicrograms &&
-      !states('mg') &&
-      registered.some(each => isClose(each.value, value / 1000))
-    ) {
-      return { value: value / 1000, unit: 'mg', per };
-    }
-    // `2850 IU/0.3 ml` is a syringe of 0.3 ml, unless the register spells the strength so.
-    const isWholeSyringe =
-      profile.isInjected &&
-      content?.unit === 'ml' &&
-      per?.unit === 'ml' &&
-      per.amount !== 1 &&
-      !states('ml') &&
-      !registered.some(each => each.per?.amount === per.amount);
-    return isWholeSyringe
-      ? [figure, { value: per.amount, unit: 'ml', per: null }]
-      : figure;
-  });
-};
 
 /**
  * Holds each figure of a listing against a pack. `strength` and `size` are each true when the
@@ -193,8 +65,6 @@ export const compareFigures = (listing, profile, pack) => {
   );
   // Grams may be a sachet's weight, but not where the dose is in grams too.
   const gramsAreDose = isInjected || (!content && strengths.some(isInGrams));
-  let isNumberedName = false;
-  let isGuessed = listing.isMultiplied;
   // `ТЕМПАЛГИН 20` counts tablets, though its second ingredient weighs 20 mg.
   const isLoneSize = ({ value, unit, per }) =>
     !unit &&
@@ -214,6 +84,8 @@ export const compareFigures = (listing, profile, pack) => {
     unit === 'dose' &&
     (content.amount < value * GRAMS_A_PUFF.least ||
       content.amount > value * GRAMS_A_PUFF.most);
+  let isNumberedName = false;
+  let isGuessed = listing.isMultiplied;
   let isSlip = false;
   let isUnitGuessed = false;
   let hasUnchecked = false;

@@ -39,7 +39,7 @@ export const runsOf = words =>
   );
 
 // The Н of a variant is N in Хексоралетен Н, and H in Енап Н.
-const TWIN_LETTERS = /^(hн|нh|pр|рp|cс|сc)$/;
+const TWIN_LETTERS = /^(hн|нh|pр|рp|cс|сc|sc)$/;
 
 const hasSwappedLetters = (a, b) => {
   const at = [...a].findIndex((letter, place) => letter !== b[place]);

@@ -1,6 +1,6 @@
 import { isAmong, soundAlike } from './compareNames.js';
-import { isOneCompany } from './makers.js';
-import { isAilmentOf, KIND } from './purposes.js';
+import { explainMakers } from './explainMakers.js';
+import { isAilmentOf, isHerbOf, KIND } from './purposes.js';
 import {
   audienceOf,
   isFlavour,
@@ -11,7 +11,6 @@ import {
 } from './vocabulary.js';
 
 const VITAMIN = meaningOf('vitamin');
-const PHARMA = meaningOf('pharma');
 const CLASSIC = meaningOf('classic');
 
 /**
@@ -20,27 +19,8 @@ const CLASSIC = meaningOf('classic');
  */
 export const explainWords = (name, comparison, profile, listing, index) => {
   const { brandWord, extra } = comparison;
-  const { isMaker } = profile;
-  const isMakersMark = word =>
-    isMaker(word) || profile.otherMakerNames.includes(word.meaning);
-  // `ВЕТПРОМ` stands for the DS of Indometacin DS.
-  const isRenamed = word =>
-    word !== name.words[0] && extra.some(other => isOneCompany(word, other));
-  const isMakerNamed = name.words.some(
-    word =>
-      word.meaning !== PHARMA &&
-      (isRenamed(word) ||
-        (isMaker(word) && !comparison.missing.includes(word))),
-  );
-  const formerMakers = extra.filter(
-    word =>
-      comparison.missing.some(own => isOneCompany(own, word)) ||
-      (isMakerNamed && word.meaning === PHARMA) ||
-      (profile.otherMakerNames.includes(word.meaning) &&
-        !isMaker(word) &&
-        !listing.companies.has(word) &&
-        !comparison.missing.some(isMakersMark)),
-  );
+  const makers = explainMakers(name, comparison, profile, listing);
+  const { formerMakers } = makers;
   // Coldrex Junior is also `КОЛДРЕКС ЗА ДЕЦА`.
   const sharesAudience = (word, others) =>
     audienceOf(word) &&
@@ -50,9 +30,8 @@ export const explainWords = (name, comparison, profile, listing, index) => {
     word =>
       (!word.form || word.form.units) &&
       word.meaning !== VITAMIN &&
-      !isRenamed(word) &&
-      !sharesAudience(word, extra) &&
-      !(isMakerNamed && word.meaning === PHARMA),
+      !makers.isImplied(word) &&
+      !sharesAudience(word, extra),
   );
   const isShared = index.isSharedName(
     name.words.filter(
@@ -63,7 +42,7 @@ export const explainWords = (name, comparison, profile, listing, index) => {
   );
   const isMakerMissing = isShared
     ? missing.length > 0
-    : missing.some(isMakersMark);
+    : missing.some(makers.isMakersMark);
   const isSubstance = isAmong(profile.innWords, name.words[0]);
   // Named after its substance or its maker, so another maker means another product.
   const isGeneric = isShared || isSubstance || isMakerMissing;
@@ -74,7 +53,7 @@ export const explainWords = (name, comparison, profile, listing, index) => {
     !isMakerMissing &&
     (listing.companies.has(word)
       ? isAmong(profile.companyWords, word)
-      : isMaker(word));
+      : profile.isMaker(word));
   // The name again in its other script, or its maker twice.
   const isRepeated = ({ meaning }) =>
     missing.length === 0
@@ -108,6 +87,7 @@ export const explainWords = (name, comparison, profile, listing, index) => {
       (isTaste(word) || (profile.isOralLiquid && isSugarFree(word))));
   const isRemark = word =>
     isAmong(profile.substanceWords, word) ||
+    isHerbOf(word, profile.product) ||
     SALT.test(word.text) ||
     KIND.test(word.text) ||
     profile.boxWords.includes(word.meaning) ||
@@ -127,18 +107,6 @@ export const explainWords = (name, comparison, profile, listing, index) => {
   );
   const remarks = spare.filter(isRemark);
   const unexplained = spare.filter(word => !remarks.includes(word));
-  // `НИКСЕН ФАРМА` is not the Pharma of Paracetamol-Pharma.
-  const isOtherPharma =
-    !isMakerNamed &&
-    name.words.at(-1).meaning === PHARMA &&
-    unexplained.includes(
-      listing.words[
-        listing.words.findIndex(word => word.meaning === PHARMA) - 1
-      ],
-    );
-  const namesMaker = () =>
-    formerMakers.length > 0 ||
-    extra.some(word => word.meaning !== PHARMA && isMaker(word));
   return {
     missing,
     remarks,
@@ -147,13 +115,12 @@ export const explainWords = (name, comparison, profile, listing, index) => {
     ),
     unexplained,
     isGeneric,
-    // A name that holds its maker is better than one that the firm only manufactures, or sells under another name.
-    isMakerApart:
-      (isShared && namesMaker()) || comparison.missing.some(isRenamed),
+    // A name that holds the maker's own word is the better one.
+    isMakerApart: makers.isRenamed || (isShared && makers.isNamedApart()),
     lacksMaker:
       isGeneric &&
       (missing.length > 0 ||
-        isOtherPharma ||
-        ((isShared || name.words.length === 1) && !namesMaker())),
+        makers.isOtherPharma(unexplained) ||
+        ((isShared || name.words.length === 1) && !makers.isNamedApart())),
   };
 };

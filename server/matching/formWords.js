@@ -49,7 +49,7 @@ export const FORM_WORDS = [
   [/^(пилули|pillules|ch)$/, /pillule/],
   [
     /^(сир|сироп.*|s[iy]r|s[iy]r[ou]p|s[iy]rupus)$/,
-    /syrup|^(?!.*(powder|granule).*sachet).*oral.*(solution|suspension)|liquid oral/,
+    /syrup|^(?!.*(powder|granule).*(solution|sachet)).*oral.*(solution|suspension)|liquid oral/,
   ],
   [/^(сус|сусп.*|susp[a-z]*)$/, /suspension/, LIQUID],
   [

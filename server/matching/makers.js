@@ -23,6 +23,7 @@ const KIN = `софарма sopharma нихфи унифарм unipharm меди
   angelini анджелини csc цсц
   perrigo периго
   theiss тайс натурпродукт
+  medochemie медокеми
   stada щада
   чайкафарма чайка
   химакс хим chemax
@@ -34,10 +35,14 @@ const KIN = `софарма sopharma нихфи унифарм unipharm меди
   .split('\n')
   .map(line => line.trim().split(' ').map(meaningOf));
 
-export const MAKER_MEANINGS = new Set(KIN.flat());
+const companyByName = new Map(
+  KIN.flatMap(names => names.map(name => [name, names])),
+);
+
+export const MAKER_MEANINGS = new Set(companyByName.keys());
 
 export const isOneCompany = (a, b) =>
-  KIN.some(names => names.includes(a.meaning) && names.includes(b.meaning));
+  companyByName.get(a.meaning)?.includes(b.meaning) ?? false;
 
 /** The other names by which shops know a company that has these words. */
 export const otherNamesOf = companyWords =>

@@ -10,6 +10,8 @@ import { readWords } from './readWords.js';
 import { isFlavour, meaningOf, VARIANT_MEANINGS } from './vocabulary.js';
 
 const FEWEST_OF_A_LARGE_COMPANY = 12;
+// A maker's shorter marks, such as DS, also name variants.
+const SHORTEST_MAKER = 6;
 const DAY_AND_NIGHT = ['day', 'night'].map(meaningOf);
 
 const wordsIn = text => readWords(readFigures(text).rest);
@@ -146,7 +148,10 @@ export const indexProfiles = async products => {
   const qualifiers = new Set(
     names.flatMap(({ words }) => words.slice(1).map(word => word.meaning)),
   );
-  const companyWords = new Set(holders.flat());
+  const companyWords = new Set([
+    ...holders.flat(),
+    ...[...MAKER_MEANINGS].filter(name => name.length >= SHORTEST_MAKER),
+  ]);
   const brands = distinct(names.map(({ words }) => words[0].meaning));
   const profilesNamedIn = ({ runs }) =>
     distinct(runs.flatMap(run => byBrand.get(skeletonOf(run.meaning)) ?? []));

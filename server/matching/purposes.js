@@ -13,6 +13,21 @@ const AILMENT =
 export const KIND =
   /^(лаксатив|антихистамин.*|деконгестант|аналгетик|анестетик|антиацид|муколитик|антисептик|спазмолитик|бързодейст.*|хотдринк)$/;
 
+// The registers name herbs in Latin or English.
+const HERBS = [
+  [/^мащерка$/, /thym/i],
+  [/^бръшлян$/, /heder|ivy/i],
+  [/^(живовл[ея]к|теснолист)$/, /plantag/i],
+  [/^иглика$/, /primul/i],
+  [/^ружа$/, /althae/i],
+  [/^лавандула$/, /lavand/i],
+];
+
+export const isHerbOf = ({ text }, { name, substances }) =>
+  HERBS.some(
+    ([word, herb]) => word.test(text) && herb.test(`${name} ${substances}`),
+  );
+
 // These also name variants, so they are a mere purpose only on a medicine of their own class.
 const ATC_BY_AILMENT = new Map([
   [meaningOf('cough'), /^R05/],

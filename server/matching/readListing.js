@@ -14,7 +14,7 @@ const ONE_BLISTER = /(?<![\dа-я])(?:1|един|на) ?блистер(?![а-я]
 const BLISTER = /(?<![а-я])(?:блистер|лента)(?![а-я])/;
 // `Х 30 НА БРОЙ`, `Х 5 /1 АМПУЛА/`, `Х 20 /БЛИСТЕР 10/`, `Х 20 1/2`
 const BY_THE_PIECE =
-  /(?<![а-я])(?:на|по) бройк?а?(?![а-я])|единичн|[xх] ?\d+\D+(?:1 ?(?:амп|саш|пак|табл)|блистер \d+\W*$|1\/[2-4](?!\d))/;
+  /(?<![а-я])(?:на|по) бройк?а?(?![а-я])|единично|[xх] ?\d+\D+(?:1 ?(?:амп|саш|пак|табл)|блистер \d+\W*$|1\/[2-4](?!\d))/;
 const MOST_IN_A_BLISTER = 28;
 
 // `ЛИНФОРТЕ капс.х14 /ЛИНЕКС форте капс.х14/` repeats itself under a former name.
@@ -66,14 +66,16 @@ const isPartOfPack = (text, counts) =>
 /** Takes a shop's text apart. */
 export const readListing = name => {
   const text = tidyListing(name).replace(FORMER_LISTING, '');
-  const { rest: withoutCounts, ...counted } = readCounts(text);
+  const { rest: withoutCounts, counts, isSum, isMultiplied } = readCounts(text);
   const { figures, rest } = readFigures(withoutCounts);
   const words = placeWords(readWords(rest), text);
   const statesSize =
-    counted.counts.length > 0 ||
+    counts.length > 0 ||
     figures.some(({ unit }) => MEASURED_UNITS.includes(unit));
   return {
-    ...counted,
+    counts,
+    isSum,
+    isMultiplied,
     words,
     runs: runsOf(words),
     isBrandShortened: SHORTENED_FIRST_WORD.test(text),
@@ -89,7 +91,7 @@ export const readListing = name => {
         : undefined,
     potencies: potenciesIn(text),
     isBundle: BUNDLE.test(text) || SECOND_ARTICLE.test(text),
-    isPartOfPack: isPartOfPack(text, counted.counts),
+    isPartOfPack: isPartOfPack(text, counts),
     fillsField: FIELD_WIDTHS.includes(name.length),
     lastDigits: /\d+$/.exec(name)?.[0],
   };

@@ -1,8 +1,9 @@
 import { wordsOf } from '@neven/domain/text/fold';
 import { remembered } from '../medicines/remembered.js';
 import { FORM_WORDS } from './formWords.js';
+import { replacePhrases } from './phrases.js';
 import { BODY_PART, PURPOSE_WORD } from './purposes.js';
-import { FILLER_WORD, meaningOf, PHRASES } from './vocabulary.js';
+import { FILLER_WORD, meaningOf } from './vocabulary.js';
 
 const describe = remembered(text => ({
   text,
@@ -33,10 +34,7 @@ const markPurposes = words => {
 };
 
 const spellOut = text =>
-  PHRASES.reduce(
-    (result, [phrase, words]) => result.replace(phrase, words),
-    wordsOf(text).join(' '),
-  )
+  replacePhrases(wordsOf(text).join(' '))
     .split(' ')
     .filter(Boolean)
     .map((word, at, words) =>

@@ -35,7 +35,9 @@ const suitsAudience = ({ audience, profile, lacksVariant }, all) => {
     other =>
       other.profile !== profile &&
       other.profile.isPriced &&
-      other.profile.product.name === profile.product.name &&
+      other.profile.nameWords[0] === profile.nameWords[0] &&
+      !other.lacksVariant &&
+      !other.isRuledOut &&
       other.looseForms === 0 &&
       doseOf(other.profile) > 0,
   );
