@@ -17,6 +17,7 @@ const BESIDE_REMNANT = 0.3;
 const LEADER_GAP = 0.55;
 
 const SHORTEST_LEADER = 4;
+const NOISY_STROKE = 1.35;
 
 /** Gives the glyphs that stand close beside one, at its own height. */
 const createNeighbours = (glyphs, size) => {
@@ -31,7 +32,7 @@ const createNeighbours = (glyphs, size) => {
   }
   return (glyph, reach = LEADER_GAP) =>
     bandsOf(glyph)
-      .flatMap(band => bands[band])
+      .flatMap(band => bands[band] ?? [])
       .filter(
         other =>
           other !== glyph &&
@@ -99,18 +100,28 @@ const findRules = (glyphs, { size, page, isApart }) => {
     glyph => isSplinter(glyph) || isApart(glyph, BESIDE_REMNANT, isFaint),
   );
   const bars = glyphs.filter(glyph => isBar(glyph, size, page));
+  const strokes = glyphs.filter(
+    glyph =>
+      isStroke(glyph, size, page, NOISY_STROKE) &&
+      isApart(glyph, BESIDE_STROKE, isFaint),
+  );
   const lone = [
     ...bars.filter(glyph => isApart(glyph, BESIDE_BAR, isFaint)),
-    ...glyphs.filter(
-      glyph =>
-        isStroke(glyph, size, page) && isApart(glyph, BESIDE_STROKE, isFaint),
-    ),
+    ...strokes.filter(glyph => isStroke(glyph, size, page)),
   ];
-  // A bar may touch the text, but stands in line with others.
-  const isInLine = ({ x0, x1 }) =>
-    x1 - x0 < 0.25 * size &&
-    lone.filter(bar => Math.abs(bar.x0 + bar.x1 - x0 - x1) <= 4).length > 2;
-  return { remnants, bars: [...lone, ...bars.filter(isInLine)] };
+  // A bar may touch the text, or be as uneven as a faded 1, but stands in line with others.
+  const isInLineWith =
+    others =>
+    ({ x0, x1 }) =>
+      x1 - x0 < 0.25 * size &&
+      others.filter(bar => Math.abs(bar.x0 + bar.x1 - x0 - x1) <= 4).length > 2;
+  return {
+    remnants: [
+      ...remnants,
+      ...[...onRules].filter(isInLineWith(remnants.filter(isSplinter))),
+    ],
+    bars: [...lone, ...[...bars, ...strokes].filter(isInLineWith(lone))],
+  };
 };
 
 /** Arrows and triangles. A letter that looks like one, such as a blurred t, nearly touches its neighbours. */
@@ -128,7 +139,13 @@ const findPointers = (glyphs, { size, page, isApart }) => {
 const findLoneSigns = (glyphs, { size, page, near }) =>
   glyphs.flatMap(glyph => {
     const text = readSmallSign(glyph, size, page);
-    return text && near(glyph, BESIDE_SIGN).length === 0
+    // The breve of й has letters under it.
+    const around = {
+      ...glyph,
+      y0: glyph.y0 - size / 3,
+      y1: glyph.y1 + size / 3,
+    };
+    return text && near(around, BESIDE_SIGN).every(other => other === glyph)
       ? markOf([glyph], text)
       : [];
   });

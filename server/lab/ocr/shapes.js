@@ -110,18 +110,19 @@ export const isBar = (glyph, size, page) => {
 };
 
 /** The same of any height, when it has no flag or serif, or is too thin for type. */
-export const isStroke = (glyph, size, page) => {
+export const isStroke = (glyph, size, page, unevenness = 1.12) => {
   if (heightOf(glyph) < 0.4 * size || widthOf(glyph) > 0.7 * size) {
     return false;
   }
-  const rows = rowsOf(glyph, page);
+  // Faded serifs lie outside the ink's box.
+  const rows = rowsOf({ ...glyph, x0: glyph.x0 - 2, x1: glyph.x1 + 2 }, page);
   const masses = rows.map(({ mass }) => mass);
   const stem = median(masses);
   return (
     (stem < 0.048 * size && isUpright(rows, 2 * size)) ||
     (heightOf(glyph) > 0.65 * size &&
       widthOf(glyph) <= 0.3 * size &&
-      Math.max(...masses) < 1.2 * stem &&
+      Math.max(...masses) < unevenness * stem &&
       masses.slice(2, -2).every(mass => mass > 0.75 * stem) &&
       isUpright(rows, size))
   );
