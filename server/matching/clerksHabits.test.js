@@ -59,6 +59,8 @@ testRules(match, {
   },
   'a number after the size is a note, and never a second size': {
     'ТЕМПОЛГИН Х 10 (25)': `${TEMPOLGIN}/10`,
+    'ТЕМПОЛГИН Х 10 /1234/': `${TEMPOLGIN}/10`,
+    'ТЕМПОЛГИН Х 10 Ш12': `${TEMPOLGIN}/10`,
     'ФИНАЛИН МАЗ 20Г (25)': FINALIN,
     'НЕБИВОЛОЛ ТЕВА Х 30 (25)': null,
   },
@@ -159,11 +161,19 @@ testRules(match, {
 test("no clerk's habit changes the count, or finds one that is not registered", () =>
   holds(
     fc.property(
-      fc.constantFrom('', 'Я ', 'ZZ', '(П) ', 'НЕ! '),
+      fc.constantFrom('', 'Я ', 'ZZ', '(П) ', 'НЕ! ', 'A123 ', '12-345 '),
       fc.constantFrom('ТЕМПОЛГИНтб', 'темполгин т.', 'Tempolgin drag.'),
       fc.integer({ min: 1, max: 4 }),
       fc.constantFrom('х#0', 'х#О', '#0т.', '#0тб', '#0S', '#0 др.'),
-      fc.constantFrom('', ' УНГАРИЯ', ' стара опаковка', ' ВИТРИНА'),
+      fc.constantFrom(
+        '',
+        ' УНГАРИЯ',
+        ' стара опаковка',
+        ' ВИТРИНА',
+        ' ДДС 20%',
+        ' /2.66 €/',
+        ' без отстъпка',
+      ),
       (mark, name, tens, counted, note) => {
         const text = `${mark}${name} ${counted.replace('#', tens)}${note}`;
         assert.equal(
