@@ -53,10 +53,6 @@ const ALSO_SOLD_AS = [
   [/^arnigel/, 'арнижел'],
   [/^zeel t\|/, 'цел т'],
   [/^myrtol\|/, 'геломиртол'],
-  // A brand's first flavour had no name of its own.
-  [/^strepsils? intensive cherry and mint\|/, 'стрепсилс интензив'],
-  [/^septolete total eucalyptus\|/, 'септолете тотал'],
-  [/^gaviscon peppermint tablets\|/, 'гавискон'],
   // These went by the brand alone.
   [/^diclac max\|/, 'диклак'],
   [/^mobilat emulgel\|/, 'мобилат'],
