@@ -14,8 +14,7 @@ const levelOf = (shades, share) =>
   shades.toSorted()[Math.floor(share * (shades.length - 1))];
 
 /** The lines of light text that cross a phrase's box: runs of lit rows, with dark rows above and below. */
-const lightLinesIn = (photo, phrase) => {
-  const { size } = phrase;
+const lightLinesIn = (photo, phrase, size) => {
   // The box may hold only the gaps between small letters.
   const top = Math.max(0, Math.round(phrase.y0 - 0.5 * size));
   const bottom = Math.min(photo.height, Math.round(phrase.y1 + 0.5 * size));
@@ -23,18 +22,22 @@ const lightLinesIn = (photo, phrase) => {
   const usual = median(own.map(row => levelOf(row, 0.25)));
   const peak = levelOf(
     Uint8Array.from(own, row => levelOf(row, 0.95)),
-    0.75,
+    0.88,
   );
   if (peak < LIGHT * usual) {
     return [];
   }
   const isLight = shade => shade > usual + 0.35 * (peak - usual);
+  const rows = rowsOf(photo, phrase, top, bottom);
+  const lit = rows.map(shades => isLight(levelOf(shades, 0.88)));
+  // Thin strokes leave a row or two unlit inside a line.
+  const isInLine = i =>
+    lit[i] ||
+    (lit.includes(true, i) &&
+      lit.slice(0, i).includes(true) &&
+      lit.indexOf(true, i) - lit.lastIndexOf(true, i) <= RIM);
   const runs = runsOf(
-    rowsOf(photo, phrase, top, bottom).map((shades, i) => ({
-      shades,
-      y: top + i,
-      isLit: isLight(levelOf(shades, 0.88)),
-    })),
+    rows.map((shades, i) => ({ shades, y: top + i, isLit: isInLine(i) })),
     ([first], row) => first.isLit === row.isLit,
   );
   return runs.slice(1, -1).flatMap((run, i) => {
@@ -51,7 +54,7 @@ const lightLinesIn = (photo, phrase) => {
       !run.some(({ shades }) => isLight(levelOf(shades, 0.08)));
     // Ascenders and descenders are too few to light a row.
     const [first, last] = [above.toReversed(), below].map(
-      rows => rows[Math.min(rows.length - 2, Math.round(0.3 * size))],
+      dark => dark[Math.min(dark.length - 2, Math.round(0.3 * size))],
     );
     return isLine
       ? {
@@ -102,9 +105,9 @@ const paint = (page, { x0, x1, y0, y1 }, shadeAt) => {
 };
 
 /** Redraws light text on a dark band or badge in black on white. Says whether there was any. */
-export const invertBanners = (photo, page, phrases) => {
+export const invertBanners = (photo, page, { phrases, size }) => {
   const banners = phrases.flatMap(phrase =>
-    lightLinesIn(photo, phrase).map(text => [phrase, text]),
+    lightLinesIn(photo, phrase, size).map(text => [phrase, text]),
   );
   for (const [{ x0, x1, y0, y1 }] of banners) {
     const box = { x0: x0 - RIM, x1: x1 + RIM, y0: y0 - RIM, y1: y1 + RIM };
@@ -112,8 +115,8 @@ export const invertBanners = (photo, page, phrases) => {
   }
   for (const [phrase, text] of banners) {
     const { ground, light } = text;
-    const x0 = endOf(photo, text, phrase.x0, -1, phrase.size);
-    const x1 = endOf(photo, text, phrase.x1, 1, phrase.size);
+    const x0 = endOf(photo, text, phrase.x0, -1, size);
+    const x1 = endOf(photo, text, phrase.x1, 1, size);
     paint(page, { ...text, x0, x1 }, (x, at) =>
       isOnBand(photo, text, x)
         ? 255 - (225 * (photo.data[at] - ground)) / (light - ground)

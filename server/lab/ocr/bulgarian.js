@@ -105,7 +105,12 @@ const endsWithPoint = ({ x1 }, { glyphs, baseline, size }) =>
 
 const readWords = async (context, span, tokens) =>
   (await readPlaced(context, span))
-    .flatMap(read => partsOfWord(read, /^(до|над|под|[мж][.:])(?=.?\d)|.+/gi))
+    .flatMap(read =>
+      partsOfWord(
+        read,
+        /^[\d.,]+(?=до)|(?<=\d)до|^(до|над|под|[мж][.:])(?=.?\d)|.+/gi,
+      ),
+    )
     .map(read => {
       const rivals = tokens.filter(
         token => overlap(token, read) > widthOf(token) / 2,
@@ -128,7 +133,7 @@ const readWords = async (context, span, tokens) =>
         bare;
       // The D of `D-димер` is no О.
       const initial =
-        /^.-/.test(text) && /^[DFGLS](?=-)/.exec(spell(rivals))?.[0];
+        /^.-/.test(text) && /\b[DFGS](?=-)/.exec(spell(rivals))?.[0];
       const word = { ...read, text: initial ? initial + text.slice(1) : text };
       return { ...word, isBulgarian: isBulgarian(word, rivals) };
     });

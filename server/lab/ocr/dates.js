@@ -2,8 +2,10 @@ import { spell } from './tokens.js';
 
 const STRAY_POINT =
   /(?<=\d\d)[.,'](?=\/.?\d\d)|(?<=\d\d.?\/)[.,'](?=\d\d)|(?<=\d\d:):|(?<=[./]20\d\d)[.,](?=\d\d:)/g;
-const DATE = /(?<![\d.,])\d\d([./])\d\d\1(20)?\d\d(?!\d(?!\d:))/g;
-const TIME = /(?<=\D20\d\d,? ?|\d\d[./]\d\d ?)[012]\d:[0-5]\d/g;
+const DATE =
+  /(?<![\d.,])(\d\d([./])\d\d\2(20)?|(19|20)\d\d[./-]\d\d[./-])\d\d(?!\d(?!\d:))/g;
+const TIME =
+  /(?<=\D20\d\d,? ?|\d\d[./]\d\d ?|20\d\d-\d\d-\d\d ?)[012]\d:[0-5]\d/g;
 
 const YEAR = /(?<=[a-z] ?\d\d?,)(19|20)\d\d/g;
 

@@ -29,7 +29,7 @@ export const isReportWord = text => {
 /** Whether Paddle could have written this for Cyrillic, as `Ha` for `на` or `6pon` for `брой`. */
 export const mayBeCyrillic = text =>
   /^[aeopcxyrnuk036AEOPCXYHTBMKN.,]+$|[a-z][A-Z]|JI|^[aAn][oO0]\d/.test(text) ||
-  fromLookAlikes(text) !== null;
+  fromLookAlikes(text.replace(/[.,]$/, '')) !== null;
 
 const isKnown = text => isMarkerWord(keyWordsOf(text).join(''));
 
@@ -43,7 +43,7 @@ export const withLetters = text => {
 
 /** Whether a token is a flag, a part of a unit or a word of a marker's name. */
 export const isLatinWord = text =>
-  /^(up|to|of|non|no\.|edta)$/i.test(text) ||
+  /^(up|to|of|max|non|no\.|edta)$/i.test(text) ||
   /^[A-Z]$|^[munpμ]mo|^HbA|^[munpμ]?(mol|g|I?U)$|^[mdu]?[lL]$/.test(text) ||
   (/^(?=.*[DFGLSVZ]).{3}/.test(text) && SPELLINGS.has(text.toUpperCase())) ||
   (isKnown(withLetters(text)) &&

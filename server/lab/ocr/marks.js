@@ -135,7 +135,7 @@ const findPointers = (glyphs, { size, page, isApart }) => {
     .map(glyph => markOf([glyph], signs.get(glyph)));
 };
 
-/** Stars and dashes with no phrase to join. */
+/** Stars and dashes in a row of text, with no phrase to join. */
 const findLoneSigns = (glyphs, { size, page, near }) =>
   glyphs.flatMap(glyph => {
     const text = readSmallSign(glyph, size, page);
@@ -145,7 +145,13 @@ const findLoneSigns = (glyphs, { size, page, near }) =>
       y0: glyph.y0 - size / 3,
       y1: glyph.y1 + size / 3,
     };
-    return text && near(around, BESIDE_SIGN).every(other => other === glyph)
+    const isInRow = () =>
+      near(glyph, Infinity).some(
+        other => !other.isPale && heightOf(other) > 0.45 * size,
+      );
+    return text &&
+      isInRow() &&
+      near(around, BESIDE_SIGN).every(other => other === glyph)
       ? markOf([glyph], text)
       : [];
   });

@@ -55,6 +55,12 @@ const isLatin = (token, next, phrase) => {
     : confidence > 0.88 && !hasSpareInk && !mayBeCyrillic(text);
 };
 
+/** In `от 82 до 98`, Paddle may read `820 98`. */
+const followsFrom = (tokens, i) =>
+  /^[oO0]?[Tt]$/.test(tokens[i - 1]?.text) &&
+  tokens[i].isSpaced &&
+  /^\d/.test(tokens[i].text);
+
 /** Marks the tokens that are surely not Cyrillic. */
 const settle = (read, phrase) => {
   const tokens = wordsOf(read).flatMap(word => {
@@ -69,7 +75,9 @@ const settle = (read, phrase) => {
     }));
   });
   const latin = tokens.map(
-    (token, i) => token.isUnit || isLatin(token, tokens[i + 1], phrase),
+    (token, i) =>
+      token.isUnit ||
+      (!followsFrom(tokens, i) && isLatin(token, tokens[i + 1], phrase)),
   );
   return tokens.map((token, i) => {
     const open = [latin[i - 1], latin[i + 1]].filter(
@@ -107,7 +115,7 @@ const readCloser = async (context, figures) => {
   const [first, second, third] = [figures, ...readings].map(tokens =>
     spell(tokens).replace(/,/g, '.').replace(/[÷+]/g, '-'),
   );
-  if (!second || second !== third) {
+  if (!second || second !== third || /^o$/i.test(second)) {
     return figures.map(token => ({ ...token, isDoubted: true }));
   }
   const digitsOf = text => text.replace(/\D/g, '');
@@ -123,6 +131,9 @@ const readCloser = async (context, figures) => {
 
 const isMisspelt = ({ text, isBulgarian }) =>
   isBulgarian && !text.match(/[\p{L}№]+/gu).every(isReportWord);
+
+const isKnown = token =>
+  token.isBulgarian && token.text.length > 3 && !isMisspelt(token);
 
 const isCut = word =>
   word.length > 1 &&
@@ -147,7 +158,7 @@ const readOpen = async (context, run) => {
   }
   const read = await readAsBulgarian(context, run);
   const text =
-    (!read || read.some(isMisspelt)) &&
+    (!read || (read.some(isMisspelt) && !read.some(isKnown))) &&
     (alike ?? (read && fromLookAlikes(spell(read))));
   return text
     ? spacedLike(run[0], [{ text, ...spanOf(run), isBulgarian: true }])

@@ -99,7 +99,7 @@ export const scanPage = async (image, engines) => {
   if (layout.phrases.length > MOST_PHRASES) {
     return { words: [], isBlurred: true };
   }
-  if (invertBanners(flat, page, layout.phrases)) {
+  if (invertBanners(flat, page, layout)) {
     layout = findLayout(page);
   }
   if (await isUpsideDown(page, layout, engines.paddle)) {
