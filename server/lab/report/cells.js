@@ -9,10 +9,13 @@ import {
   textPiece,
 } from './measures.js';
 import { namesMarker } from './names.js';
-import { splitPhrase } from './phrase.js';
+import { splitPhrase, splitResultFirst } from './phrase.js';
 import { labelsRange, startsWithLimits } from './ranges.js';
 import { roleOfTitle } from './titles.js';
 import { DATE, isMaterial, isPaperwork, isVerdict } from './vocabulary.js';
+
+// The second half of `5.8 mmol/L = 105 mg/dL`, or of `5.8 mmol/L (105 mg/dL)`.
+const RESTATED = /^(= |\()[\d.,]+ \S+\/\S+( [HL])?$/;
 
 const isKnown = ({ kind, text }) => kind !== 'unit' || readUnit(text);
 
@@ -113,6 +116,15 @@ export const piecesOfCell = ({ words, text }, isFirst) => {
       spanOf(words.toSpliced(1, words[1].text === '±' ? 2 : 1)),
     );
   }
+  const restated = words.findIndex(
+    (_, i) =>
+      i > 1 &&
+      RESTATED.test(textOf(words.slice(i))) &&
+      readUnit(words[i - 1].text),
+  );
+  if (restated > 0) {
+    return piecesOfCell(spanOf(words.slice(0, restated)), isFirst);
+  }
   const labelled = piecesAfterLabel(words) ?? piecesAfterVerdict(words);
   if (labelled) {
     return labelled;
@@ -121,6 +133,7 @@ export const piecesOfCell = ({ words, text }, isFirst) => {
   const measures = measuresOf(words);
   const isLabelled = measures?.[0].kind === 'range' && !startsWithLimits(text);
   const opensWithName =
+    splitResultFirst(words) ||
     (asText.isName && !readUnit(text)) ||
     (isLabelled && namesMarker(text.split(/[:<>]| \d/)[0]));
   if (opensWithName || (text.includes(':') && opensWithOwnName(words))) {

@@ -28,6 +28,24 @@ const LAYOUTS = {
     Тест       Резултат     Ед.       Мин.    Макс.
     Глюкоза    серум 5.1    mmol/l    3.3     6.1 03.05.2026 11:20
     Урея       серум 9.2    mmol/l    3.2     7.4 03.05.2026 11:20`,
+  'the result before the name': `
+    5.1 mmol/l - Глюкоза (GLU) [3.3 ÷ 6.1]
+    ↑ 9.2 mmol/l - Урея [3.2 ÷ 7.4]`,
+  'a semicolon before the range': `
+    1. Глюкоза - 5.1 mmol/l; реф.: 3.3 ÷ 6.1
+    2. Урея - 9.2 mmol/l; реф.: 3.2 ÷ 7.4`,
+  'names and restated results taking turns': `
+    Глюкоза
+     5.1 mmol/l = 92 mg/dL     (3.3-6.1)
+    Урея
+     9.2 mmol/l = 55 mg/dL     (3.2-7.4)`,
+  'the limits of a bar under each row': `
+    Тест       Резултат         Референтен диапазон
+    Глюкоза    5.1 mmol/l
+                                3.3             6.1
+
+    Урея       9.2 mmol/l
+                                3.2             7.4`,
   'a drawing of the range': `
     Глюкоза    5.1    mmol/l    3.3-6.1    [*     ]
     Урея       9.2    mmol/l    3.2-7.4    [      ]*`,
@@ -137,5 +155,21 @@ test('an indented part takes the name above it, but not from a row with a result
     'bilirubin_direct 3.1 µmol/L 0..5 normal',
     'cholesterol 4.1 mmol/L ..5.2 normal',
     '[абс. брой] 3.3 10^9/L 2..7',
+  ]);
+});
+
+test('a part never takes the name of the group below it', () => {
+  const rows = rowsIn(`
+    Неутрофили
+     - относителен дял    58.0    %      42-72
+     - абсолютен брой     4.60    G/l    2-7
+    Лимфоцити
+     - относителен дял    30.9    %      20-44
+     - абсолютен брой     2.45    G/l    1-3.8`);
+  assert.deepEqual(rows, [
+    'neutrophils_pct 58 % 42..72 normal',
+    'neutrophils_abs 4.6 10^9/L 2..7 normal',
+    'lymphocytes_pct 30.9 % 20..44 normal',
+    'lymphocytes_abs 2.45 10^9/L 1..3.8 normal',
   ]);
 });

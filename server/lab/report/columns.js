@@ -210,7 +210,9 @@ const piecesOfRow = (line, i, lines) => {
         other =>
           other &&
           Math.abs(other.y - line.y) < FARTHEST_NAME * line.size &&
-          !other.pieces.some(({ kind }) => kind === 'number'),
+          !other.pieces.some(
+            ({ kind }) => kind === 'number' || kind === 'unit',
+          ),
       );
   const name = names
     .flatMap(({ pieces }) => pieces)

@@ -77,13 +77,18 @@ const labelAround = (line, c, others) => ({
   ),
 });
 
+/** A line may break between a label and its date. */
+const labelEnding = line => ({
+  text: /[^;,:]+:$/.exec(line?.text ?? '')?.[0],
+});
+
 const labelledDates = (line, above, below) =>
   line.cells.flatMap((cell, c) => {
     const text = withMonthNumbers(cell.text);
     const matches = [...text.matchAll(new RegExp(DATE, 'g'))];
     const neighbours = [
       labelAround(line, c, [above, below]),
-      line.cells[c - 1],
+      line.cells[c - 1] ?? labelEnding(above),
       above?.cells.find(other => overlap(other, cell) > 0),
     ].filter(other => other?.text && !/\d|:./.test(other.text));
     const neighbour =

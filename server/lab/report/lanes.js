@@ -1,6 +1,6 @@
 import { overlap, runsOf } from '../numbers.js';
 import { describeLine } from './describeLine.js';
-import { linesOf } from './lines.js';
+import { lineOf, linesOf } from './lines.js';
 import { FILLERS, keyWordsOf } from './nameIndex.js';
 import { isHeading } from './sections.js';
 
@@ -97,9 +97,15 @@ export const lanesOf = lines => {
     lines.every(
       other => other === line || Math.abs(other.y - line.y) > line.size,
     );
+  const titlesLanes = ({ cells, pieces }) =>
+    cells.length > 1 &&
+    !pieces.some(isFigure) &&
+    cells.some(({ words }) => isHeading(lineOf(words)));
   const bands = runsOf(
     lines,
-    (_, line) => !((line.header || isHeading(line)) && standsAlone(line)),
+    (band, line) =>
+      titlesLanes(band.at(-1)) ||
+      !((line.header || isHeading(line)) && standsAlone(line)),
   );
   return runsOf(
     withEdges(bands),

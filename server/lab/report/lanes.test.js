@@ -79,3 +79,15 @@ test('a chart beside a table adds nothing to its rows', () => {
   assert.equal(rows[0], 'wbc 8.4 10^9/L 3.5..10.5 normal');
   assert.equal(rows[5], 'mch 29.6 pg 27..33 normal');
 });
+
+test('a glucose curve gives a row for each time', () => {
+  const rows = rowsIn(`
+    Време               0 мин.     60 мин.    120 мин.
+    Глюкоза, mmol/L     5.2        9.1        8.5
+    Норма               3.9-6.1    до 10      до 7.8`);
+  assert.deepEqual(rows, [
+    'glucose 5.2 mmol/L 3.9..6.1 normal',
+    'glucose_60 9.1 mmol/L ..10 normal',
+    'glucose_120 8.5 mmol/L ..7.8 high',
+  ]);
+});

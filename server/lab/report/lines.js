@@ -54,7 +54,7 @@ const tidy = text =>
     .replace(/(?<=\d)(?=10[\^~*]\d+\/)/, ' ')
     .replace(/≤|=</g, '<=')
     .replace(/≥|=>/g, '>=')
-    .replace(/\.{4,}|(\. ){3,}|[_=-]{3,}|[|\u2500-\u257f\p{Cc}]/gu, blank);
+    .replace(/\.{4,}|(\. ){3,}|[_=-]{3,}|[|«»\u2500-\u257f\p{Cc}]/gu, blank);
 
 /** `5.4H` and `11.0G/L` are two words each. */
 const unglue = word => {
@@ -73,8 +73,18 @@ const unglue = word => {
     .filter(({ text }) => text !== '');
 };
 
+/** In `4.5 T/l; реф.: 3.7-5.3` the semicolon ends no item. */
+const beforeRange = (word, i, words) => {
+  const text = word.text.replace(/[;,]$/, '');
+  const isParted =
+    text !== word.text &&
+    /^(реф|ref|норма)/i.test(words[i + 1]?.text ?? '') &&
+    (text === '' || readUnit(text));
+  return isParted ? partsOfWord(word, /.+(?=.$)/g) : word;
+};
+
 export const lineOf = words => {
-  const ordered = words.toSorted((a, b) => a.x0 - b.x0);
+  const ordered = words.toSorted((a, b) => a.x0 - b.x0).flatMap(beforeRange);
   const size = median(words.map(word => word.size));
   return {
     ...spanOf(ordered),

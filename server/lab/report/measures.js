@@ -94,6 +94,12 @@ export const measuresOf = words => {
     }
   }
   const text = textOf(words);
+  if (
+    isWordResult(words[0].text) &&
+    /^[([](реф|ref|норма)/i.test(words[1]?.text)
+  ) {
+    return [pieceOf('word', [words[0]]), pieceOf('range', words.slice(1))];
+  }
   if (isRangeText(text)) {
     return withUnit('range', words);
   }

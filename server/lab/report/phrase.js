@@ -2,6 +2,8 @@ import { partsOfWord, textOf } from './lines.js';
 import { LONGEST_CELL, isValue, measuresOf, textPiece } from './measures.js';
 import { isWholeName, matchName } from './names.js';
 
+const inline = pieces => pieces.map(piece => ({ ...piece, isInline: true }));
+
 /** In `GLU -0.6` the dash parts name from result, unless that marker can be negative. */
 const followsSeparator = ({ text }, before) =>
   /^-[<>]?\d/.test(text) &&
@@ -22,12 +24,7 @@ export const splitPhrase = phrase => {
     const measures = i > 0 && measuresOf(words.slice(i));
     const first = measures && measures.find(({ kind }) => kind !== 'flag');
     return first && isValue(first) && /\p{L}/u.test(textOf(words.slice(0, i)))
-      ? [
-          [textPiece(words.slice(0, i)), ...measures].map(piece => ({
-            ...piece,
-            isInline: true,
-          })),
-        ]
+      ? [inline([textPiece(words.slice(0, i)), ...measures])]
       : [];
   });
   const hasOneNumber = pieces =>
@@ -37,4 +34,25 @@ export const splitPhrase = phrase => {
     splits.find(hasOneNumber) ??
     null
   );
+};
+
+/** `5.1 mmol/L - Глюкоза [3.3-6.1]` as a name and its measures, or null. */
+export const splitResultFirst = words => {
+  const dash = words.findIndex(({ text }) => text === '-');
+  const result = dash > 0 && dash < 5 && measuresOf(words.slice(0, dash));
+  if (!result || !result.some(isValue)) {
+    return null;
+  }
+  const rest = words.slice(dash + 1);
+  const end = rest.findIndex(
+    ({ text }, i) =>
+      i > 0 &&
+      /^[([]/.test(text) &&
+      measuresOf(rest.slice(i))?.[0].kind === 'range',
+  );
+  const [name, range] =
+    end < 0 ? [rest, []] : [rest.slice(0, end), rest.slice(end)];
+  return name.length > 0 && textPiece(name).isName
+    ? inline([textPiece(name), ...result, ...measuresOf(range)])
+    : null;
 };

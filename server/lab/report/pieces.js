@@ -4,7 +4,7 @@ import { piecesOfCell } from './cells.js';
 import { spanOf, textOf } from './lines.js';
 import { BARE_NUMBER, LONGEST_CELL, measuresOf, readFlag } from './measures.js';
 import { isWholeName } from './names.js';
-import { splitPhrase } from './phrase.js';
+import { splitPhrase, splitResultFirst } from './phrase.js';
 import { chooseRange, readNumber, startsWithLimits } from './ranges.js';
 
 /** Some reports align the ends of a range, or a comparator, in columns of their own. */
@@ -85,7 +85,10 @@ export const piecesOf = line => {
     .slice(1)
     .some(({ kind }) => kind === 'number' || kind === 'word');
   const phrase = pieces.find(({ kind }) => kind === 'text');
-  const split = phrase && !hasOwnResult && splitPhrase(phrase.words);
+  const split =
+    phrase &&
+    !hasOwnResult &&
+    (splitResultFirst(phrase.words) ?? splitPhrase(phrase.words));
   if (!split || (split.length === 2 && pieces[1]?.kind === 'bound')) {
     return pieces;
   }

@@ -72,7 +72,8 @@ const isTestRow = (row, marker, isPersonal) => {
   const hasUnit = row.unit.some(({ text }) => readUnit(text));
   const hasRange = row.range.some(({ kind }) => kind !== 'text');
   const signs = [
-    row.isListed,
+    row.isListed || (row.isOtherFluid && row.value.kind === 'word'),
+    row.isOtherFluid,
     row.isBetweenResults && !row.isAside,
     row.value.kind === 'word' || /\d[.,-]\d|[<>]/.test(row.value.text),
     hasUnit,

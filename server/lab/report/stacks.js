@@ -11,6 +11,8 @@ import { isVerdict } from './vocabulary.js';
 const FARTHEST_STEP = 3;
 const FARTHEST_WRAP = 1.5;
 
+const MINUTES = /^\d+ ?(мин|min)/;
+
 const isNear = (above, below, sizes) =>
   above &&
   below &&
@@ -80,6 +82,37 @@ const rowsOfStack = (labels, measures, slots) => {
   });
 };
 
+const measuresFrom = (lines, first) =>
+  runsOf(
+    lines.slice(first),
+    (run, line) =>
+      isNear(run.at(-1), line, FARTHEST_STEP) &&
+      (holdsFigures(line) || holds(line, 'unit')) &&
+      namesIn(line).length === 0,
+  )[0];
+
+/** A tolerance test names its marker once, beside the results, and their times above them. */
+const curveAt = (lines, first) => {
+  const [times, line] = [lines[first - 1], lines[first]];
+  const slots = times?.cells.filter(({ text }) => MINUTES.test(text)) ?? [];
+  const [name] = line.pieces;
+  if (
+    slots.length < 2 ||
+    !name?.isName ||
+    !isNear(times, line, FARTHEST_STEP)
+  ) {
+    return null;
+  }
+  const measures = measuresFrom(lines, first);
+  return {
+    lines: [times, ...measures],
+    rows: rowsOfStack([times], measures, slots).map(row => ({
+      ...row,
+      name: [...row.name, name],
+    })),
+  };
+};
+
 const stackAt = (lines, first, fewest) => {
   const results = resultCellsOf(lines[first]);
   // A line titled as results needs no neighbours to show what it is.
@@ -105,13 +138,7 @@ const stackAt = (lines, first, fewest) => {
   if (named.length < results.length / 2 || names.length < needed) {
     return [];
   }
-  const [measures] = runsOf(
-    lines.slice(first),
-    (run, line) =>
-      isNear(run.at(-1), line, FARTHEST_STEP) &&
-      (holdsFigures(line) || holds(line, 'unit')) &&
-      namesIn(line).length === 0,
-  );
+  const measures = measuresFrom(lines, first);
   return {
     lines: [...labels, ...measures],
     rows: rowsOfStack(labels, measures, results),
@@ -123,4 +150,4 @@ const stackAt = (lines, first, fewest) => {
  * Gives each as `{lines, rows}`.
  */
 export const findStacks = (lines, fewest) =>
-  lines.flatMap((_, i) => stackAt(lines, i, fewest));
+  lines.flatMap((_, i) => curveAt(lines, i) ?? stackAt(lines, i, fewest));

@@ -1,4 +1,5 @@
 import { runsOf } from '../numbers.js';
+import { withRangeOfBar } from './bars.js';
 import { findColumns } from './columns.js';
 import { withoutComments } from './comments.js';
 import { describeLine } from './describeLine.js';
@@ -48,7 +49,7 @@ const rowsOfTable = (lines, header) => {
   const printed = lines.flatMap(line => {
     const title = lineOf(line.cells[0].words);
     if (!line.header) {
-      return line;
+      return withRangeOfBar(line, header);
     }
     return isHeading(title) ? describeLine(title) : [];
   });
@@ -58,7 +59,7 @@ const rowsOfTable = (lines, header) => {
   const hasColumns = columns.some(({ pieces }) => pieces.length >= 3);
   // Beside a table, `HbA1c > 6.5 %` is advice, and any other figure in a sentence may be.
   const rows = withSecondScales(
-    withParentNames(joinWrapped(body.map(line => fieldsOf(line, columns)))),
+    joinWrapped(withParentNames(body.map(line => fieldsOf(line, columns)))),
   )
     .map(row => ({
       ...row,

@@ -35,6 +35,15 @@ const affinity = (above, below) => {
   if (first && second && [first, second].some(isMaterial) && !isTail(second)) {
     return -1;
   }
+  // What is left of a name, with its result, never goes on in a new name.
+  if (
+    hasValue(above) &&
+    /^[-•·]|^\p{Ll}{3}/u.test(first) &&
+    /^\p{Lu}\p{Ll}/u.test(second) &&
+    namesMarker(second)
+  ) {
+    return -1;
+  }
   if (first && second && isWholeName(`${first} ${second}`)) {
     const isFull = group => group.some(({ unit }) => unit.length > 0);
     return isFull(above) && isFull(below) ? -1 : 2;
@@ -44,7 +53,9 @@ const affinity = (above, below) => {
   }
   if (!first || !second) {
     const isSecondRange = !second && !hasValue(below) && rangeOf(below);
-    return isSecondRange && labelsRange(rangeOf(above)) ? 1 : 0;
+    return isSecondRange && labelsRange(rangeOf(above) || rangeOf(below))
+      ? 1
+      : 0;
   }
   if (first.endsWith(':') && !namesMarker(first) && isWholeName(second)) {
     return -1;
@@ -116,6 +127,24 @@ const merge = group => {
   };
 };
 
+/** On a narrow slip, names and results take turns at even distances. The list's ends show which goes first. */
+const standAboveResults = fields => {
+  const isResult = ({ value, unit }) => value && unit.length > 0;
+  const results = fields.filter(isResult);
+  const isName = own => !own?.value && own?.name[0]?.isName;
+  return (
+    results.filter(({ name }) => name.length === 0).length * 2 >
+      results.length &&
+    isName(fields[fields.findIndex(isResult) - 1]) &&
+    !isName(
+      fields[
+        fields.findLastIndex(({ value, name }) => value && name.length === 0) +
+          1
+      ],
+    )
+  );
+};
+
 const isWorded = ({ value }) => ['word', 'text'].includes(value?.kind);
 
 /** A result in words may be wrapped too: `Non-` above `reactive`. */
@@ -146,6 +175,7 @@ const joinWordResults = fields =>
 export const joinWrapped = lines => {
   const fields = joinWordResults(lines);
   const pitch = pitchOf(fields);
+  const namesLead = standAboveResults(fields);
   const groups = fields.map(own => [own]);
   const seams = fields
     .slice(1)
@@ -158,6 +188,8 @@ export const joinWrapped = lines => {
     (gap, score) => gap < TIGHTER * pitch && score() >= 0,
     (gap, score) => score() === 2,
     (gap, score) => score() === 1,
+    (gap, score, above, below) =>
+      namesLead && hasValue(below) && !nameOf(below) && score() === 0,
   ];
   for (const joins of rules) {
     for (const { i, gap } of seams) {
@@ -165,7 +197,7 @@ export const joinWrapped = lines => {
       if (
         above !== below &&
         !(hasValue(above) && hasValue(below)) &&
-        joins(gap, () => affinity(above, below))
+        joins(gap, () => affinity(above, below), above, below)
       ) {
         groups.fill(
           [...above, ...below],
