@@ -59,6 +59,7 @@ const isLatin = (token, next, phrase) => {
 const followsFrom = (tokens, i) =>
   /^[oO0]?[Tt]$/.test(tokens[i - 1]?.text) &&
   tokens[i].isSpaced &&
+  !tokens[i].isFixed &&
   /^\d/.test(tokens[i].text);
 
 /** Marks the tokens that are surely not Cyrillic. */
