@@ -25,7 +25,10 @@ const piecesAfterLabel = words => {
   const label = textOf(words.slice(0, end));
   const role = end > 0 && end <= 2 && !namesMarker(label) && roleOfTitle(label);
   const rest = words.slice(end);
-  if (role === 'previous') {
+  if (
+    role === 'previous' ||
+    (/^\d/.test(words[1]?.text) && roleOfTitle(words[0].text) === 'previous')
+  ) {
     return [pieceOf('remark', words)];
   }
   if (!['name', 'value', 'unit', 'flag'].includes(role) || isPaperwork(label)) {

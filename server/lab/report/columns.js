@@ -104,6 +104,16 @@ const settleRivals = (columns, header) => {
     column.isTitled = title === 'value';
     column.role = FIGURE_ROLES.includes(title) ? title : 'value';
   });
+  // Whatever a title says, numbers that always top their untitled neighbours may be a range's ends.
+  rivals.forEach((column, i) => {
+    const before = rivals[i - 1];
+    column.isContested =
+      i > 1 &&
+      column.isTitled &&
+      before.role === 'value' &&
+      !before.isTitled &&
+      staysBelow(before, column);
+  });
   const open = rivals.filter(
     ({ role, isTitled }) => ['value', 'range'].includes(role) && !isTitled,
   );

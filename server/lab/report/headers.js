@@ -7,9 +7,6 @@ import { roleOfTitle } from './titles.js';
 // In type sizes.
 const FARTHEST_WRAP = 1.6;
 
-// A letterhead has dates and a sex too, so a header needs one of these in words.
-const NAMING_ROLES = ['name', 'value', 'unit', 'range'];
-
 /** Titles can stand closer than a cell's gap: `Резултат Единици`. */
 const titlesIn = ({ words }) =>
   runsOf(words, (run, { text }) => {
@@ -69,8 +66,15 @@ export const readHeader = lines => {
   const hasFigures = titles.some(({ text }) =>
     /\d|:./.test(withoutDates(text)),
   );
+  // A letterhead has dates, a sex and `Дата на резултата:` too.
+  const worded = new Set(
+    titles
+      .filter(({ text }) => !/дата|date/i.test(text))
+      .map(({ text }) => roleOfTitle(text)),
+  );
+  worded.delete(undefined);
   return !hasFigures &&
-    titles.some(({ text }) => NAMING_ROLES.includes(roleOfTitle(text))) &&
+    (worded.has('name') || worded.size > 1) &&
     (titles.length > 3 || lines.some(({ cells }) => cells.length > 1)) &&
     found.size >= 2 &&
     known.length * 2 > roles.length &&

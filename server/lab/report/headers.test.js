@@ -55,3 +55,12 @@ test('a section may be named in a column of its own', () => {
     '[Билирубин] 2 µmol/L 0..17',
   ]);
 });
+
+test("a letterhead's labels title no column", () => {
+  const rows = rowsIn(`
+    Пол:     женски            Дата на резултата:   22.04.2026
+    Хемоглобин     131     g/L       120             160
+    Левкоцити      11,0    G/L       3,5             10,5
+    Урея           2,1     mmol/L    2,8             8,1`);
+  assert.equal(rows[0], 'haemoglobin 131 g/L 120..160 normal');
+});

@@ -50,7 +50,9 @@ export const textPiece = words => ({
 });
 
 const isRangeText = text =>
-  startsWithLimits(text) || (hasLimits(text) && labelsRange(text));
+  startsWithLimits(text) ||
+  (hasLimits(text) &&
+    (labelsRange(text) || /^\[\p{L}{1,4}\. ?[\d<>]/u.test(text)));
 
 const isWord = (text, words) =>
   /^\(?(\++|\+\/-|\d\+)\)?$|^[(/]-[)/]$|^[<>]?1:\d+$/.test(text) ||

@@ -17,7 +17,7 @@ import {
   withUnseenResult,
   withoutNeedlessBlanks,
 } from './unseen.js';
-import { isPaperwork } from './vocabulary.js';
+import { hasWord, isPaperwork } from './vocabulary.js';
 
 const MOST_DOUBTED_SHARE = 0.5;
 const MOST_NAME_WORDS = 14;
@@ -96,6 +96,11 @@ const withoutPersonal = (marker, isPersonal) => ({
   refText: isPersonal(marker.refText ?? '') ? null : marker.refText,
 });
 
+const endsReport = hasWord(`
+  лаборатор урина страница стр\\. валидир лекар$ д-р епикриз отделение
+  urine laborator page$ validated physician dr$
+`);
+
 const isRecognised = ({ code }) => code !== UNKNOWN_CODE;
 
 /** A receipt can list `Мед` too, so a marker's name alone makes no report. */
@@ -128,10 +133,7 @@ const checkPages = (pages, markers, lines) => {
     // A report's last page may hold only signatures.
     const belongs =
       hasResults.includes(true) &&
-      (!isPhoto ||
-        lines[i].some(({ text }) =>
-          /лаборатор|урина|urine|laborator|страница/i.test(text),
-        ));
+      (!isPhoto || lines[i].some(({ text }) => endsReport(text)));
     if (!hasResults[i] && !belongs) {
       throw refuse('not_a_report', i + 1);
     }

@@ -2,7 +2,7 @@ import { hasWord } from './vocabulary.js';
 
 const TITLES = Object.entries({
   previous: hasWord(
-    'предиш предх преди$ пред\\. минал стар$ история previous prior earlier history last$ prev$',
+    'п.едиш п.едх преди$ пред\\. минал стар$ история previous prior earlier history last$ prev$',
   ),
   low: hasWord('мин$ минимум долна от$ min$ lower low$ from$'),
   high: hasWord('макс горна до$ max upper high$ to$'),

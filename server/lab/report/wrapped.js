@@ -7,7 +7,7 @@ import { isCaption, isMaterial, isPaperwork } from './vocabulary.js';
 
 // In type sizes. Lines closer than `OVERLAID` can only be cells centred in one row.
 const OVERLAID = 0.9;
-const FARTHEST_WRAP = 1.75;
+const FARTHEST_WRAP = 1.85;
 const TIGHTER = 0.9;
 const SMALLER = 0.95;
 
@@ -46,7 +46,8 @@ const affinity = (above, below) => {
   }
   if (first && second && isWholeName(`${first} ${second}`)) {
     const isFull = group => group.some(({ unit }) => unit.length > 0);
-    return isFull(above) && isFull(below) ? -1 : 2;
+    const isCompleted = hasValue(above) && !namesMarker(first);
+    return isFull(above) && isFull(below) ? -1 : 2 + isCompleted;
   }
   if (isHeading(above) || isHeading(below)) {
     return -1;
@@ -186,6 +187,7 @@ export const joinWrapped = lines => {
   const rules = [
     gap => gap < OVERLAID,
     (gap, score) => gap < TIGHTER * pitch && score() >= 0,
+    (gap, score) => score() === 3,
     (gap, score) => score() === 2,
     (gap, score) => score() === 1,
     (gap, score, above, below) =>
