@@ -29,7 +29,7 @@ const withSex = ({ text, column }, _, ranges) => ({
 });
 
 export const rangeTextOf = ({ range, low, high }) => {
-  if (range.some(({ kind }) => kind === 'range') || !(low || high)) {
+  if (range.some(({ kind }) => kind !== 'text') || !(low || high)) {
     return textOf(range.map(withSex));
   }
   if (low && high) {

@@ -4,12 +4,12 @@ import { refuse } from '../refusals.js';
 import { decimalMarksIn } from './checks.js';
 import { findTestDate } from './dates.js';
 import { describeLine } from './describeLine.js';
-import { linesOf, textOf } from './lines.js';
-import { namesMarker } from './names.js';
-import { createPersonalTest, findSex, looksLikeName } from './patient.js';
+import { linesOf } from './lines.js';
+import { createPersonalTest, findSex } from './patient.js';
 import { withoutRepeats } from './repeats.js';
 import { withSections } from './sections.js';
 import { rowsOfPages } from './tables.js';
+import { isTestRow } from './testRows.js';
 import { toMarker } from './toMarker.js';
 import { withSpeltUnit } from './unitShapes.js';
 import {
@@ -17,10 +17,9 @@ import {
   withUnseenResult,
   withoutNeedlessBlanks,
 } from './unseen.js';
-import { hasWord, isPaperwork } from './vocabulary.js';
+import { hasWord } from './vocabulary.js';
 
 const MOST_DOUBTED_SHARE = 0.5;
-const MOST_NAME_WORDS = 14;
 
 /** The rows that have a result, each with its page and the section that it stands in. */
 const resultRows = (pages, lines) =>
@@ -40,55 +39,6 @@ const resultRows = (pages, lines) =>
       lacksUnit: printsUnits && !row.value.isInline && !row.unit[0],
     }));
   });
-
-/** `Джон Смит  4471` is a person with an age, a time or a number, unless a unit or a range makes it a test. */
-const mayBePerson = ({ name, value, unit, range }) => {
-  const hasUnit = unit.some(({ text }) => /[/%]/.test(text) && readUnit(text));
-  const isFullName = /\S\s+\p{L}/u.test(textOf(name));
-  const personalFigure = isFullName
-    ? /^\+?[\d-]+$|^[012]?\d\.[0-5]\d$/
-    : /^\+?\d{3}[\d-]+$/;
-  if (hasUnit || range.length > 0 || value.kind === 'word') {
-    return false;
-  }
-  return value.kind === 'text'
-    ? [textOf(name), value.text].some(
-        text => text.includes(' ') && looksLikeName(text),
-      )
-    : personalFigure.test(value.text) && looksLikeName(textOf(name));
-};
-
-/** Text is copied from the page only for what is surely a test's row. */
-const isTestRow = (row, marker, isPersonal) => {
-  if (
-    row.line.words.some(({ text }) => text.endsWith(':') && isPaperwork(text))
-  ) {
-    return false;
-  }
-  if (marker.code !== UNKNOWN_CODE) {
-    return row.value.kind !== 'text' || !isPersonal(row.value.text);
-  }
-  const name = textOf(row.name);
-  const hasUnit = row.unit.some(({ text }) => readUnit(text));
-  const hasRange = row.range.some(({ kind }) => kind !== 'text');
-  const signs = [
-    row.isListed || (row.isOtherFluid && row.value.kind === 'word'),
-    row.isOtherFluid,
-    row.isBetweenResults && !row.isAside,
-    row.value.kind === 'word' || /\d[.,-]\d|[<>]/.test(row.value.text),
-    hasUnit,
-    hasRange,
-    namesMarker(name),
-  ].filter(Boolean);
-  return (
-    ((hasUnit && hasRange) || signs.length >= (row.isListed ? 2 : 3)) &&
-    /\p{L}/u.test(name) &&
-    name.split(' ').length <= MOST_NAME_WORDS &&
-    !isPaperwork(name) &&
-    !mayBePerson(row) &&
-    ![name, row.value.text].some(isPersonal)
-  );
-};
 
 const withoutPersonal = (marker, isPersonal) => ({
   ...marker,
@@ -150,7 +100,7 @@ export const readReport = (pages, { language, today }) => {
   const report = {
     language,
     sex: findSex(lines.flat()),
-    printsFlags: rows.flat().some(({ flag }) => flag.length > 0),
+    printsFlags: rows.flat().filter(({ flag }) => flag.length > 0).length > 1,
     decimalMarks: decimalMarksIn(rows.flat()),
   };
   const found = rows.map(own =>

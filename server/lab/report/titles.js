@@ -6,7 +6,9 @@ const TITLES = Object.entries({
   ),
   low: hasWord('мин$ минимум долна от$ min$ lower low$ from$'),
   high: hasWord('макс горна до$ max upper high$ to$'),
-  range: hasWord('реф норм граници интервал обхват ref norm range interval'),
+  range: hasWord(
+    'реф норм граници интервал обхват очакван expected ref norm range interval',
+  ),
   unit: hasWord('единиц мерн мярка м\\._ед ед$ ме$ дименси unit'),
   index: hasWord('№ no$ nr$ код$ code$ # loinc шифър'),
   value: hasWord(

@@ -32,7 +32,7 @@ const ADDITIVE = String.raw`(?:[kк][23]\W?)?(?:edta|едта)|(?:na-?)?(?:ци�
 const MATERIAL = String.raw`\(?(?:(?:пълна|вен(?:озна|\.)|капилярна|цитратна|сутрешна|whole|venous|citrated|${ADDITIVE})[\s-]*)?(?:серум|плазма|кръв|урина|ликвор|фецес|слюнка|serum|plasma|blood|urine)(?:,?\s*(?:с |\()?(?:${ADDITIVE}))?\)?`;
 const ONLY_MATERIAL = new RegExp(`^${MATERIAL}$`);
 const CAPTION = new RegExp(
-  `^(${MATERIAL} ?[,;·•/]|\\(?(метод|материал|апарат|анализатор|method|specimen|analy[sz]er)(?!\\p{L}))`,
+  `^(${MATERIAL}( \\S+)? ?[,;·•/]|\\(?(метод|материал|апарат|анализатор|method|specimen|analy[sz]er)(?!\\p{L}))`,
   'u',
 );
 
