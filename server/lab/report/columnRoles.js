@@ -45,8 +45,10 @@ const roleByContent = (column, columns) => {
   // A verdict, such as `в норма`, beside each result.
   if (
     count(column, 'word') === column.pieces.length &&
-    columns.some(other =>
-      resultLines(other).some(line => column.lines.has(line)),
+    columns.some(
+      other =>
+        !numbersRows(other, columns) &&
+        resultLines(other).some(line => column.lines.has(line)),
     )
   ) {
     return 'other';
@@ -177,7 +179,9 @@ const settleCharts = figures => {
     figures.filter(({ role }) => role === 'range'),
     ({ pieces }) => pieces.length,
   );
-  const results = best(figures, column => count(column, 'number'));
+  const results = best(figures, column =>
+    column.role === 'value' ? count(column, 'number') : 0,
+  );
   const isBeyond = column =>
     (column.x0 - ranges.x1) * (ranges.x0 - results.x0) > 0 &&
     overlap(column, ranges) < 0;

@@ -121,7 +121,9 @@ export const identify = row => {
     ({ units }) => RATIO.test(name) === 'ratio' in units,
   );
   // Latin `TP` is total protein, and Cyrillic `Тр` platelets.
-  markers = narrowed(markers, ({ names }) => names.includes(name));
+  markers = narrowed(markers, ({ names }) =>
+    names.some(own => own === name || own.endsWith(`(${name})`)),
+  );
   markers = narrowed(markers, ({ code }) =>
     usualUnitsIn(code, readUnit(row.unit)),
   );

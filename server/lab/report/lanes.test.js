@@ -91,3 +91,17 @@ test('a glucose curve gives a row for each time', () => {
     'glucose_120 8.5 mmol/L ..7.8 high',
   ]);
 });
+
+test('on its side, the units may stand between the names and the results', () => {
+  const rows = rowsIn(`
+    Изследвания от 22.09.26:
+    Leu       Er         Hb     MCV
+    10^9/l    10^12/l    g/l    fl
+    6.51      5.41       156    82.0`);
+  assert.deepEqual(rows, [
+    'wbc 6.51 10^9/L',
+    'rbc 5.41 10^12/L',
+    'haemoglobin 156 g/L',
+    'mcv 82 fL',
+  ]);
+});

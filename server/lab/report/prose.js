@@ -7,7 +7,7 @@ import { isValue } from './measures.js';
 import { namesMarker } from './names.js';
 import { splitPhrase } from './phrase.js';
 import { sectionOf } from './sections.js';
-import { DATE, namesOtherFluid } from './vocabulary.js';
+import { DATE, isPaperwork, namesOtherFluid } from './vocabulary.js';
 
 const WIDEST_SPACE = 2.5;
 const FARTHEST_LINE = 2.2;
@@ -130,10 +130,18 @@ const rowsOfSeries = series =>
     isUnsettled: series.length > 1 || row.value?.isLoose,
   }));
 
+/** The `2.` that opens a line numbers an item, unless the line above waits for its result. */
+const withoutNumbering = ({ words, text }, above) =>
+  /^\d{1,2}[.)] \p{L}/u.test(text) && !/[-=]$/.test(above?.text ?? '')
+    ? words.slice(1)
+    : words;
+
 const rowsOf = lines => {
   const items = runsOf(
-    lines.flatMap(({ words }) =>
-      words.flatMap(word => partsOfWord(word, WORD_PART)),
+    lines.flatMap((line, i) =>
+      withoutNumbering(line, lines[i - 1]).flatMap(word =>
+        partsOfWord(word, WORD_PART),
+      ),
     ),
     (item, next) => !endsItem(item, next),
   );
@@ -162,8 +170,15 @@ const listsMarkers = line => {
   );
 };
 
+/** A letterhead's fields may be parted by semicolons too. */
+const isLetterhead = line =>
+  isPaperwork(line.text) &&
+  !/от дата/i.test(line.text) &&
+  !rowsOf([line]).some(({ name }) => name[0]?.isName);
+
 const opensList = line =>
-  flows(line) && (ITEM.test(line.text) || listsMarkers(line));
+  flows(line) &&
+  ((ITEM.test(line.text) && !isLetterhead(line)) || listsMarkers(line));
 
 const isNoAdvice = ({ name: [name], value }) =>
   !value || statesResult(name, value) || !advises(name?.text ?? '');

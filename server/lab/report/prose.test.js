@@ -63,3 +63,15 @@ test('a list may be parted by commas, with a range after each result', () => {
     'wbc 7.65 10^9/L 3.6..10.81 normal',
   ]);
 });
+
+test('the numbers of a list are no results', () => {
+  const rows = rowsIn(`
+    Дата на пробата: 25.03.2026 г.; Лаб. № 4668
+    ПКК:
+    1. Левкоцити - 6,85 G/l /норма 3,5 - 10,5/
+    2. Хемоглобин - 159 g/l /норма 120 - 160/`);
+  assert.deepEqual(rows, [
+    'wbc 6.85 10^9/L 3.5..10.5 normal',
+    'haemoglobin 159 g/L 120..160 normal',
+  ]);
+});

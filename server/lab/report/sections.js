@@ -25,7 +25,7 @@ const continuesFluid = hasWord(
 
 const namesTreatment = hasWord(
   `терапия лечение медикамент обективно статус анамнеза препоръки консулт ехо екг$ рентген
-  therapy treatment medication recommendation ultrasound echocardio ecg$`,
+  examination: history: therapy treatment medication recommendation ultrasound echocardio ecg$`,
 );
 
 /** What a heading says of the rows below: `blood`, `other` for another fluid, `treatment` or `unsure`. Null when it is none. */

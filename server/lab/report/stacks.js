@@ -11,6 +11,7 @@ import { isVerdict } from './vocabulary.js';
 const FARTHEST_STEP = 3;
 const FARTHEST_WRAP = 1.5;
 
+const MOST_LABEL_LINES = 6;
 const MINUTES = /^\d+ ?(мин|min)/;
 
 const isNear = (above, below, sizes) =>
@@ -23,7 +24,12 @@ const namesIn = ({ pieces }) => pieces.filter(({ isName }) => isName);
 const holds = ({ pieces }, ...kinds) =>
   pieces.some(({ kind }) => kinds.includes(kind));
 const holdsFigures = line => holds(line, 'number', 'bound', 'range');
-const isLabels = line => !holdsFigures(line) && !holds(line, 'heading');
+const isLabels = line =>
+  !holdsFigures(line) && !holds(line, 'heading') && !line.text.endsWith(':');
+const isUnits = line =>
+  namesIn(line).length === 0 &&
+  line.pieces.filter(({ kind }) => kind === 'unit').length * 2 >
+    line.pieces.length;
 
 const isResult = piece => isValue(piece) && !isVerdict(piece.text);
 
@@ -123,7 +129,7 @@ const stackAt = (lines, first, fewest) => {
     return [];
   }
   const labels = [];
-  for (let i = first - 1; i >= Math.max(0, first - 3); i--) {
+  for (let i = first - 1; i >= Math.max(0, first - MOST_LABEL_LINES); i--) {
     const isNamed = labels.some(line => namesIn(line).length > 0);
     const reach = isNamed ? FARTHEST_WRAP : FARTHEST_STEP;
     if (!isLabels(lines[i]) || !isNear(lines[i], lines[i + 1], reach)) {
@@ -141,7 +147,11 @@ const stackAt = (lines, first, fewest) => {
   const measures = measuresFrom(lines, first);
   return {
     lines: [...labels, ...measures],
-    rows: rowsOfStack(labels, measures, results),
+    rows: rowsOfStack(
+      labels.filter(line => !isUnits(line)),
+      [...measures, ...labels.filter(isUnits)],
+      results,
+    ),
   };
 };
 

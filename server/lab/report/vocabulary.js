@@ -13,7 +13,7 @@ export const hasWord = stems => {
 export const isWordResult = hasWord(`
   отрицател положител отр$ пол$ негатив позитив нереактив реактив(ен|на|но)(?!.*(прот|белт))
   следи липсва няма$ нормал норма$ неувелич увелич единичн масово бист(ър|ра) мът(ен|на) жълт сламен
-  не_се$ граничен хемолиз липеми недостатъчен предстои очаква в_процес
+  не_се$ б\\._о$ без_особен граничен хемолиз липеми недостатъчен предстои очаква в_процес
   neg$ negativ pos$ positiv non-?reactive reactive(?!.*prot) trace norm$ normal$ absent present$
   detected clear$ cloudy yellow few$ pending awaited to_follow in_progress h[ae]+moly[sz]ed borderline equivocal
 `);

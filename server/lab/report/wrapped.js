@@ -29,10 +29,29 @@ const isTail = text => /^([(/)]|\p{Ll}{2,}( |$)|[вс] )/u.test(text);
 const isHeading = ([{ name, line }]) =>
   name[0]?.kind === 'heading' && !isTail(line.text);
 
+const isInCapitals = text => /^\P{Ll}{8,}$/u.test(text);
+
+/** A section's name may stand as close to its first test as a wrapped name would. */
+const headsName = (group, name) => {
+  const own = nameOf(group);
+  return (
+    !hasValue(group) &&
+    (isHeading(group) ||
+      own.endsWith(':') ||
+      (isInCapitals(own) && /\p{Ll}/u.test(name))) &&
+    /^\P{Ll}/u.test(name) &&
+    !namesMarker(own) &&
+    isWholeName(name)
+  );
+};
+
 /** How strongly their words say that two neighbours are one row. Negative when they say the opposite. */
 const affinity = (above, below) => {
   const [first, second] = [nameOf(above), nameOf(below)];
   if (first && second && [first, second].some(isMaterial) && !isTail(second)) {
+    return -1;
+  }
+  if (headsName(above, second)) {
     return -1;
   }
   // What is left of a name, with its result, never goes on in a new name.
@@ -57,9 +76,6 @@ const affinity = (above, below) => {
     return isSecondRange && labelsRange(rangeOf(above) || rangeOf(below))
       ? 1
       : 0;
-  }
-  if (first.endsWith(':') && !namesMarker(first) && isWholeName(second)) {
-    return -1;
   }
   if (isUnfinished(first)) {
     return 2;
