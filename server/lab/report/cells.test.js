@@ -173,3 +173,19 @@ test('a part never takes the name of the group below it', () => {
     'lymphocytes_abs 2.45 10^9/L 1..3.8 normal',
   ]);
 });
+
+test('a labelled range that lost its dash is no result, and needs a check', () => {
+  const rows = rowsIn(
+    `
+    Глюкоза                          5.1 mmol/l
+    Референтни стойности: 3.3   6.1 mmol/l
+
+    Урея                             9.2 mmol/l
+    Референтни стойности: 3.2 - 7.4 mmol/l`,
+    { isScanned: true },
+  );
+  assert.deepEqual(rows, [
+    'glucose 5.1 mmol/L Референтни стойности: 3.3 6.1 ?',
+    UREA,
+  ]);
+});

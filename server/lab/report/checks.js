@@ -4,7 +4,7 @@ import { readUnit } from '@neven/domain/lab/units';
 import { fluidOf } from './fluids.js';
 import { isPlausible, usualUnitOf } from './identify.js';
 import { readFlag } from './measures.js';
-import { labelsRange } from './ranges.js';
+import { hasLimits, labelsRange } from './ranges.js';
 
 const SIGN_FLAGS = { '+': 'high', '>': 'high', '-': 'low', '<': 'low' };
 const GROUPED = /(?<!\d)[1-9]\d{0,2}([.,])\d{3}(?!\d)/;
@@ -119,7 +119,7 @@ const partIsUnread = ({ row, known, measured }) =>
   (measured.value === null && row.value?.kind !== 'word') ||
   (measured.value !== null &&
     measured.refText !== null &&
-    !labelsRange(measured.refText)) ||
+    !(labelsRange(measured.refText) && hasLimits(measured.refText))) ||
   (measured.unit !== '' && !readUnit(measured.unit)) ||
   (known && row.lacksUnit && usualUnitOf(known.marker) !== '');
 

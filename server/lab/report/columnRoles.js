@@ -132,8 +132,10 @@ const settleLoneResults = (columns, header) => {
       values().some(
         other =>
           sharesResults(column, other) &&
-          // Two stacks in one place come of a misread arrow, whose own row has a rival.
-          overlap(column, other) <= 0 &&
+          // A few arrows read as 1 put only their own rows in doubt.
+          !(
+            column.isTitled && other.pieces.length * 4 < column.pieces.length
+          ) &&
           (other.isTitled ||
             (!column.isTitled &&
               other.pieces.length * 2 >= column.pieces.length)),

@@ -83,15 +83,17 @@ export const readHeader = lines => {
     : null;
 };
 
+const mayBeTitle = ({ text }) =>
+  roleOfTitle(text) ||
+  sexesIn(text).length > 0 ||
+  /^\P{Lu}|20\d\d|^(Your|Ваш\S*)$/u.test(text);
+
+/** Among four titles or more, one may be unfamiliar or misread. */
 const mayHoldTitles = ({ header, cells, pieces }) =>
   header ||
   (!pieces.some(({ isName, kind }) => isName || kind === 'heading') &&
-    cells.every(
-      ({ text }) =>
-        roleOfTitle(text) ||
-        sexesIn(text).length > 0 ||
-        /^\P{Lu}|20\d\d|^(Your|Ваш\S*)$/u.test(text),
-    ));
+    cells.filter(cell => !mayBeTitle(cell)).length <=
+      (cells.length > 3 ? 1 : 0));
 
 const wrapsAsHeader = lines =>
   lines.every(

@@ -52,6 +52,7 @@ const tidy = text =>
     .replace(/[^№µ²]+/g, part => part.normalize('NFKC'))
     .replace(/[‐-―−\u00ad]/g, '-')
     .replace(/(?<=\d)(?=10[\^~*]\d+\/)/, ' ')
+    .replace(/(?<=\S)(?=\/(норма|реф))/g, ' ')
     .replace(/≤|=</g, '<=')
     .replace(/≥|=>/g, '>=')
     .replace(/\.{4,}|(\. ){3,}|[_=-]{3,}|[|«»\u2500-\u257f\p{Cc}]/gu, blank);

@@ -1,7 +1,13 @@
 import { readUnit } from '@neven/domain/lab/units';
 import { spanOf, textOf } from './lines.js';
 import { namesMarker } from './names.js';
-import { NUMBER, hasLimits, labelsRange, startsWithLimits } from './ranges.js';
+import {
+  NUMBER,
+  hasLimits,
+  labelsRange,
+  opensAsRange,
+  startsWithLimits,
+} from './ranges.js';
 import { roleOfTitle } from './titles.js';
 import { isWordResult } from './vocabulary.js';
 
@@ -51,6 +57,7 @@ export const textPiece = words => ({
 
 const isRangeText = text =>
   startsWithLimits(text) ||
+  (opensAsRange(text) && /\d/.test(text)) ||
   (hasLimits(text) &&
     (labelsRange(text) || /^\[\p{L}{1,4}\. ?[\d<>]/u.test(text)));
 

@@ -5,13 +5,22 @@ import { spanOf, textOf } from './lines.js';
 import { BARE_NUMBER, LONGEST_CELL, measuresOf, readFlag } from './measures.js';
 import { isWholeName } from './names.js';
 import { splitPhrase, splitResultFirst } from './phrase.js';
-import { chooseRange, readNumber, startsWithLimits } from './ranges.js';
+import {
+  chooseRange,
+  hasLimits,
+  opensAsRange,
+  readNumber,
+  startsWithLimits,
+} from './ranges.js';
 
 /** Some reports align the ends of a range, or a comparator, in columns of their own. */
 const joinSpreadCells = ({ cells, size }) => {
   const isOpen = (run, next) => {
     const text = textOf(run);
     const following = cells[cells.indexOf(next) + 1];
+    if (opensAsRange(text) && /\d$/.test(text) && !hasLimits(text)) {
+      return /^\d/.test(next.text);
+    }
     if (BARE_NUMBER.test(text)) {
       return /^[-÷]$/.test(next.text)
         ? BARE_NUMBER.test(following?.text)

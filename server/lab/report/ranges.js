@@ -8,7 +8,7 @@ const BELOW = String.raw`<=?|(?<!\p{L})(?:до|под|по-малко от|ма�
 const ABOVE = String.raw`>=?|(?<!\p{L})(?:над|повече от|от|above|over|(?:more|greater) than|min\.?)`;
 const NOT_AN_AGE = String.raw`(?![.,]?\d|\s*(?:г\.|г(?![\p{L}/])|год|мес|седм|дни|y(?:ears?|rs?)?(?!\p{L})))`;
 const LIMITS = new RegExp(
-  String.raw`(?:(?:от\s*)?(?<!\d[.,]?)(?<low>(?:(?<![\p{L}\d]\s*)-)?${NUMBER})\s*(?:-{1,2}|÷|\+|~|\.\.+|до|to)\s*(?<high>[+-]?${NUMBER})` +
+  String.raw`(?:(?:от\s*)?(?<!\d[.,]?)(?<low>(?:(?<![\p{L}\d]\s*)-)?${NUMBER})\s*(?:-{1,2}|÷|\+|~|\.(?: ?\.)+|до|to)\s*(?<high>[+-]?${NUMBER})` +
     String.raw`|(?:${BELOW})\s*(?<most>${NUMBER})|(?:${ABOVE})\s*(?<least>${NUMBER})(?!\s*до))${NOT_AN_AGE}`,
   'gu',
 );
@@ -36,6 +36,12 @@ const isConditional = hasWord(`
 `);
 const isAdult = hasWord('възрастни adult');
 
+/** Text under this label is a range, however much of it was misread. */
+export const opensAsRange = text =>
+  /^[([/]?(реф\.|референт(ни|ен)|ref(erence|\.|$| )|норма:|normal range)/i.test(
+    text,
+  );
+
 /** Whether text holds a word that labs put beside a range. */
 export const labelsRange = text =>
   [...Object.values(SEXES), isAbnormal, isNormal, isConditional, isAdult].some(
@@ -61,9 +67,16 @@ const alternativesIn = part => {
     (start, i) => part.slice(start, matches[i]?.index),
   );
   const labelLeads = /\p{L}/u.test(between[0]);
+  // In `3.9-26.8 дефицит <20` the label may belong to either side.
+  const isUnclear =
+    !labelLeads &&
+    matches.length === 2 &&
+    isAbnormal(between[1]) &&
+    !/\p{L}/u.test(between[2]);
   return matches.map(({ groups }, i) => ({
     low: groups.low ?? groups.least,
     high: groups.high ?? groups.most,
+    isUnclear,
     label: (matches.length === 1
       ? between.join(' ')
       : between[labelLeads ? i : i + 1]
@@ -105,6 +118,8 @@ export const chooseRange = (text, sex) => {
   if (offered.length !== 1 || /(^|[\s<>(-])[.,]\d/.test(text)) {
     return null;
   }
-  const [{ label, low, high }] = offered;
-  return isConditional(label) || /\d/.test(label) ? null : { low, high };
+  const [{ label, low, high, isUnclear }] = offered;
+  return isUnclear || isConditional(label) || /\d/.test(label)
+    ? null
+    : { low, high };
 };

@@ -36,7 +36,10 @@ const resultRows = (pages, lines) =>
       page: i + 1,
       isScanned: pages[i].isScanned,
       isAmongRanges: kinds.has('range') && !kinds.has('number'),
-      lacksUnit: printsUnits && !row.value.isInline && !row.unit[0],
+      lacksUnit:
+        printsUnits &&
+        !row.unit[0] &&
+        (!row.value.isInline || row.range.length > 0),
     }));
   });
 
