@@ -1,6 +1,7 @@
 import { usualUnitsIn } from '@neven/domain/lab/convert';
 import { readUnit } from '@neven/domain/lab/units';
 
+import { guessesAt } from './nameGuesses.js';
 import { matchName } from './names.js';
 import { nearestUnits } from './unitShapes.js';
 
@@ -35,7 +36,17 @@ const fittingUnit = (marker, unit) =>
     candidate => candidate && usualUnitsIn(marker.code, candidate),
   );
 
-/** The marker's unit that a misread one is nearest to. None when units of different sizes are as near. */
+/** One of these units, unless they differ in size. */
+const soleUnitOf = (marker, units) => {
+  const sizes = new Set(
+    units.map(unit => usualUnitsIn(marker.code, unit).toPrecision(6)),
+  );
+  return sizes.size === 1
+    ? (units.find(unit => unit in marker.units) ?? units[0])
+    : undefined;
+};
+
+/** The marker's unit that a misread one is nearest to. */
 const nearUnit = (marker, printed, value) => {
   const near = nearestUnits(
     printed,
@@ -43,13 +54,19 @@ const nearUnit = (marker, printed, value) => {
       usualUnitsIn(marker.code, unit) &&
       (value === null || isPlausible(marker, value, unit)),
   );
-  const sizes = new Set(
-    near.map(unit => usualUnitsIn(marker.code, unit).toPrecision(6)),
-  );
-  return sizes.size === 1
-    ? (near.find(unit => unit in marker.units) ?? near[0])
-    : undefined;
+  return soleUnitOf(marker, near);
 };
+
+/** For a unit that is garbled past reading or lost, the only one in which a lab could report the value. */
+const impliedUnit = (marker, { unit, value, isScanned, lacksUnit }) =>
+  isScanned && value !== null && (unit ? !readUnit(unit) : lacksUnit)
+    ? soleUnitOf(
+        marker,
+        Object.keys(marker.units).filter(own =>
+          isPlausible(marker, value, own),
+        ),
+      )
+    : undefined;
 
 const unitFor = (marker, { unit: printed, value, isScanned }) => {
   // A sedimentation rate is often printed without its hour.
@@ -57,9 +74,9 @@ const unitFor = (marker, { unit: printed, value, isScanned }) => {
     marker,
     /^(mm|мм)\.?$/i.test(printed) ? 'mm/h' : readUnit(printed),
   );
-  // The engine has no µ, and often gives p for it.
+  // The engine has no µ, and often gives p or nothing for it.
   const mayBeMicro =
-    unit?.startsWith('p') &&
+    /^(p|mol)/.test(unit) &&
     value !== null &&
     !isPlausible(marker, value, unit);
   const mayBeMisread =
@@ -93,11 +110,8 @@ const matchWithUnit = row => {
     : matchName(name, { isScanned });
 };
 
-/**
- * The marker that a row's name and unit agree on, as `{marker, unit, isAmbiguous}`, or null.
- * The unit tells a percentage from a count, and one HbA1c scale from the other.
- */
-export const identify = row => {
+/** The unit tells a percentage from a count, and one HbA1c scale from the other. */
+const identifyAsRead = row => {
   const { name, value } = row;
   const match = matchWithUnit(row);
   if (
@@ -130,11 +144,31 @@ export const identify = row => {
   const [marker] = markers;
   const isTrace =
     BULK_PROTEINS.includes(marker?.code) && readUnit(row.unit) === 'mg/L';
-  return marker && !isTrace
-    ? {
-        marker,
-        unit: spelledFor(marker, unitFor(marker, row)),
-        isAmbiguous: markers.length > 1 || match.mayBeRelative,
-      }
+  if (!marker || isTrace) {
+    return null;
+  }
+  const unit = unitFor(marker, row);
+  const implied = unit ? undefined : impliedUnit(marker, row);
+  return {
+    marker,
+    unit: spelledFor(marker, unit ?? implied),
+    isAmbiguous: markers.length > 1 || match.mayBeRelative || Boolean(implied),
+  };
+};
+
+/** The one marker that a misread name may be, and that could have this result. It is always to be checked. */
+const guessMarker = row => {
+  const possible = guessesAt(row.name)
+    .filter(name => matchWithUnit({ ...row, name }).unexplained === 0)
+    .flatMap(name => identifyAsRead({ ...row, name }) ?? [])
+    .filter(({ marker, unit }) => isPlausible(marker, row.value, unit));
+  const found = narrowed(possible, ({ marker, unit }) => unit in marker.units);
+  return new Set(found.map(({ marker }) => marker)).size === 1
+    ? { ...found[0], isAmbiguous: true }
     : null;
 };
+
+/** The marker that a row's name and unit agree on, as `{marker, unit, isAmbiguous}`, or null. */
+export const identify = row =>
+  identifyAsRead(row) ??
+  (row.isScanned && row.value !== null ? guessMarker(row) : null);

@@ -100,7 +100,8 @@ const allowedSlips = (word, isScanned) => {
 const nearestTo = (word, isScanned) => {
   for (let slips = 1; slips <= allowedSlips(word, isScanned); slips++) {
     const near = [];
-    for (let more = -slips; more <= slips; more++) {
+    // Two letters too many may be another word, as the `HD` of `HDL-холестерол` is.
+    for (let more = -1; more <= slips; more++) {
       const others = BY_LENGTH.get(word.length + more) ?? [];
       near.push(...others.filter(known => distance(known, word) === slips));
     }

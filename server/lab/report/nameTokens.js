@@ -107,6 +107,17 @@ const MISREADINGS = [
   ],
   [/(?<=(?:Tn|Тропонин|Troponin)[ -]?)[l1](?![\p{L}\d.,])/giu, 'I'],
   [/^[MМNН][oо][nп](?=[ -]?HDL)/i, 'Non'],
+  [whole('[CС]V[EЕ]'), 'СУЕ'],
+  [whole('[EЕ]г'), 'Er'],
+  [whole('[HН][ЬЪьъ]'), 'Hb'],
+  [whole('[CС][I1]'), 'Cl'],
+  [/(?<![\p{L}\d.,])(p?[CС]?)0(?=2(?![\d.,]\d|\d))/gu, '$1O'],
+  [/(?<=(?:lysin|лизин)[ -])0(?![\d.,])/giu, 'O'],
+  [whole('[BВ][HNUНИ][TТ]'), 'Вит'],
+  [/^L(?=-реакт)/, 'Ц'],
+  [/(?<=\d ?)u(?= ?\.)/, 'ч'],
+  // A slash between a name and its code.
+  [/(?<=[а-я.])л(?=[A-Z]{2})/, '/'],
 ];
 
 export const withoutMisreadings = name => rewritten(name, MISREADINGS);

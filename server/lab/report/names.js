@@ -192,6 +192,12 @@ export const matchName = (
         (isScanned
           ? MARKERS_WITH_KIN.has(first.marker.code)
           : !first.isSure)) ||
+      // A stray letter that was joined to `холестерол` may be all that is left of `HDL`.
+      (isScanned &&
+        MARKERS_WITH_KIN.has(first.marker.code) &&
+        [...first.spelt].some(
+          ({ word, senses }) => senses.length === 0 && word.length <= 2,
+        )) ||
       (first.leftOver.length > 0 &&
         entries.some(
           ({ marker, companions }) =>

@@ -45,22 +45,27 @@ export const nearestUnits = (text, accepts) => {
 };
 
 // A raised 9 melts into the slash, and of a raised 12 only the 2 may be read.
-const LOST_EXPONENT = /^[xх×]?10[%°*'"]?(2)?\/[lL1Iлn]?$/;
+const LOST_EXPONENT = /^[xх×]?10(?:[%°*'"]?(2)?\/[lL1Iлn]?|[%°]L)$/;
+
+/** The engines spoil the `/л` of a Cyrillic unit, and Paddle has only look-alikes for `пг`. */
+const SLIPS = [
+  [/^9(?=\/[1Il]$)/, 'g'],
+  [/(?<=^[Gg])\/[1I]?$|(?<=^[mµμun]?g)\/\/$/, '/L'],
+  [/(?<=[а-я])\/$/, '/л'],
+  [/(?<=^(?:мк|[мнп])мол|^(?:мк|[мн])?г)(?:\/(?:[nяпиa]|J[1I])|л)$/, '/л'],
+  [/^[nп][rг]$/, 'пг'],
+  [LOST_EXPONENT, (_, two) => (two ? '10^12/L' : '10^9/L')],
+];
 
 /** The unit that a scanned word stands for, or null. Digits alone are a number, also before a range's closing slash. */
 export const readScannedUnit = text =>
   /^\d+\/$/.test(text)
     ? null
-    : (readUnit(
-        text
-          .replace(/^9(?=\/[1Il]$)/, 'g')
-          .replace(/(?<=^[Gg])\/[1I]?$/, '/L')
-          .replace(/(?<=[а-я])\/$/, '/л')
-          .replace(LOST_EXPONENT, (_, two) => (two ? '10^12/L' : '10^9/L')),
-      ) ??
+    : (readUnit(SLIPS.reduce((own, slip) => own.replace(...slip), text)) ??
       ((/[\p{L}/]/u.test(text) && BY_SHAPE.get(shapeOfUnit(text))) || null));
 
-const GLUED_TO_NUMBER = /^(\d[\d.,]*(?=[a-hj-zµμ×].{3}|g\/))?(.*?)([;,]?)$/;
+const GLUED_TO_NUMBER =
+  /^(\|(?=10)|\d[\d.,-]*(?=[a-hj-zµμ×].{3}|[gGT]\/|10[~^](?:9|12)\/))?(.*?)([;,]?|\/(?:норма|реф).*)$/;
 
 /** A scanned word, spelt as a unit if it is one but for a confused stroke. */
 export const withSpeltUnit = word => {

@@ -30,3 +30,26 @@ test('a misread unit is parted from its result, which stays as it is', () => {
   assert.equal(spelt('405umoVL'), '405 µmol/L');
   assert.equal(spelt('0.3741/I'), '0.3741/I');
 });
+
+test('a Cyrillic unit is known without its slash or its last letter', () => {
+  for (const [read, unit] of Object.entries({
+    гл: 'g/L',
+    мкмолл: 'µmol/L',
+    'мкмол/J1': 'µmol/L',
+    'ммол/я': 'mmol/L',
+    nr: 'pg',
+  })) {
+    assert.equal(readScannedUnit(read), unit, read);
+  }
+});
+
+test('a unit is parted from the range or bar that touches it', () => {
+  for (const [text, spelt] of Object.entries({
+    'mmol//норма': 'mmol/L/норма',
+    '4,4-5,9T/I': '4,4-5,9 10^12/L',
+    '39110~9/': '391 10^9/L',
+    '|10~12/': '| 10^12/L',
+  })) {
+    assert.equal(withSpeltUnit({ text }).text, spelt);
+  }
+});
