@@ -145,3 +145,30 @@ test('the ends of a range in words stay apart', async () => {
   );
   assert.match(lines[0], /\|(от|ot) 140 до 440$/i);
 });
+
+test('a Latin start of a Bulgarian name is kept', () =>
+  assertRead(
+    [
+      [
+        { text: 'VLDL-холестерол', font: 'PTSerif' },
+        '0.63',
+        'mmol/L',
+        '0.1 - 0.9',
+      ],
+    ],
+    ['VLDL-холестерол|0.63|mmol/L|0.1 - 0.9'],
+  ));
+
+test('a long line of small grey type keeps its dash and comparator', async () => {
+  const ranges = ['62 - 115 mmol/L', '202 - 416 mmol/L', '≤ 5.2 mmol/L'];
+  const lines = await scanLines(
+    engines,
+    ranges.map(range => [
+      { text: `Референтни стойности: ${range}`, size: 7.5, colour: '#777' },
+    ]),
+  );
+  assert.deepEqual(
+    lines.map(line => line.replace(/[^\d.<-]/g, '')),
+    ['62-115', '202-416', '<5.2'],
+  );
+});

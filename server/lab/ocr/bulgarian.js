@@ -103,6 +103,15 @@ const endsWithPoint = ({ x1 }, { glyphs, baseline, size }) =>
       glyph.y0 > baseline - 0.25 * size,
   );
 
+/** The D of `D-димер` is no О, and Tesseract cannot write the start of `VLDL-холестерол`. */
+const withLatinStart = (text, rivals) => {
+  const [, start] = /\b([A-Z]+)-/.exec(spell(rivals)) ?? [];
+  if (start?.length > 2 && /[DFGLSV]/.test(start) && isLatinWord(start)) {
+    return text.replace(/^[^-]+(?=-)/, start);
+  }
+  return /^[DFGS]$/.test(start) ? text.replace(/^.(?=-)/, start) : text;
+};
+
 const readWords = async (context, span, tokens) =>
   (await readPlaced(context, span))
     .flatMap(read =>
@@ -131,10 +140,7 @@ const readWords = async (context, span, tokens) =>
           fromLookAlikes(spell(rivals))) ||
         (/\d/.test(bare) && fromLookAlikes(bare)) ||
         bare;
-      // The D of `D-димер` is no О.
-      const initial =
-        /^.-/.test(text) && /\b[DFGS](?=-)/.exec(spell(rivals))?.[0];
-      const word = { ...read, text: initial ? initial + text.slice(1) : text };
+      const word = { ...read, text: withLatinStart(text, rivals) };
       return { ...word, isBulgarian: isBulgarian(word, rivals) };
     });
 

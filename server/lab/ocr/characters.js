@@ -2,13 +2,14 @@ import { best, runsOf } from '../numbers.js';
 import { widthOf } from './blobs.js';
 import { withPlainDates } from './dates.js';
 import { stripOf } from './layout.js';
-import { withSkippedInk } from './signs.js';
+import { withBounds, withSkippedInk } from './signs.js';
 import { inkedWordsOf, placeSpaces } from './spaces.js';
 import { SURE, spell } from './tokens.js';
 
 // The model has many signs like `<`, and hesitates among them.
 const SURE_OF_SIGN = 0.6;
 const POSSIBLE_POINT = 0.005;
+const FAINT = 200;
 
 // In type sizes.
 const LONGEST_STRIP = 16;
@@ -35,20 +36,34 @@ const doubts = characters =>
     );
   });
 
+/** Whether a gap holds a point, dash or comparator that was too faint to count as ink. */
+const hasFaintSign = (gap, { baseline, size }, { data, width }) => {
+  const blur = Math.ceil(0.12 * size);
+  for (let y = Math.round(baseline - 0.5 * size); y < baseline; y++) {
+    const row = y * width;
+    const shades = data.subarray(row + gap.x0 + blur, row + gap.x1 - blur);
+    if (shades.some(shade => shade < FAINT)) {
+      return true;
+    }
+  }
+  return false;
+};
+
 /** Paddle drops letters from a long line, so it is read in parts. */
-const partsOf = (span, { gaps, size }) => {
+const partsOf = (span, phrase, page) => {
+  const { gaps, size } = phrase;
   const quarter = widthOf(span) / 4;
   const cut =
     widthOf(span) > LONGEST_STRIP * size &&
     best(
       gaps.filter(({ x0 }) => x0 > span.x0 + quarter && x0 < span.x1 - quarter),
-      widthOf,
+      gap => (hasFaintSign(gap, phrase, page) ? 0 : widthOf(gap)),
     );
   return cut
     ? [
         { x0: span.x0, x1: cut.x0 },
         { x0: cut.x1, x1: span.x1 },
-      ].flatMap(part => partsOf(part, { gaps, size }))
+      ].flatMap(part => partsOf(part, phrase, page))
     : [span];
 };
 
@@ -69,7 +84,7 @@ const widestOf = text => {
  */
 export const readTokens = async ({ page, phrase, paddle }, span, look) => {
   const read = [];
-  for (const part of partsOf(span, phrase)) {
+  for (const part of partsOf(span, phrase, page)) {
     const strip = stripOf(page, { ...phrase, x0: part.x0, x1: part.x1 }, look);
     read.push(
       ...(await paddle.read(strip)).map(own => ({
@@ -78,7 +93,7 @@ export const readTokens = async ({ page, phrase, paddle }, span, look) => {
       })),
     );
   }
-  const plain = withPlainDates(read);
+  const plain = withPlainDates(withBounds(read));
   const characters = withSkippedInk(
     plain
       .map((character, i) => ({

@@ -28,8 +28,9 @@ export const isReportWord = text => {
 
 /** Whether Paddle could have written this for Cyrillic, as `Ha` for `на` or `6pon` for `брой`. */
 export const mayBeCyrillic = text =>
-  /^[aeopcxyrnuk036AEOPCXYHTBMKN.,]+$|[a-z][A-Z]|JI|^[aAn][oO0]\d/.test(text) ||
-  fromLookAlikes(text.replace(/[.,]$/, '')) !== null;
+  /^[aeopcxyrnuk036AEOPCXYHTBMKN.,]+$|[a-z](?<!pro)[A-Z]|JI|^[aAn][oO0]\d/.test(
+    text,
+  ) || fromLookAlikes(text.replace(/[.,]$/, '')) !== null;
 
 const isKnown = text => isMarkerWord(keyWordsOf(text).join(''));
 

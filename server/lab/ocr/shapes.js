@@ -196,3 +196,19 @@ export const isBlot = (glyphs, size, page) => {
     (widthOf(boundsOf(dark)) > 0.25 * size && isFilled(dark))
   );
 };
+
+/** `<` or `>` for ink that is a tip in the middle of one side, and two arms on the other. */
+export const readChevron = points => {
+  const box = boundsOf(points);
+  const [width, height] = [widthOf(box), heightOf(box)];
+  const middle = (box.y0 + box.y1 - 1) / 2;
+  const sides = [box.x0, box.x1 - 1].map(edge =>
+    points
+      .filter(([x]) => Math.abs(x - edge) < width / 6)
+      .map(([, y]) => (y - middle) / height),
+  );
+  const isTip = side => side.every(offset => Math.abs(offset) < 0.25);
+  const isOpen = side =>
+    spreadOf(side) > 0.7 && side.every(offset => Math.abs(offset) > 0.12);
+  return sides.some(isOpen) ? '<>'[sides.findIndex(isTip)] : undefined;
+};

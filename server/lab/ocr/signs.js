@@ -1,8 +1,10 @@
 import { overlap } from '../numbers.js';
 import { boundsOf, heightOf, widthOf } from './blobs.js';
+import { readChevron } from './shapes.js';
+import { SURE, spell } from './tokens.js';
 
-/** A dash, colon or star for ink of that shape, null for a speck, and otherwise nothing yet. */
-const signOf = (span, phrase) => {
+/** A dash, colon, comparator or star for ink of that shape, null for a speck, and otherwise nothing yet. */
+const signOf = (span, phrase, read) => {
   const { size, baseline } = phrase;
   const glyphs = phrase.glyphs.filter(glyph => overlap(glyph, span) > 0);
   const points = glyphs.flatMap(glyph => glyph.points);
@@ -11,7 +13,11 @@ const signOf = (span, phrase) => {
   if (height < 0.27) {
     const isRaised =
       baseline - box.y1 > 0.08 * size && baseline - box.y1 < 0.45 * size;
-    return width > 1.2 * height && width > 0.2 && isRaised ? '-' : null;
+    // A short dash is read as a point, which would stand on the line.
+    const isDash =
+      (width > 1.2 * height && width > 0.2) ||
+      (spell(read) === '.' && baseline - box.y1 > 0.16 * size);
+    return isDash && isRaised ? '-' : null;
   }
   if (
     glyphs.length === 2 &&
@@ -20,6 +26,14 @@ const signOf = (span, phrase) => {
     glyphs.every(glyph => heightOf(glyph) < 0.36 * size)
   ) {
     return box.y1 - baseline > 0.07 * size ? ';' : ':';
+  }
+  const chevron =
+    /^[Vv]?$/.test(spell(read)) &&
+    glyphs.length === 1 &&
+    Math.min(width, height) > 0.3 &&
+    readChevron(points);
+  if (chevron) {
+    return chevron;
   }
   const isSolid = points.some(
     ([x, y]) =>
@@ -56,9 +70,10 @@ export const withSkippedInk = (characters, spans, phrase) =>
         all.filter(({ x }) => x > span.x0 - reach && x < span.x1 + reach);
       const own = within(0.2 * phrase.size);
       const text =
-        widthOf(span) < 1.2 * phrase.size ? signOf(span, phrase) : '';
+        widthOf(span) < 1.2 * phrase.size ? signOf(span, phrase, own) : '';
       const isMisread =
-        /[-:;]/.test(text) && own.every(read => !/[-~=÷+:;]/.test(read.text));
+        /[-:;<>]/.test(text) &&
+        own.every(read => !/[-~=÷+:;<>≤≥]/.test(read.text));
       if (isCapitalI(own, all, span, phrase)) {
         return all.map(read =>
           read === own[0] ? { ...read, text: 'I', confidence: 1 } : read,
@@ -78,3 +93,15 @@ export const withSkippedInk = (characters, spans, phrase) =>
       return hidesLetter ? [...all, { text, confidence: 0, x: span.x0 }] : all;
     }, characters)
     .sort((a, b) => a.x - b.x);
+
+/** In small type Paddle takes `≤` for `s` and `>` for `V`. Before a figure, its next best guess counts. */
+export const withBounds = characters =>
+  characters.map((character, i) => {
+    const isBound =
+      character.bound &&
+      /^ ?\d/.test(spell(characters.slice(i + 1, i + 3))) &&
+      !/\d ?$/.test(spell(characters.slice(0, i))) &&
+      (character.confidence < SURE ||
+        !/\w/.test(characters[i - 1]?.text ?? ''));
+    return isBound ? { ...character, ...character.bound } : character;
+  });

@@ -75,7 +75,9 @@ export const placeSpaces = (characters, phrase) => {
     if (/[:;]/.test(character.text) && next && !next.gap) {
       [character.gap, next.gap] = [next.gap, character.gap];
     }
+    const isExponent =
+      i >= 3 && /^10[~^](9|12)\//.test(spell(characters.slice(i - 3)));
     character.isSpaced =
-      i > 0 && isSpaceBefore(characters.slice(i - 1), phrase);
+      i > 0 && !isExponent && isSpaceBefore(characters.slice(i - 1), phrase);
   });
 };

@@ -32,11 +32,46 @@ const SLIPS = [
 const isPreposition = (word, next) =>
   word.text === 'B' && /^[а-я]{2}/.test(next?.text);
 
+const LIMIT_WORDS = { до: /^[μµAдД][0oо]$/, над: /^[нH][аa][/лnA]$/ };
+
+const withLimitWord = (word, i, words) => {
+  const text = Object.keys(LIMIT_WORDS).find(own =>
+    LIMIT_WORDS[own].test(word.text),
+  );
+  return text && /^\d/.test(words[i + 1]?.text)
+    ? { ...word, text, isDoubted: false }
+    : word;
+};
+
+const RESULT = /^\d+([.,]\d+)?$/;
+
+/** An arrow whose shape was too blurred to know is read as a letter or a 1. Its direction is lost, so it becomes a star. */
+const withArrow = words => {
+  const parts =
+    words.length === 1
+      ? partsOfWord(words[0], /^[tf](?=\d)|^[\d.,]+(?=t$)|.+/g)
+      : words;
+  const arrow = parts.find(
+    ({ text, isDoubted }, i) =>
+      RESULT.test(parts[1 - i]?.text) &&
+      (text === 't' ||
+        (text === 'f' && i === 0) ||
+        (text === '1' && isDoubted)),
+  );
+  return arrow && parts.length === 2
+    ? parts.map(part =>
+        part === arrow ? { ...part, text: '*' } : { ...part, isDoubted: true },
+      )
+    : words;
+};
+
 /** A phrase's words without the slips that the engines make in labels and abbreviations. */
 export const respell = words =>
-  withSexLabels(words).map((word, i, all) => ({
-    ...word,
-    text: isPreposition(word, all[i + 1])
-      ? 'в'
-      : SLIPS.reduce((text, slip) => text.replace(...slip), word.text),
-  }));
+  withSexLabels(withArrow(words))
+    .map(withLimitWord)
+    .map((word, i, all) => ({
+      ...word,
+      text: isPreposition(word, all[i + 1])
+        ? 'в'
+        : SLIPS.reduce((text, slip) => text.replace(...slip), word.text),
+    }));

@@ -10,6 +10,7 @@ const TILE_HEIGHT = TYPE_SIZE / 3;
 // Shares of the contrast between paper and ink.
 const FAINTEST_INK = 0.2;
 const INK_SHARE = 0.37;
+const GREY_INK_SHARE = 0.25;
 
 /** The negative of the brightest among each block and its neighbours, which lie `step` apart. */
 const invertedPeaks = (blocks, step) => {
@@ -99,8 +100,10 @@ export const whiten = async image => {
   const thresholds = localBlacks({ data: shades, width, height }).map(
     darkest => {
       const own = white - darkest;
-      const isGreyType = own > FAINTEST_INK * contrast && own < 0.6 * contrast;
-      return white - (isGreyType ? own / 2 : INK_SHARE * contrast);
+      const isGreyType = own > FAINTEST_INK * contrast && own < 0.7 * contrast;
+      // Small grey type loses its points and dashes at half its own shade.
+      const greyDepth = Math.min(own / 2, GREY_INK_SHARE * contrast);
+      return white - (isGreyType ? greyDepth : INK_SHARE * contrast);
     },
   );
   const data = new Uint8ClampedArray(paper.length);
