@@ -57,6 +57,11 @@ const opensWithOwnName = words => {
   );
 };
 
+/** `2.2 mg/L в норма` is no magnesium. */
+const opensWithResult = measures =>
+  measures?.[0].kind === 'number' &&
+  /\//.test(readUnit(measures[1]?.text ?? ''));
+
 const opensWithDate = text => DATE.exec(text)?.index === 0;
 
 /** Words that are wholly a date, a material or measures in known units, as their pieces. */
@@ -137,7 +142,7 @@ export const piecesOfCell = ({ words, text }, isFirst) => {
   const isLabelled = measures?.[0].kind === 'range' && !startsWithLimits(text);
   const opensWithName =
     splitResultFirst(words) ||
-    (asText.isName && !readUnit(text)) ||
+    (asText.isName && !readUnit(text) && !opensWithResult(measures)) ||
     (isLabelled && namesMarker(text.split(/[:<>]| \d/)[0]));
   if (opensWithName || (text.includes(':') && opensWithOwnName(words))) {
     return [asText];

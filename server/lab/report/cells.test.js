@@ -46,8 +46,11 @@ const LAYOUTS = {
 
     Урея       9.2 mmol/l
                                 3.2             7.4`,
+  'a verdict close behind the unit': `
+    Глюкоза    5.1 mmol/l В норма     3.3-6.1
+    Урея       9.2 mmol/l Повишен     3.2-7.4`,
   'a drawing of the range': `
-    Глюкоза    5.1    mmol/l    3.3-6.1    [*     ]
+    Глюкоза    5.1    mmol/l    3.3-6.1    -[  *  ]-
     Урея       9.2    mmol/l    3.2-7.4    [      ]*`,
   'a caption under each name': `
     Глюкоза                 5.1    mmol/l    3.3-6.1

@@ -1,6 +1,5 @@
 import { overlap, runsOf } from '../numbers.js';
 import { spanOf, textOf } from './lines.js';
-import { BARE_NUMBER } from './measures.js';
 import { piecesOf } from './pieces.js';
 import { isMaterial } from './vocabulary.js';
 
@@ -18,15 +17,18 @@ const isAligned = (span, column, size) =>
 const holdsNumbers = ({ pieces }) =>
   pieces.some(({ kind }) => kind === 'number');
 
-/** Text may be cut anywhere, a range only before a capital, and `113 119` between two columns of numbers. */
+/** Text may be cut anywhere, a range before a capital, and `113 119` or `0.2 до 0.5` after a result's place. */
 const mayEnd = (before, next, column, { pieces }) => {
   const { kind, isInline } = pieces.find(own => overlap(own, next) > 0) ?? {};
   if (kind === 'text' || isInline) {
     return !isMaterial(textOf([...before, next]));
   }
-  return kind === 'range'
-    ? /^\p{Lu}\p{L}/u.test(next.text)
-    : BARE_NUMBER.test(textOf(before)) && holdsNumbers(column);
+  return (
+    (kind === 'range' && /^\p{Lu}\p{L}/u.test(next.text)) ||
+    (holdsNumbers(column) &&
+      /^[\d.,]+(-\d+)?$/.test(textOf(before)) &&
+      /^(\d|до$)/.test(next.text))
+  );
 };
 
 /** A full cell may almost touch the next. They are parted where each part lines up with a column. */

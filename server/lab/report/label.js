@@ -16,7 +16,9 @@ export const readLabel = (row, range) => {
     return { name: bare, unit: inName };
   }
   const inRange = range.split(/[\s();]/).filter(word => /[/%]/.test(word));
-  return { name, unit: inRange.find(readUnit) ?? '' };
+  // A table without a column of units prints the % of `Лимфоцити %` only once.
+  const inTable = range && name.endsWith('%') ? '%' : '';
+  return { name, unit: inRange.find(readUnit) ?? inTable };
 };
 
 const SEX_LABELS = { male: 'мъже', female: 'жени' };

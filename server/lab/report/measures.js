@@ -30,10 +30,7 @@ const FLAGS = {
 /** `high`, `low`, `normal`, `marked` for a sign without a direction, or undefined. */
 export const readFlag = text => {
   const sign = text.replace(/[\s()[\]]|(?<=\p{L})[*!]|[*!](?=\p{L})/gu, '');
-  // In `[--*--]` the star only shows where in its range a result lies.
-  return /^\[\W*\*$|^\*\W*[[\]]$|^\]\*$/.test(text)
-    ? undefined
-    : Object.keys(FLAGS).find(flag => FLAGS[flag].test(sign));
+  return Object.keys(FLAGS).find(flag => FLAGS[flag].test(sign));
 };
 
 const KINDS = {

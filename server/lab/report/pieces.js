@@ -71,6 +71,11 @@ const joinThousands = (cell, i, cells) => {
     : cell;
 };
 
+/** In `[  *  ]` the star only shows where in its range a result lies. */
+const isOutsideGauge = ({ text }, i, cells) =>
+  !/^[-* ]*[[\]][-* ]*$/.test(text) &&
+  !(text === '*' && /^\W*\[$/.test(cells[i - 1]?.text));
+
 const withoutRowNumber = cell => {
   const [first, second] = cell.words;
   const isNumbered =
@@ -86,6 +91,7 @@ const withoutRowNumber = cell => {
 export const piecesOf = line => {
   const pieces = joinSpreadCells(line)
     .filter(({ text }) => !/^[-.:,]$/.test(text))
+    .filter(isOutsideGauge)
     .map(joinThousands)
     .flatMap((cell, i) =>
       piecesOfCell(i === 0 ? withoutRowNumber(cell) : cell, i === 0),
