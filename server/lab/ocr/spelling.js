@@ -1,4 +1,5 @@
 import { partsOfWord } from '../report/lines.js';
+import { readScannedUnit } from '../report/unitShapes.js';
 import { withLetters } from './lexicon.js';
 
 const SEX_LABELS = { 'м.': /^[Mм]$/i, 'ж.': /^[)>]?[xkхкж*]{1,2}$/i };
@@ -58,7 +59,7 @@ const withArrow = words => {
         (text === 'f' && i === 0) ||
         (text === '1' && isDoubted)),
   );
-  return arrow && parts.length === 2
+  return arrow && parts.slice(2).every(({ text }) => readScannedUnit(text))
     ? parts.map(part =>
         part === arrow ? { ...part, text: '*' } : { ...part, isDoubted: true },
       )

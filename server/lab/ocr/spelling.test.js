@@ -23,6 +23,7 @@ test('a garbled word before a limit is spelt again', () => {
 test('an arrow read as a letter or a 1 leaves its result in doubt', () => {
   assert.equal(respelt('t 11,2'), '* 11,2?');
   assert.equal(respelt('49,9 1?'), '49,9? *?');
+  assert.equal(respelt('f 11,2 fL'), '* 11,2? fL?');
   assert.equal(respelt('88 f'), '88 f');
   assert.equal(respelt('12 1'), '12 1');
 });

@@ -10,6 +10,7 @@ test('a unit is known through the slips of an engine', () => {
     'g/1': 'g/L',
     'G/1': '10^9/L',
     'x10%/L': '10^9/L',
+    'x10~9/m': '10^9/L',
     'x102/1': '10^12/L',
     'mVmin/1.73m2': 'mL/min/1.73m²',
   })) {
