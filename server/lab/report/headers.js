@@ -102,11 +102,11 @@ const wrapsAsHeader = lines =>
       (i === 0 || line.y - lines[i - 1].y < FARTHEST_WRAP * line.size),
   ) && readHeader(lines);
 
-/** Makes one line of each header whose titles are wrapped over two or three. */
+/** Makes one line of each header whose titles are wrapped. Titles centred in their cells may make five. */
 export const withWrappedHeaders = lines => {
   const joined = [];
   for (let i = 0; i < lines.length;) {
-    const own = [3, 2]
+    const own = [5, 4, 3, 2]
       .map(count => lines.slice(i, i + count))
       .find(wrapsAsHeader) ?? [lines[i]];
     const first = own.find(({ header }) => header) ?? own[0];

@@ -210,8 +210,21 @@ export const matchName = (
   };
 };
 
-const matchText = text =>
-  matchName(text, { isScanned: true, mayBeHeading: true });
+const matchedTexts = new Map();
+
+/** A page's texts are asked about many times. They are forgotten as soon as the report is read. */
+const matchText = text => {
+  if (matchedTexts.size === 0) {
+    queueMicrotask(() => matchedTexts.clear());
+  }
+  if (!matchedTexts.has(text)) {
+    matchedTexts.set(
+      text,
+      matchName(text, { isScanned: true, mayBeHeading: true }),
+    );
+  }
+  return matchedTexts.get(text);
+};
 
 export const namesMarker = text => matchText(text).markers.length > 0;
 

@@ -42,7 +42,12 @@ export const toMarker = (row, { sex, language, ...habits }) => {
   const { decimals, ...result } = readResult(row.value?.text);
   const range = chooseRange(rangeText, sex);
   const [low, high] = [readNumber(range?.low), readNumber(range?.high)];
-  const found = identify({ ...label, ...result, isScanned: row.isScanned });
+  const found = identify({
+    ...label,
+    ...result,
+    isScanned: row.isScanned,
+    lacksUnit: row.lacksUnit,
+  });
   const known =
     found && isBlood(row, label) && !isSediment(found, result) ? found : null;
   const described = known && describeMarker(known.marker.code, language);
