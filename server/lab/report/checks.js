@@ -123,6 +123,18 @@ const partIsUnread = ({ row, known, measured }) =>
   (measured.unit !== '' && !readUnit(measured.unit)) ||
   (known && row.lacksUnit && usualUnitOf(known.marker) !== '');
 
+/** The row's own name may have gone unread, or a page's `Стр. 2` have been read as `Crp. 2`. */
+const nameMayBeWrong = ({ row, known }) =>
+  known &&
+  (row.isNameBorrowed ||
+    (row.value.isInline &&
+      row.unit.length + row.range.length === 0 &&
+      !row.isBetweenResults));
+
+/** A 1 may be read as an arrow, which leaves the rest of its number. */
+const rangeHoldsArrow = ({ row }) =>
+  row.range.some(({ text }) => /[↑↓].*\d/.test(text));
+
 const ALWAYS = [
   rowIsAmbiguous,
   flagDisagrees,
@@ -134,7 +146,13 @@ const ALWAYS = [
   mayBeThousands,
   mayBeRange,
 ];
-const WHEN_SCANNED = [engineDoubts, pointMayBeLost, partIsUnread];
+const WHEN_SCANNED = [
+  engineDoubts,
+  pointMayBeLost,
+  partIsUnread,
+  nameMayBeWrong,
+  rangeHoldsArrow,
+];
 
 /** Whether the user should compare a row with the page. No check ever changes a number. */
 export const needsCheck = reading =>

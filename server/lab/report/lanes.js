@@ -64,6 +64,18 @@ const startsLane = names =>
       .map(({ text }) => text),
   ).size > 1;
 
+/** One stray name among a table's ranges starts no lane. */
+const namesMostRows = (band, edge) => {
+  const count = test =>
+    band.filter(({ pieces }) =>
+      pieces.some(piece => piece.x0 >= edge && test(piece)),
+    ).length;
+  return (
+    count(({ kind }) => kind === 'text') * 4 >=
+    count(piece => isFigure(piece) || piece.kind === 'range')
+  );
+};
+
 /** Each band with the places at which a second table, or a column of tiles, starts in it. */
 const withEdges = bands => {
   const seconds = bands.map(secondNamesIn);
@@ -75,7 +87,8 @@ const withEdges = bands => {
     band,
     edges: starts
       .filter(names => names.some(name => seconds[i].includes(name)))
-      .map(([{ x0, line }]) => x0 - line.size / 2),
+      .map(([{ x0, line }]) => x0 - line.size / 2)
+      .filter(edge => namesMostRows(band, edge)),
   }));
 };
 

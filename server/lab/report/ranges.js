@@ -123,3 +123,16 @@ export const chooseRange = (text, sex) => {
     ? null
     : { low, high };
 };
+
+const TWO_ENDS = new RegExp(
+  String.raw`^[([]? ?(${NUMBER}) (${NUMBER}) ?[)\]]?$`,
+);
+
+/** A photo may lose the thin dash of `3.50 - 10.50`. The ends, if they rise and have equal decimals, or null. */
+export const rangeWithoutDash = text => {
+  const [, low, high] = TWO_ENDS.exec(text) ?? [];
+  const [from, to] = [low, high].map(readNumber);
+  return low && from.value < to.value && from.decimals === to.decimals
+    ? { low, high }
+    : null;
+};

@@ -39,5 +39,8 @@ export const withSecondScales = rows =>
       unit &&
       unitsOf(above).size > 0 &&
       !unitsOf(above).has(unit);
-    return [...done, continues ? { ...row, name: above.name } : row];
+    return [
+      ...done,
+      continues ? { ...row, name: above.name, isNameBorrowed: true } : row,
+    ];
   }, []);

@@ -6,7 +6,7 @@ import { needsCheck } from './checks.js';
 import { isUrineUnit } from './fluids.js';
 import { identify } from './identify.js';
 import { rangeTextOf, readLabel } from './label.js';
-import { NUMBER, chooseRange, readNumber } from './ranges.js';
+import { NUMBER, chooseRange, rangeWithoutDash, readNumber } from './ranges.js';
 
 import { namesBlood, namesOtherFluid } from './vocabulary.js';
 
@@ -40,7 +40,9 @@ export const toMarker = (row, { sex, language, ...habits }) => {
   const rangeText = rangeTextOf(row);
   const label = readLabel(row, rangeText);
   const { decimals, ...result } = readResult(row.value?.text);
-  const range = chooseRange(rangeText, sex);
+  const printedRange = chooseRange(rangeText, sex);
+  const range =
+    printedRange ?? (row.isScanned ? rangeWithoutDash(rangeText) : null);
   const [low, high] = [readNumber(range?.low), readNumber(range?.high)];
   const found = identify({
     ...label,
@@ -65,7 +67,8 @@ export const toMarker = (row, { sex, language, ...habits }) => {
     ...measured,
     flag: known ? flagOf(measured) : 'unknown',
     explanation: described?.explanation ?? '',
-    needsCheck: needsCheck({ row, measured, known, ...habits }),
+    needsCheck:
+      range !== printedRange || needsCheck({ row, measured, known, ...habits }),
     page: row.page,
   };
 };

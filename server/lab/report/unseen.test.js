@@ -28,3 +28,40 @@ test('a picture that shows none of its results is refused', () => {
     page: 1,
   });
 });
+
+test('in a picture, a name that is borrowed or stands alone needs a check', () => {
+  const rows = rowsIn(
+    `
+    Глюкоза      5.1    mmol/l    3.3-6.1
+    Урея         4.2    mmol/l    ↑ . ↑ 0 - 7.4
+    Витамин D    52     ng/ml     30-100
+                 148    pg/ml`,
+    { isScanned: true },
+  );
+  assert.deepEqual(
+    rows.map(row => row.endsWith('?')),
+    [false, true, false, true],
+  );
+  const [, footer] = rowsIn(
+    `
+    Глюкоза: 5.1 mmol/l (3.3-6.1)
+
+
+
+    Crp. 2`,
+    { isScanned: true },
+  );
+  assert.equal(footer, 'crp 2 ?');
+});
+
+test('a range that lost its dash in a picture is read, and needs a check', () => {
+  const rows = rowsIn(
+    `
+    Глюкоза    5.1    mmol/l    3.3 - 6.1
+    Калий      4.1    mmol/l    3.5 - 5.1
+    Натрий     140    mmol/l    136 - 145
+    Урея       9.2    mmol/l    (3.2 7.4)`,
+    { isScanned: true },
+  );
+  assert.equal(rows[3], 'urea 9.2 mmol/L 3.2..7.4 high ?');
+});
