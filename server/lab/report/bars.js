@@ -1,5 +1,5 @@
 import { overlap } from '../numbers.js';
-import { spanOf } from './lines.js';
+import { pieceOf } from './measures.js';
 import { readNumber } from './ranges.js';
 
 /** A range drawn as a bar has its two limits on a line of their own, under the ranges' title. */
@@ -16,8 +16,7 @@ export const withRangeOfBar = (line, header) => {
         ...line,
         pieces: [
           {
-            ...spanOf(line.words),
-            kind: 'range',
+            ...pieceOf('range', line.words),
             text: `${low.text} - ${high.text}`,
           },
         ],

@@ -19,7 +19,7 @@ const RESTATED = /^(= |\()[\d.,]+ \S+\/\S+( [HL])?$/;
 
 const isKnown = ({ kind, text }) => kind !== 'unit' || readUnit(text);
 
-/** `Резултат: 5.4` is a result, and `Метод: ISE` nothing that we read. Null for a cell without such a label. */
+/** `Резултат: 5.4` is a result, and `Предишен: 6.1` a remark. Null for a cell without such a label. */
 const piecesAfterLabel = words => {
   const end = words.findIndex(({ text }) => text.endsWith(':')) + 1;
   const label = textOf(words.slice(0, end));

@@ -74,12 +74,11 @@ export const findColumns = (lines, header) => {
   );
   return [
     ...figures,
-    ...stack(pieces.filter(({ kind }) => kind === 'flag'))
-      .filter(column => column.pieces.length > 1)
-      .map(column => ({ ...column, role: 'flag' })),
-    ...stack(pieces.filter(({ kind }) => kind === 'material'))
-      .filter(column => column.pieces.length > 1)
-      .map(column => ({ ...column, role: 'material' })),
+    ...['flag', 'material'].flatMap(role =>
+      stack(pieces.filter(({ kind }) => kind === role))
+        .filter(column => column.pieces.length > 1)
+        .map(column => ({ ...column, role })),
+    ),
     ...units.map(column => ({ ...column, role: 'unit' })),
     ...texts.flatMap(column => {
       if (holdsNames(column)) {

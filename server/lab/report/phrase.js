@@ -2,7 +2,9 @@ import { partsOfWord, textOf } from './lines.js';
 import { LONGEST_CELL, isValue, measuresOf, textPiece } from './measures.js';
 import { isWholeName, matchName } from './names.js';
 
-const inline = pieces => pieces.map(piece => ({ ...piece, isInline: true }));
+/** Pieces whose roles come from their order, and not from a column. */
+export const inline = pieces =>
+  pieces.map(piece => ({ ...piece, isInline: true }));
 
 /** In `GLU -0.6` the dash parts name from result, unless that marker can be negative. */
 const followsSeparator = ({ text }, before) =>

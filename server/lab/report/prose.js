@@ -5,7 +5,7 @@ import { fieldsOf } from './fields.js';
 import { lineOf, linesOf, partsOfWord, spanOf, textOf } from './lines.js';
 import { isValue } from './measures.js';
 import { namesMarker } from './names.js';
-import { splitPhrase } from './phrase.js';
+import { inline, splitPhrase } from './phrase.js';
 import { sectionOf } from './sections.js';
 import { DATE, isPaperwork, namesOtherFluid } from './vocabulary.js';
 
@@ -92,13 +92,13 @@ const splitLoosely = words => {
     words.slice(start),
     (_, { text }) => !/[\p{L}%(]/u.test(text),
   );
-  return [
+  return inline([
     { ...spanOf(name), kind: 'text', isName: true },
     { ...spanOf(figures), kind: 'word', isLoose: true },
     ...(after && readUnit(after.text)
       ? [{ ...spanOf([after]), kind: 'unit' }]
       : []),
-  ].map(piece => ({ ...piece, isInline: true }));
+  ]);
 };
 
 const rowOf = (item, pieces) =>

@@ -3,6 +3,7 @@ import { readDate } from './dates.js';
 import { fieldsOf } from './fields.js';
 import { spanOf } from './lines.js';
 import { isValue } from './measures.js';
+import { inline } from './phrase.js';
 import { piecesOf } from './pieces.js';
 import { roleOfTitle } from './titles.js';
 import { isVerdict } from './vocabulary.js';
@@ -81,7 +82,7 @@ const rowsOfStack = (labels, measures, slots) => {
       {
         ...measures[0],
         ...spanOf(words),
-        pieces: [name, ...pieces].map(piece => ({ ...piece, isInline: true })),
+        pieces: inline([name, ...pieces]),
       },
       [],
     );

@@ -55,7 +55,8 @@ const rowsOfTable = (lines, header) => {
   });
   const rough = findColumns(printed, header);
   const body = printed.map(line => partCrowdedCells(line, rough));
-  const columns = findColumns(body, header);
+  const isParted = body.some((line, i) => line !== printed[i]);
+  const columns = isParted ? findColumns(body, header) : rough;
   const hasColumns = columns.some(({ pieces }) => pieces.length >= 3);
   // Beside a table, `HbA1c > 6.5 %` is advice, and any other figure in a sentence may be.
   const rows = withSecondScales(

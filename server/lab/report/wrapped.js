@@ -206,7 +206,7 @@ export const joinWrapped = lines => {
     (gap, score) => score() === 3,
     (gap, score) => score() === 2,
     (gap, score) => score() === 1,
-    (gap, score, above, below) =>
+    (gap, score, below) =>
       namesLead && hasValue(below) && !nameOf(below) && score() === 0,
   ];
   for (const joins of rules) {
@@ -215,7 +215,7 @@ export const joinWrapped = lines => {
       if (
         above !== below &&
         !(hasValue(above) && hasValue(below)) &&
-        joins(gap, () => affinity(above, below), above, below)
+        joins(gap, () => affinity(above, below), below)
       ) {
         groups.fill(
           [...above, ...below],
