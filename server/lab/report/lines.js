@@ -1,5 +1,6 @@
 import { readUnit } from '@neven/domain/lab/units';
 import { median, overlap, runsOf } from '../numbers.js';
+import { BULGARIAN_RANGE_LABEL, mayLabelRange } from './rangeLabel.js';
 import { NUMBER } from './ranges.js';
 
 // A word is `{text, x0, x1, y, size, isDoubted}`: `y` is its middle, and `size` its type size.
@@ -42,6 +43,11 @@ export const partsOfWord = (word, pattern) =>
 // A raised digit is a power only in a unit.
 const FOOTNOTE = /(?<!10|[mм])\^\d\)?|\[\d\]/g;
 
+const BEFORE_GLUED_RANGE = new RegExp(
+  String.raw`(?<=\S)(?=/${BULGARIAN_RANGE_LABEL})`,
+  'g',
+);
+
 const blank = text => ' '.repeat(text.length);
 
 const tidy = text =>
@@ -52,7 +58,7 @@ const tidy = text =>
     .replace(/[^№µ²]+/g, part => part.normalize('NFKC'))
     .replace(/[‐-―−\u00ad]/g, '-')
     .replace(/(?<=\d)(?=10[\^~*]\d+\/)/, ' ')
-    .replace(/(?<=\S)(?=\/(норма|реф))/g, ' ')
+    .replace(BEFORE_GLUED_RANGE, ' ')
     .replace(/≤|=</g, '<=')
     .replace(/≥|=>/g, '>=')
     .replace(/\.{4,}|(\. ){3,}|[_=-]{3,}|[|«»\u2500-\u257f\p{Cc}]/gu, blank);
@@ -79,7 +85,7 @@ const beforeRange = (word, i, words) => {
   const text = word.text.replace(/[;,]$/, '');
   const isParted =
     text !== word.text &&
-    /^(реф|ref|норма)/i.test(words[i + 1]?.text ?? '') &&
+    mayLabelRange(words[i + 1]?.text) &&
     (text === '' || readUnit(text));
   return isParted ? partsOfWord(word, /.+(?=.$)/g) : word;
 };

@@ -1,13 +1,8 @@
 import { readUnit } from '@neven/domain/lab/units';
 import { spanOf, textOf } from './lines.js';
 import { namesMarker } from './names.js';
-import {
-  NUMBER,
-  hasLimits,
-  labelsRange,
-  opensAsRange,
-  startsWithLimits,
-} from './ranges.js';
+import { mayLabelRangeInBrackets, opensAsRange } from './rangeLabel.js';
+import { NUMBER, hasLimits, labelsRange, startsWithLimits } from './ranges.js';
 import { roleOfTitle } from './titles.js';
 import { isWordResult } from './vocabulary.js';
 
@@ -100,10 +95,7 @@ export const measuresOf = words => {
     }
   }
   const text = textOf(words);
-  if (
-    isWordResult(words[0].text) &&
-    /^[([](реф|ref|норма)/i.test(words[1]?.text)
-  ) {
+  if (isWordResult(words[0].text) && mayLabelRangeInBrackets(words[1]?.text)) {
     return [pieceOf('word', [words[0]]), pieceOf('range', words.slice(1))];
   }
   if (isRangeText(text)) {

@@ -5,10 +5,10 @@ import { spanOf, textOf } from './lines.js';
 import { BARE_NUMBER, LONGEST_CELL, measuresOf, readFlag } from './measures.js';
 import { isWholeName } from './names.js';
 import { splitPhrase, splitResultFirst } from './phrase.js';
+import { opensAsRange } from './rangeLabel.js';
 import {
   chooseRange,
   hasLimits,
-  opensAsRange,
   readNumber,
   startsWithLimits,
 } from './ranges.js';

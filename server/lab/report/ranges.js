@@ -36,12 +36,6 @@ const isConditional = hasWord(`
 `);
 const isAdult = hasWord('възрастни adult');
 
-/** Text under this label is a range, however much of it was misread. */
-export const opensAsRange = text =>
-  /^[([/]?(реф\.|референт(ни|ен)|ref(erence|\.|$| )|норма:|normal range)/i.test(
-    text,
-  );
-
 /** Whether text holds a word that labs put beside a range. */
 export const labelsRange = text =>
   [...Object.values(SEXES), isAbnormal, isNormal, isConditional, isAdult].some(

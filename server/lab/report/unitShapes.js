@@ -2,6 +2,7 @@ import { toLatinTwins } from '@neven/domain/lab/twins';
 import { UNITS, readUnit } from '@neven/domain/lab/units';
 import { distance } from 'fastest-levenshtein';
 import { isMarkerWord, keyWordsOf } from './nameIndex.js';
+import { BULGARIAN_RANGE_LABEL } from './rangeLabel.js';
 
 /** A unit with the characters that an engine confuses made alike: `mmo1/I` has the shape of `mmol/L`. */
 export const shapeOfUnit = text =>
@@ -65,8 +66,9 @@ export const readScannedUnit = text =>
     : (readUnit(SLIPS.reduce((own, slip) => own.replace(...slip), text)) ??
       ((/[\p{L}/]/u.test(text) && BY_SHAPE.get(shapeOfUnit(text))) || null));
 
-const GLUED_TO_NUMBER =
-  /^(\|(?=10)|\d[\d.,-]*(?=[a-hj-zµμ×].{3}|[gGT]\/|10[~^](?:9|12)\/))?(.*?)([;,]?|\/(?:норма|реф).*)$/;
+const GLUED_TO_NUMBER = new RegExp(
+  String.raw`^(\|(?=10)|\d[\d.,-]*(?=[a-hj-zµμ×].{3}|[gGT]/|10[~^](?:9|12)/))?(.*?)([;,]?|/${BULGARIAN_RANGE_LABEL}.*)$`,
+);
 
 /** A scanned word, spelt as a unit if it is one but for a confused stroke. */
 export const withSpeltUnit = word => {
