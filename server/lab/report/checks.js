@@ -3,8 +3,9 @@ import { flagOf } from '@neven/domain/lab/flag';
 import { readUnit } from '@neven/domain/lab/units';
 import { fluidOf } from './fluids.js';
 import { isPlausible, usualUnitOf } from './identify.js';
+import { rangeTextOf } from './label.js';
 import { readFlag } from './measures.js';
-import { hasLimits, labelsRange } from './ranges.js';
+import { hasLimits, labelsRange, rangeWithoutDash } from './ranges.js';
 
 const SIGN_FLAGS = { '+': 'high', '>': 'high', '-': 'low', '<': 'low' };
 const GROUPED = /(?<!\d)[1-9]\d{0,2}([.,])\d{3}(?!\d)/;
@@ -135,6 +136,9 @@ const nameMayBeWrong = ({ row, known }) =>
 const rangeHoldsArrow = ({ row }) =>
   row.range.some(({ text }) => /[↑↓].*\d/.test(text));
 
+const rangeLostItsDash = ({ row }) =>
+  rangeWithoutDash(rangeTextOf(row)) !== null;
+
 const ALWAYS = [
   rowIsAmbiguous,
   flagDisagrees,
@@ -152,6 +156,7 @@ const WHEN_SCANNED = [
   partIsUnread,
   nameMayBeWrong,
   rangeHoldsArrow,
+  rangeLostItsDash,
 ];
 
 /** Whether the user should compare a row with the page. No check ever changes a number. */

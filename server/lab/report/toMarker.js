@@ -7,7 +7,6 @@ import { isUrineUnit } from './fluids.js';
 import { identify } from './identify.js';
 import { rangeTextOf, readLabel } from './label.js';
 import { NUMBER, chooseRange, rangeWithoutDash, readNumber } from './ranges.js';
-
 import { namesBlood, namesOtherFluid } from './vocabulary.js';
 
 const RESULT = new RegExp(`^([<>]=?|под|над)? ?([+-]?${NUMBER})$`, 'i');
@@ -40,9 +39,9 @@ export const toMarker = (row, { sex, language, ...habits }) => {
   const rangeText = rangeTextOf(row);
   const label = readLabel(row, rangeText);
   const { decimals, ...result } = readResult(row.value?.text);
-  const printedRange = chooseRange(rangeText, sex);
   const range =
-    printedRange ?? (row.isScanned ? rangeWithoutDash(rangeText) : null);
+    chooseRange(rangeText, sex) ??
+    (row.isScanned ? rangeWithoutDash(rangeText) : null);
   const [low, high] = [readNumber(range?.low), readNumber(range?.high)];
   const found = identify({
     ...label,
@@ -67,8 +66,7 @@ export const toMarker = (row, { sex, language, ...habits }) => {
     ...measured,
     flag: known ? flagOf(measured) : 'unknown',
     explanation: described?.explanation ?? '',
-    needsCheck:
-      range !== printedRange || needsCheck({ row, measured, known, ...habits }),
+    needsCheck: needsCheck({ row, measured, known, ...habits }),
     page: row.page,
   };
 };
