@@ -20,7 +20,7 @@ const RESTATED = /^(= |\()[\d.,]+ \S+\/\S+( [HL])?$/;
 const isKnown = ({ kind, text }) => kind !== 'unit' || readUnit(text);
 
 /** `Резултат: 5.4` is a result, and `Предишен: 6.1` a remark. Null for a cell without such a label. */
-const piecesAfterLabel = words => {
+const piecesAfterLabel = ({ words }) => {
   const end = words.findIndex(({ text }) => text.endsWith(':')) + 1;
   const label = textOf(words.slice(0, end));
   const role = end > 0 && end <= 2 && !namesMarker(label) && roleOfTitle(label);
@@ -38,7 +38,7 @@ const piecesAfterLabel = words => {
 };
 
 /** `Normal 4.19 mmol/L`, where the verdict is no result and no range's label. */
-const piecesAfterVerdict = words => {
+const piecesAfterVerdict = ({ words }) => {
   const end = [1, 2].find(n => isVerdict(textOf(words.slice(0, n))));
   const rest = end && measuresOf(words.slice(end));
   return rest?.[0]?.kind === 'number' ||
@@ -95,56 +95,62 @@ const piecesOfCrowded = words => {
   return null;
 };
 
-/** What the words of one cell are. A line's first cell may be a name that starts with a number. */
-export const piecesOfCell = ({ words, text }, isFirst) => {
-  if (words.length > LONGEST_CELL) {
-    return [pieceOf('text', words)];
+const piecesOfOverlong = ({ words }) =>
+  words.length > LONGEST_CELL && [pieceOf('text', words)];
+
+const piecesOfDated = ({ words, text }) => {
+  if (!opensWithDate(text)) {
+    return null;
   }
-  if (opensWithDate(text)) {
-    const crowded = !plainPiecesOf(words) && piecesOfCrowded(words);
-    return crowded || [pieceOf('date', words)];
-  }
-  if (isMaterial(text)) {
-    return [pieceOf('material', words)];
-  }
-  if (/^\d (от|of|\/) \d$/.test(text)) {
-    return [pieceOf('remark', words)];
-  }
-  // Some analysers flag a result with a sign after it.
-  if (
-    words.length === 2 &&
-    BARE_NUMBER.test(words[0].text) &&
-    /^[-+<>]$/.test(words[1].text)
-  ) {
-    return [pieceOf('number', [words[0]]), pieceOf('flag', [words[1]])];
-  }
-  if (/^[\d.,]+ ± ?[\d.,]+/.test(text)) {
-    // A result with its uncertainty.
-    return piecesOfCell(
-      spanOf(words.toSpliced(1, words[1].text === '±' ? 2 : 1)),
-    );
-  }
+  const crowded = !plainPiecesOf(words) && piecesOfCrowded(words);
+  return crowded || [pieceOf('date', words)];
+};
+
+const piecesOfMaterial = ({ words, text }) =>
+  isMaterial(text) && [pieceOf('material', words)];
+
+const piecesOfPageCount = ({ words, text }) =>
+  /^\d (от|of|\/) \d$/.test(text) && [pieceOf('remark', words)];
+
+/** Some analysers flag a result with a sign after it. */
+const piecesOfSigned = ({ words }) =>
+  words.length === 2 &&
+  BARE_NUMBER.test(words[0].text) &&
+  /^[-+<>]$/.test(words[1].text) && [
+    pieceOf('number', [words[0]]),
+    pieceOf('flag', [words[1]]),
+  ];
+
+const piecesWithoutUncertainty = ({ words, text }) =>
+  /^[\d.,]+ ± ?[\d.,]+/.test(text) &&
+  piecesOfCell(spanOf(words.toSpliced(1, words[1].text === '±' ? 2 : 1)));
+
+const piecesBeforeRestated = ({ words }, isFirst) => {
   const restated = words.findIndex(
     (_, i) =>
       i > 1 &&
       RESTATED.test(textOf(words.slice(i))) &&
       readUnit(words[i - 1].text),
   );
-  if (restated > 0) {
-    return piecesOfCell(spanOf(words.slice(0, restated)), isFirst);
-  }
-  const labelled = piecesAfterLabel(words) ?? piecesAfterVerdict(words);
-  if (labelled) {
-    return labelled;
-  }
+  return (
+    restated > 0 && piecesOfCell(spanOf(words.slice(0, restated)), isFirst)
+  );
+};
+
+const opensWithName = ({ words, text, isName }, measures) => {
+  const isLabelled = measures?.[0].kind === 'range' && !startsWithLimits(text);
+  return (
+    splitResultFirst(words) ||
+    (isName && !readUnit(text) && !opensWithResult(measures)) ||
+    (isLabelled && namesMarker(text.split(/[:<>]| \d/)[0])) ||
+    (text.includes(':') && opensWithOwnName(words))
+  );
+};
+
+const piecesOfOrdinary = ({ words }, isFirst) => {
   const asText = textPiece(words);
   const measures = measuresOf(words);
-  const isLabelled = measures?.[0].kind === 'range' && !startsWithLimits(text);
-  const opensWithName =
-    splitResultFirst(words) ||
-    (asText.isName && !readUnit(text) && !opensWithResult(measures)) ||
-    (isLabelled && namesMarker(text.split(/[:<>]| \d/)[0]));
-  if (opensWithName || (text.includes(':') && opensWithOwnName(words))) {
+  if (opensWithName(asText, measures)) {
     return [asText];
   }
   const isSpoilt = !measures?.every(isKnown) && isMaterial(words.at(-1).text);
@@ -152,3 +158,21 @@ export const piecesOfCell = ({ words, text }, isFirst) => {
     (!isSpoilt && measures) || (!isFirst && piecesOfCrowded(words)) || [asText]
   );
 };
+
+/** In the order in which they are tried. Each gives nothing for a cell of another form. */
+const SPECIAL_FORMS = [
+  piecesOfOverlong,
+  piecesOfDated,
+  piecesOfMaterial,
+  piecesOfPageCount,
+  piecesOfSigned,
+  piecesWithoutUncertainty,
+  piecesBeforeRestated,
+  piecesAfterLabel,
+  piecesAfterVerdict,
+];
+
+/** What the words of one cell are. A line's first cell may be a name that starts with a number. */
+export const piecesOfCell = (cell, isFirst) =>
+  SPECIAL_FORMS.reduce((pieces, read) => pieces || read(cell, isFirst), null) ||
+  piecesOfOrdinary(cell, isFirst);
