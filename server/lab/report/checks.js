@@ -2,10 +2,15 @@ import { convertValue } from '@neven/domain/lab/convert';
 import { flagOf } from '@neven/domain/lab/flag';
 import { readUnit } from '@neven/domain/lab/units';
 import { fluidOf } from './fluids.js';
-import { isPlausible, usualUnitOf } from './identify.js';
+import { isPlausible } from './identify.js';
 import { rangeTextOf } from './label.js';
 import { readFlag } from './measures.js';
 import { hasLimits, labelsRange, rangeWithoutDash } from './ranges.js';
+import {
+  unitMayBeLost,
+  unitMayBeOffScale,
+  unitMayLackItsI,
+} from './unitChecks.js';
 
 const SIGN_FLAGS = { '+': 'high', '>': 'high', '-': 'low', '<': 'low' };
 const GROUPED = /(?<!\d)[1-9]\d{0,2}([.,])\d{3}(?!\d)/;
@@ -116,13 +121,12 @@ const pointMayBeLost = ({ row, measured }) => {
   );
 };
 
-const partIsUnread = ({ row, known, measured }) =>
+const partIsUnread = ({ row, measured }) =>
   (measured.value === null && row.value?.kind !== 'word') ||
   (measured.value !== null &&
     measured.refText !== null &&
     !(labelsRange(measured.refText) && hasLimits(measured.refText))) ||
-  (measured.unit !== '' && !readUnit(measured.unit)) ||
-  (known && row.lacksUnit && usualUnitOf(known.marker) !== '');
+  (measured.unit !== '' && !readUnit(measured.unit));
 
 /** The row's own name may have gone unread, or a page's `Стр. 2` have been read as `Crp. 2`. */
 const nameMayBeWrong = ({ row, known }) =>
@@ -157,6 +161,9 @@ const WHEN_SCANNED = [
   nameMayBeWrong,
   rangeHoldsArrow,
   rangeLostItsDash,
+  unitMayBeLost,
+  unitMayBeOffScale,
+  unitMayLackItsI,
 ];
 
 /** Whether the user should compare a row with the page. No check ever changes a number. */

@@ -20,6 +20,7 @@ import {
 import { hasWord } from './vocabulary.js';
 
 const MOST_DOUBTED_SHARE = 0.5;
+const NEARLY_ALL = 0.8;
 
 /** The rows that have a result, each with its page and the section that it stands in. */
 const resultRows = (pages, lines) =>
@@ -28,16 +29,16 @@ const resultRows = (pages, lines) =>
       pages[i].isScanned ? rows.map(withUnseenResult) : rows,
     ),
   ).map((rows, i) => {
-    const printsUnits =
-      rows.filter(({ unit }) => unit[0]).length * 2 > rows.length;
+    const unitShare = rows.filter(({ unit }) => unit[0]).length / rows.length;
     const kinds = new Set(rows.map(({ value }) => value.kind));
     return rows.map(row => ({
       ...row,
       page: i + 1,
       isScanned: pages[i].isScanned,
       isAmongRanges: kinds.has('range') && !kinds.has('number'),
+      isAmongUnits: unitShare >= NEARLY_ALL,
       lacksUnit:
-        printsUnits &&
+        unitShare > 0.5 &&
         !row.unit[0] &&
         (!row.value.isInline || row.range.length > 0),
     }));

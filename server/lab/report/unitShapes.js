@@ -23,6 +23,10 @@ const SHAPES = [
   '10^6/µL',
   'mm/hr',
   'sec',
+  'МЕ/l',
+  'МЕ/ml',
+  'мМЕ/l',
+  'мМЕ/ml',
   ...UNITS.keys(),
 ].map(spelling => [shapeOfUnit(spelling), readUnit(spelling)]);
 const BY_SHAPE = new Map(SHAPES.toReversed());
@@ -34,6 +38,8 @@ const withoutStrokes = shape => shape.replace(/[lnwvuaилмп]+$/, '');
 export const nearestUnits = (text, accepts) => {
   const read = shapeOfUnit(text);
   const near = SHAPES.filter(([, unit]) => accepts(unit))
+    // Any stray letter is one slip from `%`.
+    .filter(([shape]) => shape !== '%' || read.includes('%'))
     .map(([shape, unit]) => ({
       unit,
       slips:
@@ -54,6 +60,7 @@ const SLIPS = [
   [/(?<=^[Gg])\/[1I]?$|(?<=^[mµμun]?g)\/\/$/, '/L'],
   [/(?<=[а-я])\/$/, '/л'],
   [/(?<=^(?:мк|[мнп])мол|^(?:мк|[мн])?г)(?:\/(?:[nяпиa]|J[1I])|л)$/, '/л'],
+  [/(?<=^[мМ]?МЕ|^[EЕ])\/[nяп]$/, '/л'],
   [/^[nп][rг]$/, 'пг'],
   [/(?<=10[~^](?:9|12))\/[^L]$/, '/L'],
   [LOST_EXPONENT, (_, two) => (two ? '10^12/L' : '10^9/L')],
