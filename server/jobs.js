@@ -48,18 +48,22 @@ export const createJobs = (db, log) => {
         await lock(client, 'jobs');
         await declare(name, cron, options);
       });
-      await boss.work(name, async () => {
+      await boss.work(name, async ([{ data }]) => {
         try {
-          await run();
+          await run(data);
         } catch (err) {
           log.error({ err }, `the job ${name} failed`);
           throw err;
         }
       });
     },
-    /** Runs a scheduled job within seconds, on any server. */
-    runSoon: name =>
-      boss.send(name, null, { ...optionsByName.get(name), db: strictly }),
+    /** Runs a scheduled job within seconds, on any server, and hands it `data`. Waiting runs with the same data are one. */
+    runSoon: (name, data) =>
+      boss.send(name, data ?? null, {
+        ...optionsByName.get(name),
+        singletonKey: data && JSON.stringify(data),
+        db: strictly,
+      }),
     close: () => boss.stop(),
   };
 };

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { answers } from '../http/schemas.js';
 import { saveScratchFile } from '../imports/tables/scratchFile.js';
 import { MEGABYTE } from '../imports/tables/zip.js';
-import { readMaxAgeMs } from '../prices/maxAge.js';
+import { queueLateReading } from '../prices/schedule.js';
 import { Refusal } from '../refusal.js';
 import { positiveInteger, readSettings } from '../settings.js';
 import { applyChanges } from './applyChanges.js';
@@ -62,7 +62,6 @@ const fileRoutes = async (app, { env }) => {
   const { FEED_MAX_UPLOAD_MB } = readSettings(env, {
     FEED_MAX_UPLOAD_MB: positiveInteger(256),
   });
-  const maxAgeMs = readMaxAgeMs(env);
 
   // A file's format is told from its bytes, which the routes stream to disk.
   app.addContentTypeParser('*', async () => null);
@@ -119,11 +118,14 @@ const fileRoutes = async (app, { env }) => {
       querystring: pricesQuery,
     }),
     async (request, reply) => {
+      const { at: pricedAt, dryRun } = request.query;
       const report = await importUpload(request, 'takePriceFile', {
         company: companyOf(request),
-        pricedAt: request.query.at,
-        maxAgeMs,
+        pricedAt,
       });
+      if (!dryRun && !report.skipped) {
+        await queueLateReading(app.jobs, pricedAt);
+      }
       const {
         rows,
         medicines: taken = 0,

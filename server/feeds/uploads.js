@@ -1,8 +1,6 @@
-import { sofiaDate } from '@neven/domain/sofiaTime';
 import { importPharmacies } from '../imports/pharmacies/importPharmacies.js';
 import { importPrices } from '../imports/prices/importPrices.js';
 import { filesUnder } from '../imports/tables/files.js';
-import { recordDailyPrices } from '../prices/dailyPrices.js';
 import { Refusal } from '../refusal.js';
 
 /** Hands `take` the uploaded table, which may have come alone in a ZIP. */
@@ -26,18 +24,7 @@ const withOnlyTable = async (path, take) => {
 export const takeShopList = (db, { path, ...options }) =>
   withOnlyTable(path, file => importPharmacies(db, file, options));
 
-export const takePriceFile = async (db, { path, maxAgeMs, ...options }) => {
-  const report = await withOnlyTable(path, file =>
+export const takePriceFile = (db, { path, ...options }) =>
+  withOnlyTable(path, file =>
     importPrices(db, file, { ...options, source: 'feed' }),
   );
-  const { pricedAt, isDryRun } = options;
-  // The scheduled readings cover only today.
-  if (
-    !isDryRun &&
-    !report.skipped &&
-    sofiaDate(pricedAt) < sofiaDate(Date.now())
-  ) {
-    await recordDailyPrices(db, pricedAt, maxAgeMs);
-  }
-  return report;
-};

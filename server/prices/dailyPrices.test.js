@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { pricePointSchema } from '@neven/domain/records/priceHistory';
+import { sofiaDate } from '@neven/domain/sofiaTime';
 import {
   ANALGIN_20,
   createSmallCatalogue,
@@ -10,6 +11,8 @@ import {
   MINT,
 } from '../../test/support/catalogue.js';
 import { eventually } from '../../test/support/eventually.js';
+import { joinFeed, minutesAgo } from '../../test/support/feed.js';
+import { inTransaction, lock } from '../database/transaction.js';
 import { recordDailyPrices } from './dailyPrices.js';
 import { readMaxAgeMs } from './maxAge.js';
 
@@ -68,5 +71,32 @@ test("a pack's history has 90 days, without those on which no price came", async
       "SELECT pharmacy_count FROM daily_prices WHERE day = '2026-06-01'",
     );
     assert.deepEqual(rows, [{ pharmacy_count: 4 }]);
+  });
+});
+
+test("a chain's file of an earlier day enters the history, and its answer does not wait for that", async t => {
+  const { db, startApp } = await createSmallCatalogue(t);
+  const app = await startApp();
+  const pricedAt = minutesAgo(2 * 24 * 60);
+  const feeds = [await joinFeed(db, app), await joinFeed(db, app, MINT)];
+
+  // Holding this lock stands for a long reading.
+  await inTransaction(db, async client => {
+    await lock(client, 'daily-prices');
+    for (const [at, price] of [2, 2.2].entries()) {
+      let answer;
+      feeds[at]
+        .sendRows([{ name: ANALGIN_20, price }], pricedAt)
+        .then(given => (answer = given));
+      await eventually(() => assert.equal(answer?.status, 'applied'));
+    }
+  });
+  await eventually(async () => {
+    const { rows } = await db.query(
+      'SELECT day, lowest_minor, median_minor FROM daily_prices',
+    );
+    assert.deepEqual(rows, [
+      { day: sofiaDate(pricedAt), lowest_minor: 200, median_minor: 210 },
+    ]);
   });
 });
