@@ -14,6 +14,7 @@ const RELEASED = {
   '0007_newsletter.sql': '482c7f5295ae',
   '0008_usage.sql': 'c13e16f80bdf',
   '0009_successors.sql': '78639ab693b9',
+  '0010_pulls.sql': '436c72a70f35',
 };
 
 test('no released migration is edited or removed', () => {

@@ -71,7 +71,7 @@ const watchCatalogue = ({ metrics }, db) => {
     labelNames: ['kind'],
     read: () =>
       rowsOf(
-        'SELECT kind, count(problem)::integer AS value FROM pulls GROUP BY kind',
+        'SELECT kind, count(problem)::integer AS value FROM pulls WHERE NOT retired GROUP BY kind',
       ),
   });
 };

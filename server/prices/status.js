@@ -29,7 +29,7 @@ export const listPriceFiles = db =>
 const listPulls = db =>
   rowsOf(
     db,
-    "SELECT 'pull' AS kind, label AS name, changed_at AS at, problem FROM pulls ORDER BY pulls.kind, label",
+    "SELECT 'pull' AS kind, label AS name, changed_at AS at, problem FROM pulls WHERE NOT retired ORDER BY pulls.kind, label",
   );
 
 /** Every source of the catalogue, with the time of its data. */

@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-import { pipeline } from 'node:stream/promises';
 import { inSofia, sofiaDate } from '@neven/domain/sofiaTime';
 import { importMedicines } from '../imports/medicines/importMedicines.js';
 import { importPharmacies } from '../imports/pharmacies/importPharmacies.js';
@@ -7,6 +5,7 @@ import { importPrices } from '../imports/prices/importPrices.js';
 import { dateOfZip, startOfPricedDay } from '../imports/prices/pricedAt.js';
 import { companyOfFile } from '../imports/prices/priceRows.js';
 import { describeCounts } from '../imports/report.js';
+import { withDigest } from '../imports/tables/digest.js';
 import { download, withDate } from '../imports/tables/download.js';
 import { filesUnder, wholeFile } from '../imports/tables/files.js';
 import { recordDailyPrices } from '../prices/dailyPrices.js';
@@ -31,8 +30,11 @@ const KINDS = {
   },
 };
 
-/** Enters addresses in the list that `status` shows. Resolves to whether any was new. */
+/** Makes these the addresses that `status` shows. Resolves to whether any was new. */
 export const enterPulls = async (db, pulls) => {
+  await db.query('UPDATE pulls SET retired = id <> ALL($1)', [
+    pulls.map(({ id }) => id),
+  ]);
   const { rowCount } = await db.query(
     `INSERT INTO pulls (id, kind, label)
      SELECT id, kind, label FROM json_populate_recordset(null::pulls, $1) ON CONFLICT DO NOTHING`,
@@ -63,15 +65,17 @@ const downloadLatest = async (address, now) => {
   });
 };
 
-const digestOf = async file => {
-  const hash = createHash('sha256');
-  try {
-    await pipeline(await file.open(), hash);
-  } catch (error) {
-    throw new Refusal('unreadable_file', error.message);
-  }
-  return hash.digest('base64');
-};
+/** A company's prices may have come from another address, or by the import command. */
+const isStored = async (db, eik, digest) =>
+  (
+    await db.query('SELECT FROM price_files WHERE eik = $1 AND digest = $2', [
+      eik,
+      digest,
+    ])
+  ).rowCount > 0;
+
+const outcomeOf = ({ held, skipped }) =>
+  (held && 'held') || (skipped ? 'skipped' : 'imported');
 
 const noting = async (problems, subject, work) => {
   try {
@@ -91,16 +95,18 @@ const pullOne = async (db, pull, { now, maxAgeMs }, { counts, problems }) => {
   } = await db.query('SELECT digests FROM pulls WHERE id = $1', [pull.id]);
 
   const takeIfChanged = async (file, pricedAt) => {
-    const [slot, digest] = [slotOf(file), await digestOf(file)];
+    const [slot, { digest }] = [slotOf(file), file];
     if (digests[slot] === digest) {
       return 'unchanged';
     }
-    const { held, skipped } = await take(db, file, { ...pull, pricedAt });
+    const outcome = (await isStored(db, slot, digest))
+      ? 'unchanged'
+      : outcomeOf(await take(db, file, { ...pull, pricedAt }));
     await db.query(
       'UPDATE pulls SET digests = digests || $2, changed_at = now() WHERE id = $1',
       [pull.id, { [slot]: digest }],
     );
-    return (held && 'held') || (skipped ? 'skipped' : 'imported');
+    return outcome;
   };
 
   const { path, name, date, remove } = await downloadLatest(pull.address, now);
@@ -108,7 +114,7 @@ const pullOne = async (db, pull, { now, maxAgeMs }, { counts, problems }) => {
     const pricedAt = startOfPricedDay(date);
     for await (const file of unpack(path, name)) {
       await noting(problems, `${file.name}: `, async () => {
-        counts[await takeIfChanged(file, pricedAt)] += 1;
+        counts[await takeIfChanged(await withDigest(file), pricedAt)] += 1;
       });
     }
     if (pull.kind === 'prices' && counts.imported > 0) {

@@ -89,6 +89,37 @@ test('pulls', async t => {
   });
 
   await t.test(
+    'do not re-date what the import command or another address brought',
+    async () => {
+      published['/2026-05-01.zip'] = await stateZip(2, 2.1);
+      await runCatalogue(url, 'import', 'prices', `${site}/2026-05-01.zip`);
+      published['/first'] = await stateZip(2, 2.2);
+      await pull({ PULL_PRICES_URLS: `${site}/first` }, '2026-05-05');
+      published['/second'] = published['/first'];
+      await pull({ PULL_PRICES_URLS: `${site}/second` }, '2026-05-09');
+      assert.deepEqual(await offers(), ['200 2026-05-01', '220 2026-05-05']);
+
+      published['/second'] = await stateZip(2, 2.1);
+      await pull({ PULL_PRICES_URLS: `${site}/second` }, '2026-05-10');
+      assert.deepEqual(await offers(), ['200 2026-05-01', '210 2026-05-10']);
+    },
+  );
+
+  await t.test('leave the status with their address', async () => {
+    const shown = async () =>
+      (await listSources(db))
+        .filter(({ kind }) => kind === 'pull')
+        .map(({ name, problem }) => [name.split('/')[1], Boolean(problem)]);
+    published['/right'] = await stateZip(2, 2.1);
+    await pull({ PULL_PRICES_URLS: `${site}/misspelt` });
+    assert.deepEqual(await shown(), [['misspelt', true]]);
+    await pull({ PULL_PRICES_URLS: `${site}/right` });
+    assert.deepEqual(await shown(), [['right', false]]);
+    await startApp();
+    assert.deepEqual(await shown(), []);
+  });
+
+  await t.test(
     'take registers and lists, and note each failure without its secret',
     async () => {
       const [register] = await registerFiles('01.01.2099');

@@ -5,6 +5,7 @@ import { readPullSettings } from './settings.js';
 export const schedulePulls = async (app, { db, env, clock }) => {
   const { pulls, cron, retryDelay, maxAgeMs } = readPullSettings(env);
   if (pulls.length === 0) {
+    await enterPulls(db, []);
     return;
   }
 

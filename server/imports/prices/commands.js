@@ -4,6 +4,7 @@ import { recordDailyPrices } from '../../prices/dailyPrices.js';
 import { readMaxAgeMs } from '../../prices/maxAge.js';
 import { Refusal } from '../../refusal.js';
 import { runImports } from '../runImports.js';
+import { withDigest } from '../tables/digest.js';
 import { isAddress, labelOfAddress, withDate } from '../tables/download.js';
 import { filesAt, filesUnder } from '../tables/files.js';
 import { importPrices } from './importPrices.js';
@@ -47,8 +48,8 @@ export const addPriceCommands = ({ importCommand, withDatabase }) => {
     )
     .action(
       withDatabase((db, places, { date }) =>
-        runImports(db, datedFiles(db, places, date), file =>
-          importPrices(db, file, { pricedAt: file.pricedAt }),
+        runImports(db, datedFiles(db, places, date), async file =>
+          importPrices(db, await withDigest(file), { pricedAt: file.pricedAt }),
         ),
       ),
     );

@@ -151,6 +151,7 @@ export const readPriceFile = async (
   }
   listings.list().forEach(({ offers }) => offers.dropRepeats());
   return {
+    digest: file.digest,
     rowCount,
     omitsStock,
     listings: listings.list(),

@@ -61,13 +61,22 @@ const copyRowsOf = ({ id, offers }, file) => {
 /** Stores a file's offers beside those in force, and gives its row of `price_files`. */
 export const storePriceFile = async (
   client,
-  { company, source, pricedAt, rowCount, omitsStock, listings, shopIds },
+  {
+    company,
+    source,
+    pricedAt,
+    digest,
+    rowCount,
+    omitsStock,
+    listings,
+    shopIds,
+  },
 ) => {
   const {
     rows: [file],
   } = await client.query(
-    `INSERT INTO price_files (eik, source, brand, priced_at, row_count, shop_ids, omits_stock, held_cause)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, 'not judged yet') RETURNING *`,
+    `INSERT INTO price_files (eik, source, brand, priced_at, row_count, shop_ids, omits_stock, digest, held_cause)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, 'not judged yet') RETURNING *`,
     [
       company.eik,
       source,
@@ -76,6 +85,7 @@ export const storePriceFile = async (
       rowCount,
       shopIds,
       omitsStock,
+      digest,
     ],
   );
   await pipeline(
