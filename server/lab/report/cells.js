@@ -1,5 +1,6 @@
 import { readUnit } from '@neven/domain/lab/units';
 import { withoutDates } from './dates.js';
+import { splitFinding } from './findings.js';
 import { spanOf, textOf } from './lines.js';
 import {
   BARE_NUMBER,
@@ -141,6 +142,7 @@ const opensWithName = ({ words, text, isName }, measures) => {
   const isLabelled = measures?.[0].kind === 'range' && !startsWithLimits(text);
   return (
     splitResultFirst(words) ||
+    splitFinding(words) ||
     (isName && !readUnit(text) && !opensWithResult(measures)) ||
     (isLabelled && namesMarker(text.split(/[:<>]| \d/)[0])) ||
     (text.includes(':') && opensWithOwnName(words))

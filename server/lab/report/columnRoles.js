@@ -175,6 +175,20 @@ const settleTitled = (figures, header) => {
   }
 };
 
+/** In a table without numbers, results and ranges look alike: `2-3` and `0-5`, `липсват` and `липсват`. */
+export const settleWorded = (figures, header) => {
+  const titles = figures.map(column => titleOver(column, header));
+  if (
+    figures.every(column => count(column, 'number') === 0) &&
+    titles.every(title => title === 'value' || title === 'range') &&
+    new Set(titles).size === titles.length
+  ) {
+    figures.forEach((column, i) => {
+      column.role = titles[i];
+    });
+  }
+};
+
 /** A chart beside the table puts the figures of its axis on a few rows. */
 const settleCharts = figures => {
   const ranges = best(

@@ -3,9 +3,15 @@ import {
   FIGURE_ROLES,
   settleFigures,
   settleRemarks,
+  settleWorded,
   titleOver,
 } from './columnRoles.js';
 import { isValue } from './measures.js';
+import {
+  isBareCount,
+  isFieldCount,
+  namesUrinalysisTest,
+} from './urinalysis.js';
 
 // In type sizes.
 const FARTHEST_NAME = 1.75;
@@ -28,15 +34,33 @@ const stack = pieces => {
   return columns.sort((a, b) => a.x0 - b.x0);
 };
 
-const isTableRow = pieces =>
+const hasPlainResult = pieces =>
   pieces.some(piece => isValue(piece) && !piece.isInline) &&
   pieces.some(({ kind }) => kind === 'text') &&
   pieces.some(
     ({ kind, isName }) => isName || kind === 'unit' || kind === 'range',
   );
 
+/** A count that starts from nothing may be the range of a row left empty. */
+const isResultCount = (piece, header) =>
+  titleOver(piece, header) === 'value'
+    ? isBareCount(piece.text) || isFieldCount(piece.text)
+    : isFieldCount(piece.text) && /^[1-9]/.test(piece.text);
+
+/** A sediment's table may hold no number, no unit and no marker. */
+const hasFinding = ([name, ...rest], header) =>
+  name?.kind === 'text' &&
+  !name.isInline &&
+  namesUrinalysisTest(name.text) &&
+  rest.some(
+    piece =>
+      piece.kind === 'word' ||
+      (piece.kind === 'range' && isResultCount(piece, header)),
+  );
+
 /** A row's pieces. Its name may stand on a line of its own, above the result or around it. */
-const piecesOfRow = (line, i, lines) => {
+const piecesOfRow = (lines, i, header) => {
+  const line = lines[i];
   const names = line.pieces.some(({ isName }) => isName)
     ? []
     : [lines[i - 1], lines[i + 1]].filter(
@@ -51,16 +75,21 @@ const piecesOfRow = (line, i, lines) => {
     .flatMap(({ pieces }) => pieces)
     .find(({ isName }) => isName);
   const pieces = [name ?? [], line.pieces].flat();
-  return isTableRow(pieces) ? pieces.map(piece => ({ ...piece, line })) : [];
+  return hasPlainResult(pieces) || hasFinding(pieces, header)
+    ? pieces.map(piece => ({ ...piece, line }))
+    : [];
 };
 
 /** A table's columns as `{role, x0, x1}`, from what its rows hold. The header only settles what they leave open. */
-export const findColumns = (lines, header) => {
-  const pieces = lines.flatMap(piecesOfRow);
+export const findColumns = (lines, header, isOwnHeader) => {
+  const pieces = lines.flatMap((_, i) => piecesOfRow(lines, i, header));
   const figures = stack(
     pieces.filter(piece => isValue(piece) || piece.kind === 'range'),
   );
   settleFigures(figures, header);
+  if (isOwnHeader) {
+    settleWorded(figures, header);
+  }
 
   const units = stack(pieces.filter(({ kind }) => kind === 'unit'));
   const texts = stack(pieces.filter(({ kind }) => kind === 'text'));

@@ -58,6 +58,9 @@ const FULL_NAME =
 // `Валпроева киселина` ends as a surname does.
 const namesAcid = hasWord('киселин к-на');
 
+// So do `единични плоски` and `кристали калциев оксалат`.
+const SURNAME_TWINS = /(?<!\p{L})(плоски|калциев|амониев|оранжева)(?!\p{L})/gu;
+
 const hasLabWord = hasWord(`
   група фактор индекс тегло плътност клетки цилиндри кристали бактерии реакция обем време брой тела$
   group factor index ratio score gravity cells casts crystals bacteria volume time$ count$ bodies
@@ -95,6 +98,7 @@ export const createPersonalTest = lines => {
   );
   return text =>
     /\d{7}|@/.test(text) ||
-    (FULL_NAME.test(foldText(text)) && !namesAcid(text)) ||
+    (FULL_NAME.test(foldText(text).replace(SURNAME_TWINS, '-')) &&
+      !namesAcid(text)) ||
     wordsOf(text).some(word => patientWords.has(word));
 };

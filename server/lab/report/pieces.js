@@ -1,6 +1,7 @@
 import { readUnit } from '@neven/domain/lab/units';
 import { overlap, runsOf } from '../numbers.js';
 import { piecesOfCell } from './cells.js';
+import { splitFinding } from './findings.js';
 import { spanOf, textOf } from './lines.js';
 import { BARE_NUMBER, LONGEST_CELL, measuresOf, readFlag } from './measures.js';
 import { isWholeName } from './names.js';
@@ -103,7 +104,9 @@ export const piecesOf = line => {
   const split =
     phrase &&
     !hasOwnResult &&
-    (splitResultFirst(phrase.words) ?? splitPhrase(phrase.words));
+    (splitResultFirst(phrase.words) ??
+      splitFinding(phrase.words) ??
+      splitPhrase(phrase.words));
   if (!split || (split.length === 2 && pieces[1]?.kind === 'bound')) {
     return pieces;
   }

@@ -2,11 +2,13 @@ import { readUnit } from '@neven/domain/lab/units';
 import { overlap, runsOf } from '../numbers.js';
 import { advises, statesResult } from './comments.js';
 import { fieldsOf } from './fields.js';
+import { splitFinding } from './findings.js';
 import { lineOf, linesOf, partsOfWord, spanOf, textOf } from './lines.js';
 import { isValue } from './measures.js';
 import { namesMarker } from './names.js';
 import { inline, splitPhrase } from './phrase.js';
 import { sectionOf } from './sections.js';
+import { isAmount, namesSediment } from './urinalysis.js';
 import { DATE, isPaperwork, namesOtherFluid } from './vocabulary.js';
 
 const WIDEST_SPACE = 2.5;
@@ -39,11 +41,21 @@ const endsWithResult = item =>
   !/\p{L}/u.test(textOf(item)) ||
   splitPhrase(trimmed(item))?.filter(isValue).length === 1;
 
+/** `Седимент - 2-3 левкоцита, единични еритроцити` is one item. */
+const continuesSediment = (item, next) =>
+  namesSediment(item[0].text) &&
+  item.at(-1).text.endsWith(',') &&
+  (startsResult(next) || isAmount(next.text));
+
 const endsItem = (item, next) => {
   const { text, y, size } = item.at(-1);
   const startsName = /^\p{L}/u.test(next.text);
-  const hasResult = () => splitPhrase(trimmed(item)) !== null;
-  if (isOpenBracket(item) && item.length < 20) {
+  const hasResult = () =>
+    Boolean(splitPhrase(trimmed(item)) ?? splitFinding(trimmed(item)));
+  if (
+    (isOpenBracket(item) && item.length < 20) ||
+    continuesSediment(item, next)
+  ) {
     return false;
   }
   return (
@@ -55,7 +67,7 @@ const endsItem = (item, next) => {
     (DATE.test(textOf(item)) &&
       !/^(г\.?:?|\d\d:\d\d\S*|[-:])$/.test(next.text)) ||
     (text.endsWith(':') && startsName && !namesMarker(textOf(item))) ||
-    (/[,.]$/.test(text) && startsName && hasResult()) ||
+    (/(?<!зр)[,.]$/.test(text) && startsName && hasResult()) ||
     (next.y - y > size / 2 &&
       /^(\p{Lu}\p{Ll}{2}|От$)/u.test(next.text) &&
       hasResult())
@@ -106,10 +118,14 @@ const rowOf = (item, pieces) =>
 
 const readItem = item => {
   const words = trimmed(item);
+  const finding = splitFinding(words);
+  if (finding && !finding[1].needsUrine) {
+    return rowOf(item, finding);
+  }
   const pieces = DATE.test(textOf(item)) ? null : splitPhrase(words);
   return rowOf(
     item,
-    pieces?.[0].isName ? pieces : (splitLoosely(words) ?? pieces),
+    pieces?.[0].isName ? pieces : (splitLoosely(words) ?? finding ?? pieces),
   );
 };
 

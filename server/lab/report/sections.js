@@ -1,5 +1,6 @@
 import { readUnit } from '@neven/domain/lab/units';
 import { runsOf } from '../numbers.js';
+import { splitFinding } from './findings.js';
 import { fluidOf } from './fluids.js';
 import { namesMarker } from './names.js';
 import {
@@ -59,6 +60,7 @@ export const isHeading = line =>
     line.text.replace(DATE, '').replace(/24\W*[чh]|№ ?\d+|^\d+\./, ''),
   ) &&
   !isWordResult(line.text) &&
+  !splitFinding(line.words) &&
   !namesMarker(line.text);
 
 const headingOf = ({ value, range, unit, line, section }) =>
@@ -74,10 +76,14 @@ const surelyNamesBlood = ({ text }) =>
  */
 export const withSections = pages => {
   let section = 'blood';
+  let sectionNumber = 0;
   return pages.map(rows =>
     runsOf(rows, (_, row) => !headingOf(row)).flatMap(run => {
       const results = run.filter(({ value, name }) => value && name.length > 0);
       const heading = headingOf(run[0]) || 'unsure';
+      if (heading !== 'unsure') {
+        sectionNumber++;
+      }
       const mayStayInFluid =
         section === 'other' &&
         (heading === 'unsure' ||
@@ -90,6 +96,7 @@ export const withSections = pages => {
       return results
         .map((row, i) => ({
           ...row,
+          sectionNumber,
           isOtherFluid:
             section === 'other' || i < firstOfBlood || fluids[i] === 'other',
         }))

@@ -53,10 +53,11 @@ const rowsOfTable = (lines, header) => {
     }
     return isHeading(title) ? describeLine(title) : [];
   });
-  const rough = findColumns(printed, header);
+  const isOwnHeader = Boolean(lines[0].header);
+  const rough = findColumns(printed, header, isOwnHeader);
   const body = printed.map(line => partCrowdedCells(line, rough));
   const isParted = body.some((line, i) => line !== printed[i]);
-  const columns = isParted ? findColumns(body, header) : rough;
+  const columns = isParted ? findColumns(body, header, isOwnHeader) : rough;
   const hasColumns = columns.some(({ pieces }) => pieces.length >= 3);
   // Beside a table, `HbA1c > 6.5 %` is advice, and any other figure in a sentence may be.
   const rows = withSecondScales(
@@ -69,8 +70,7 @@ const rowsOfTable = (lines, header) => {
     .filter(({ isAside, value }) => !(isAside && value?.kind === 'bound'));
   return withStanding(
     rows,
-    ({ value }, hasBegun) =>
-      (hasBegun || Boolean(lines[0].header)) && !value?.isInline,
+    ({ value }, hasBegun) => (hasBegun || isOwnHeader) && !value?.isInline,
   );
 };
 

@@ -3,6 +3,7 @@ import { UNKNOWN_CODE } from '@neven/domain/records/analysis';
 import { textOf } from './lines.js';
 import { namesMarker } from './names.js';
 import { looksLikeName } from './patient.js';
+import { isFinding } from './urinalysis.js';
 import { isPaperwork } from './vocabulary.js';
 
 const MOST_NAME_WORDS = 14;
@@ -27,7 +28,10 @@ const mayBePerson = ({ name, value, unit, range }) => {
 /** Text is copied from the page only for what is surely a test's row. */
 export const isTestRow = (row, marker, isPersonal) => {
   if (
-    row.line.words.some(({ text }) => text.endsWith(':') && isPaperwork(text))
+    row.line.words.some(
+      ({ text }) => text.endsWith(':') && isPaperwork(text),
+    ) ||
+    (row.value.needsUrine && !row.isOtherFluid)
   ) {
     return false;
   }
@@ -41,7 +45,9 @@ export const isTestRow = (row, marker, isPersonal) => {
     row.isListed || (row.isOtherFluid && row.value.kind === 'word'),
     row.isOtherFluid,
     row.isBetweenResults && !row.isAside,
-    row.value.kind === 'word' || /\d[.,-]\d|[<>]/.test(row.value.text),
+    row.value.kind === 'word' ||
+      isFinding(row.value.text) ||
+      /\d[.,-]\d|[<>]/.test(row.value.text),
     hasUnit,
     hasRange,
     namesMarker(name),
