@@ -76,7 +76,9 @@ const isImplausible = ({
 
 /** A urine row may stand under no heading, or one that was not read. */
 const mayBeUrine = ({ row, known, measured }) =>
-  known && measured.value !== null && fluidOf(row) === 'other';
+  known &&
+  measured.value !== null &&
+  (row.bordersUrine || fluidOf(row) === 'other');
 
 /** `42 %` beside `0.36 - 0.48`, or `9.5 mg/dL` beside `2.1 - 2.6 mmol/L`. */
 const rangeIsOnOtherScale = ({ row, known, measured: { unit, refHigh } }) =>

@@ -2,6 +2,7 @@ import { convertValue } from '@neven/domain/lab/convert';
 import { rangeTextOf, readLabel } from './label.js';
 import { matchName } from './names.js';
 import { chooseRange, readNumber } from './ranges.js';
+import { namesBlood, namesOtherFluid } from './vocabulary.js';
 
 /**
  * Markers that urine has too, each with the span in which labs' ranges for blood lie, or null where
@@ -35,8 +36,19 @@ const BLOOD_SPANS = {
 };
 
 /** An amount per day, or per field of a microscope. */
-export const isUrineUnit = unit =>
+const isUrineUnit = unit =>
   /\/\s?(24|d(ay)?$|ден)|[hl]pf|поле|зр?\.\s?п/i.test(unit);
+
+/** Whether a row's own name, material or unit says that it is no blood. */
+export const isLabelledOther = ({ material }, { name, unit }) =>
+  isUrineUnit(unit) ||
+  namesOtherFluid(`${name} ${material?.text}`) ||
+  /^d?u-|[(-]\s?u\)?$/i.test(name);
+
+export const isLabelledBlood = ({ material }, { name }) =>
+  namesBlood(`${material?.text}`) || /серум|serum/i.test(name);
+
+export const isInUrineToo = ({ code }) => code in BLOOD_SPANS;
 
 const fluidByRange = (code, range, unit) => {
   const [least, most, spanUnit] = BLOOD_SPANS[code];
@@ -57,7 +69,7 @@ export const fluidOf = row => {
   const rangeText = rangeTextOf(row);
   const { name, unit } = readLabel(row, rangeText);
   const { markers } = matchName(name);
-  const shared = markers.find(({ code }) => code in BLOOD_SPANS);
+  const shared = markers.find(isInUrineToo);
   const isMeasured = !['word', 'range'].includes(row.value.kind);
   if (isUrineUnit(unit) || (shared && !isMeasured)) {
     return 'other';

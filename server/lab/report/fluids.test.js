@@ -37,9 +37,11 @@ test('blood resumes at the first row whose range is one for blood', () => {
 test('a urine row without a heading is never a sure blood marker', () => {
   const rows = rowsIn(`
     Калций        2.6    mmol/l   2.5-7.5
+    АСАТ          22     U/l      0-35
     Левкоцити     5      /поле    0-5`);
   assert.deepEqual(rows, [
     'calcium 2.6 mmol/L 2.5..7.5 normal ?',
+    'ast 22 U/L 0..35 normal',
     '[Левкоцити] 5 /поле 0..5',
   ]);
 });

@@ -5,6 +5,7 @@ import { decimalMarksIn } from './checks.js';
 import { findTestDate } from './dates.js';
 import { describeLine } from './describeLine.js';
 import { linesOf } from './lines.js';
+import { withFluidsOfNeighbours } from './neighbours.js';
 import { createPersonalTest, findSex } from './patient.js';
 import { withoutRepeats } from './repeats.js';
 import { withSections } from './sections.js';
@@ -24,9 +25,11 @@ const NEARLY_ALL = 0.8;
 
 /** The rows that have a result, each with its page and the section that it stands in. */
 const resultRows = (pages, lines) =>
-  withSections(
-    rowsOfPages(lines).map((rows, i) =>
-      pages[i].isScanned ? rows.map(withUnseenResult) : rows,
+  withFluidsOfNeighbours(
+    withSections(
+      rowsOfPages(lines).map((rows, i) =>
+        pages[i].isScanned ? rows.map(withUnseenResult) : rows,
+      ),
     ),
   ).map((rows, i) => {
     const unitShare = rows.filter(({ unit }) => unit[0]).length / rows.length;

@@ -3,11 +3,10 @@ import { describeMarker } from '@neven/domain/lab/lookup';
 import { spellUnit } from '@neven/domain/lab/units';
 import { LONGEST_TEXT, UNKNOWN_CODE } from '@neven/domain/records/analysis';
 import { needsCheck } from './checks.js';
-import { isUrineUnit } from './fluids.js';
+import { isLabelledBlood, isLabelledOther } from './fluids.js';
 import { identify } from './identify.js';
 import { rangeTextOf, readLabel } from './label.js';
 import { NUMBER, chooseRange, rangeWithoutDash, readNumber } from './ranges.js';
-import { namesBlood, namesOtherFluid } from './vocabulary.js';
 
 const RESULT = new RegExp(`^([<>]=?|под|над)? ?([+-]?${NUMBER})$`, 'i');
 const COMPARATOR_WORDS = { под: '<', над: '>' };
@@ -23,13 +22,9 @@ const readResult = (text = '') => {
   };
 };
 
-const isBlood = ({ material, isOtherFluid }, { name, unit }) =>
-  !isUrineUnit(unit) &&
-  !namesOtherFluid(`${name} ${material?.text}`) &&
-  !/^d?u-|[(-]\s?u\)?$/i.test(name) &&
-  (!isOtherFluid ||
-    namesBlood(`${material?.text}`) ||
-    /серум|serum/i.test(name));
+const isBlood = (row, label) =>
+  !isLabelledOther(row, label) &&
+  (!row.isOtherFluid || isLabelledBlood(row, label));
 
 /** Cells counted per µL are a sediment's, unless there are as many as in blood. */
 const isSediment = ({ unit }, { value }) => unit === '/µL' && !(value >= 1000);
