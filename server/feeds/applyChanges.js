@@ -26,7 +26,9 @@ const startFeed = async (client, { eik, brand }) => {
 const saveNewListings = async (client, company, listings) => {
   const added = listings.filter(({ id }) => !id);
   if (added.length > 0) {
-    const matched = await matchListings(client, company, added);
+    const matched = await matchListings(client, company, added, ({ fed }) =>
+      Math.min(...[...fed.values()].map(offer => offer.price_minor)),
+    );
     const ids = await saveListings(client, company.eik, matched);
     added.forEach((listing, at) =>
       Object.assign(listing, matched[at], { id: ids[at] }),

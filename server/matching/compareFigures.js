@@ -14,11 +14,19 @@ const wholePackOf = (pack, { hasTwoParts, product: { packs } }) =>
     ? packs.find(other => other !== pack)
     : pack;
 
-/** The `Х 100` of a syrup is its volume. */
-const roleOfCount = (stated, against) =>
-  against.count === 1 && stated !== 1 && isContent(stated, against)
-    ? { content: stated, isUnitGuessed: true }
+/** The `Х 100` of a syrup is its volume, and the `Х 2` that ends a full field may be `Х 24`. */
+const roleOfCount = (stated, against) => {
+  const { count, listing } = against;
+  if (count === 1 && stated !== 1 && isContent(stated, against)) {
+    return { content: stated, isUnitGuessed: true };
+  }
+  return listing.fillsField &&
+    count > stated &&
+    String(stated) === listing.lastDigits &&
+    String(count).startsWith(stated)
+    ? { isCountCut: true }
     : { count: stated };
+};
 
 /**
  * Holds each figure of a listing against a pack. `strength` and `size` are each true when the
@@ -62,6 +70,7 @@ export const compareFigures = (listing, profile, pack) => {
     strengthCount: strengths.length,
     isGuessed: listing.isMultiplied || any('isGuessed'),
     isUnitGuessed: any('isUnitGuessed'),
+    isCountCut: any('isCountCut'),
     hasUnchecked: any('isUnchecked'),
     isStrained:
       agreement === 1 ||

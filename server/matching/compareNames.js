@@ -101,6 +101,7 @@ export const compareNames = (name, listing) => {
   if (!paired.has(name.words[0])) {
     return null;
   }
+  const pairedInFull = paired.size;
   // Shops shorten later words: `ИНТЕНЗ`, `ЕКСПР`.
   pairWhere(
     (run, other) =>
@@ -119,6 +120,7 @@ export const compareNames = (name, listing) => {
   return {
     brandWord,
     isExact,
+    isShortened: paired.size > pairedInFull,
     missing: name.words.filter(word => !paired.has(word)),
     extra: listing.words.filter(word => !paired.has(word)),
   };

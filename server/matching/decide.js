@@ -1,3 +1,5 @@
+import { isInRange } from './chooseByPrice.js';
+
 const matched = (packId, witnessedPackId) => ({
   packId,
   cause: null,
@@ -15,9 +17,16 @@ const barcodeDecides = (known, byText, chain) =>
 
 /**
  * Weighs what is known of a listing: the operator's decision, then its national number, its
- * barcode and its text. `witnessedPackId` is what the listing may teach about its barcode.
+ * barcode, its text and its price. `witnessedPackId` is what the listing may teach about its barcode.
  */
-export const decide = ({ decision, numberedPackId, known, byText, chain }) => {
+export const decide = ({
+  decision,
+  numberedPackId,
+  known,
+  byText,
+  chain,
+  price,
+}) => {
   if (decision) {
     return decision.packId
       ? matched(decision.packId, decision.packId)
@@ -30,6 +39,9 @@ export const decide = ({ decision, numberedPackId, known, byText, chain }) => {
   if (known && barcodeDecides(known, byText, chain)) {
     return matched(known.packId, byText.packId);
   }
-  const { packId, cause } = byText;
+  const { packId, cause, byPrice } = byText;
+  if (byPrice && isInRange(price(), byPrice)) {
+    return matched(byPrice.packId, null);
+  }
   return { packId, cause, witnessedPackId: packId };
 };

@@ -11,7 +11,10 @@ import {
 } from './vocabulary.js';
 
 const VITAMIN = meaningOf('vitamin');
+const PLUS = meaningOf('plus');
 const CLASSIC = meaningOf('classic');
+
+const isReleaseMark = ({ text }) => /^([sxmec]?r|ср|мр)$/.test(text);
 
 /**
  * Accounts for the words that a name and a listing do not share. `missing` are the name's that
@@ -78,13 +81,27 @@ export const explainWords = (name, comparison, profile, listing, index) => {
     isFlavour(word) &&
     !listing.companies.has(word) &&
     !index.comesInFlavours(profile);
+  const isSweetening = word =>
+    isSugarFree(word) &&
+    (profile.isOralLiquid ||
+      (/lozenge/.test(profile.product.form) && !index.comesSugarFree(profile)));
+  // `ХИДРОКОРТИЗОН+ХЛОРАМФЕНИКОЛ`
+  const joinsNameWords = word => {
+    const next = listing.words[listing.words.indexOf(word) + 1];
+    return (
+      word.meaning === PLUS &&
+      next &&
+      !next.form &&
+      !extra.includes(next) &&
+      isAmong(profile.substanceWords, next)
+    );
+  };
   const namesVariant =
     !isGeneric && name.words.length - comparison.missing.length > 1;
   const isDescription = word =>
     isAilment(word) ||
     isBesideAilment(word) ||
-    (isWholeBrand &&
-      (isTaste(word) || (profile.isOralLiquid && isSugarFree(word))));
+    (isWholeBrand && (isTaste(word) || isSweetening(word)));
   const isRemark = word =>
     isAmong(profile.substanceWords, word) ||
     isHerbOf(word, profile.product) ||
@@ -95,7 +112,11 @@ export const explainWords = (name, comparison, profile, listing, index) => {
     formerMakers.includes(word) ||
     isFormerName(word) ||
     sharesAudience(word, comparison.missing) ||
-    (namesVariant && isTaste(word)) ||
+    (namesVariant && (isTaste(word) || isSweetening(word))) ||
+    joinsNameWords(word) ||
+    (profile.isProlonged &&
+      isReleaseMark(word) &&
+      !name.words.some(isReleaseMark)) ||
     ((word.isPurpose || !word.isInName) && isDescription(word));
 
   const spare = extra.filter(

@@ -1,5 +1,5 @@
 import { MEASURED_UNITS } from '@neven/domain/records/catalogue';
-import { amountOf } from '../medicines/quantities.js';
+import { amountOf, concentrationOf } from '../medicines/quantities.js';
 import { isClose, isSameStrength } from './compareStrengths.js';
 
 const SOLID_UNIT = /tablet|capsule|lozenge|suppository|pessary|patch/;
@@ -7,6 +7,7 @@ const SPIRIT_DENSITY = 0.8;
 // A watery liquid's grams and millilitres differ by no more than this.
 const DENSITY_MARGIN = 0.09;
 const SYRUP_DENSITY = 1.3;
+const USUAL_SYRUP = { ml: 100, g: 125 };
 // A nasal spray's bottle, with its overfill, holds this many grams for each puff.
 const GRAMS_A_PUFF = { least: 0.075, most: 0.2 };
 
@@ -50,10 +51,10 @@ const isOtherBottle = ({ value, unit }, { profile, content }) =>
   (content.amount < value * GRAMS_A_PUFF.least ||
     content.amount > value * GRAMS_A_PUFF.most);
 
-/** A spray's strength is registered by the puff, which no percentage can be held against. */
-const isComparableStrength = ({ unit }, profile) =>
+/** A spray's strength is registered by the puff, which no concentration can be held against. */
+const isComparableStrength = (figure, profile) =>
   profile.strengths.length > 0 &&
-  !(unit === '%' && profile.isInMicrograms && profile.isNasal);
+  !(concentrationOf(figure) && profile.isInMicrograms && profile.isNasal);
 
 const asContent = (figure, against) =>
   (isMeasure(figure) || (figure.unit === 'g' && !against.profile.isInjected)) &&
@@ -81,19 +82,29 @@ const asNote = (figure, against, earlier) =>
     earlier.some(({ strength }) => strength)) &&
   !isContent(figure.value, against) && { isUnchecked: true };
 
-const asContentByWeight = (figure, { profile, content }) =>
-  isMeasure(figure) &&
-  profile.isLiquid &&
-  !profile.isInjected &&
-  ['g ml', 'ml g'].includes(`${figure.unit} ${content?.unit}`) &&
-  (isClose(content.amount, figure.value, DENSITY_MARGIN) ||
-    (profile.product.form === 'syrup' &&
-      figure.unit === 'ml' &&
-      isClose(content.amount, figure.value * SYRUP_DENSITY))) && {
-    content: content.amount,
-    isGuessed: true,
-    isSlip: true,
-  };
+/** Where a liquid comes in one size, shop and register may even weigh it and write `ml`. */
+const asContentByWeight = (figure, { profile, content }) => {
+  const { isLiquid, isInjected, product } = profile;
+  const { value, unit } = figure;
+  if (!isMeasure(figure) || !isLiquid || isInjected || !content) {
+    return false;
+  }
+  const units = `${unit} ${content.unit}`;
+  const isMislabelled = units === 'ml ml' && product.packs.length === 1;
+  const [less, more] = [value, content.amount].sort((a, b) => a - b);
+  const isSyrupWeighed =
+    product.form === 'syrup' &&
+    ((less === USUAL_SYRUP.ml && more === USUAL_SYRUP.g) ||
+      (units === 'ml g' && isClose(content.amount, value * SYRUP_DENSITY)));
+  return (
+    (isMislabelled || ['g ml', 'ml g'].includes(units)) &&
+    (isClose(more, less, DENSITY_MARGIN) || isSyrupWeighed) && {
+      content: content.amount,
+      isGuessed: true,
+      isSlip: true,
+    }
+  );
+};
 
 const asOtherContent = (figure, against) => {
   const { profile, pack, content } = against;
@@ -113,13 +124,14 @@ const asOtherContent = (figure, against) => {
     : { isUnchecked: figure.unit === 'g' };
 };
 
-/** In `0,1/10МЛ` the slash parts the strength from the bottle. */
+/** In `0,1/10МЛ`, and in the `500МГ/20МЛ` of drops, the slash parts the strength from the bottle. */
 const asStrengthAndBottle = ({ value, unit, per }, against) =>
-  !unit &&
+  (!unit || (unit === 'mg' && against.profile.isDrops)) &&
   isContent(per?.amount, against) &&
-  isStrength({ value }, against) && {
-    strength: { value },
+  isStrength({ value, unit }, against) && {
+    strength: { value, unit },
     content: per.amount,
+    isSlip: Boolean(unit),
   };
 
 /** `170 МГ` on a bottle of 170 ml is a slip of the finger. */

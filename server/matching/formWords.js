@@ -1,6 +1,12 @@
 const LIQUID =
   /solution|suspension|syrup|drop|liquid|emulsion|oil|tincture|wash/;
 
+/** The spellings that a mistyped form is put right to. */
+export const COMMON_FORM_WORDS =
+  'таблетки капсули дражета сашета ампули пастили супозитории суспензия разтвор шампоан унгвент ефервесцентни филмирани'.split(
+    ' ',
+  );
+
 /**
  * How shops abbreviate forms: `[word, fits, tolerated, units]`. `fits` and `tolerated` are patterns
  * for a register's form; shops often call a capsule a tablet. `units` is one for the pack's unit.
@@ -9,7 +15,7 @@ export const FORM_WORDS = [
   [
     /^(тб|тбл|таб|табл|тавл|таблет.*|tabl?|tabs|tbl?|tablet[a-z]*|филмтаб.*|фтб|фтбл|фтабл?|др|драж.*|drag[a-z]*|drg|fct|compr)$/,
     /tablet|lozenge|pastille/,
-    /capsule|lyophilisate/,
+    /capsule|lyophilisate|pessary/,
   ],
   [
     /^(капс|капсул.*|софтгел|softgels?|кпс|[ck]aps|cps|[ck]apsul[a-z]*)$/,
@@ -17,7 +23,7 @@ export const FORM_WORDS = [
     /tablet/,
   ],
   [
-    /^(еф|ефф|еф+ер|еф+ерв.*|ефв|eff?|eff?er|eff?erv[a-z]*|solub[a-z]*|разтворим.*|шумящ.*)$/,
+    /^(еф|ефф|еф+ер|еф+ерв.*|ефв|eff?|eff?er|eff?erv[a-z]*|solub[a-z]*|сол[иую]б[а-я]*|разтворим.*|шумящ.*)$/,
     /effervescent|soluble/,
     /granule|powder/,
   ],
@@ -28,7 +34,7 @@ export const FORM_WORDS = [
   ],
   [/^(дъвч.*|дъвк.*|chew|chewable)$/, /chew/, /tablet/],
   [
-    /^(дисп|диспер.*|ородисп.*|лингвал.*|одт|odt|(oro)?dispersible)$/,
+    /^(дисп|диспер.*|оро|ородисп.*|лингвал.*|одт|odt|(oro)?dispersible)$/,
     /dispersible|lyophilisate/,
   ],
   [
@@ -41,7 +47,7 @@ export const FORM_WORDS = [
     /tablet|capsule/,
   ],
   [
-    /^(саш.*|сах|стик|пак|пакет(чета|и)|пр|прах|прахове|прахчета|пулв.*|плв|гран|гранул.*|sach|sachets?|sashe[a-z]*|powder|plv|pulv|pulvis|gran|granul[a-z]*)$/,
+    /^(саш.*|сах|стик|пак|пакет(чета|и)|пр|прах|прахове|прахчета|пулв.*|плв|гр|гран|гранул.*|sach|sachets?|sashe[a-z]*|powder|plv|pulv|pulvis|gran|granul[a-z]*)$/,
     /powder|granule|sachet/,
     /oral|syrup|tea|pillule/,
   ],
@@ -60,12 +66,12 @@ export const FORM_WORDS = [
   [
     /^(капки|kap|kapki|drops|gtt|guttae|гут|гута?е)$/,
     /drop/,
-    /^(?!.*spray).*solution|^oral (suspension|emulsion)/,
+    /^(?!.*(spray|powder|granule)).*solution|^oral (suspension|emulsion)/,
   ],
   [
     /^(амп|ампул.*|инж|инжекц.*|инф|инфуз.*|шпр|шприц|спринц.*|банка|pfs|amp|ampoules?|inj|injection|infusion)$/,
     /injection|infusion/,
-    /solution|nebuli/,
+    /solution|nebuli|implant/,
   ],
   [
     /^(писалк[аи]|пис|pens?|солостар|solostar|флекстъч|flextouch|к[ув]икпен|kwikpen)$/,
@@ -80,7 +86,7 @@ export const FORM_WORDS = [
     /cartridge|piece|ml/,
   ],
   [
-    /^(инх|инхал|инхала[цт].*|инхалир.*|небул.*|inh|inhalation)$/,
+    /^(инх|инхал|инхал[ае][цтр].*|инхалир.*|небул.*|inh|inhalation|inhaler)$/,
     /inhal|nebuli/,
   ],
   [/^(кап|cap)$/, /drop|capsule/],
@@ -93,22 +99,22 @@ export const FORM_WORDS = [
   [
     /^(унг|унг[ву].*|маз|мехлем|балсам|ung[a-z]*|maz|oint|ointment)$/,
     /ointment/,
-    /cream/,
+    /cream|paste/,
   ],
   [/^(лосион)$/, /cutaneous.*(solution|emulsion|suspension)/],
-  [/^(паста)$/, /paste/],
+  [/^(паста)$/, /paste/, /ointment/],
   [
     /^(суп|супп|супоз.*|свещи.*|supp?|suppositor[a-z]*)$/,
     /suppository/,
     /pessary|vaginal/,
   ],
   [
-    /^(ваг|вагин.*|овул.*|глоб|глобули|песар.*|vag|vaginal)$/,
+    /^(ваг|вагин.*|ов|овул.*|глоб|глобули|песар.*|vag|vaginal)$/,
     /vaginal|pessary/,
   ],
   [/^(нос|наз|назал|назал[ен]+|назални|nas|nasal)$/, /nasal/],
   [
-    /^(очи|очн[аи]|очен|колир|офт|офталм.*|eye|coll|collyr[a-z]*|o(ph|f)th?|o(ph|f)th?alm[a-z]*)$/,
+    /^(очи|очн[аи]|очен|кол|колир|офт|офталм.*|eye|coll|collyr[a-z]*|o(ph|f)th?|o(ph|f)th?alm[a-z]*)$/,
     /eye/,
   ],
   [/^(уши|ушни|ear|auric[a-z]*|otic)$/, /\bear/],

@@ -21,8 +21,34 @@ const withSpoonMended = (figures, { strengthFigures: [dose, ...others] }) => {
     : figures;
 };
 
+/** `ЕНАП HL 20 ТБЛ. 20/12.5МГ` says its first strength twice. */
+const withoutEcho = figures =>
+  figures.length > 2 &&
+  !figures[0].unit &&
+  figures[1].unit &&
+  figures[0].value === figures[1].value
+    ? figures.slice(1)
+    : figures;
+
+/** The `500МГ` of tablets of 500 000 IU, or the `12МГ` of a cold remedy's 12.2 mg. */
+const withSlipMended = (figure, { strengthFigures, product }) => {
+  const isMeant = ({ value, unit }) =>
+    unit === 'iu'
+      ? value === figure.value * 1000
+      : !product.rxRequired && value > 5 && Math.round(value) === figure.value;
+  const meant =
+    figure.unit === 'mg' &&
+    !figure.per &&
+    !strengthFigures.some(({ value }) => value === figure.value) &&
+    strengthFigures.find(each => !each.per && isMeant(each));
+  return meant ? { ...meant, isMended: true } : figure;
+};
+
 /** A listing's figures, with what they imply for this product. */
-export const figuresFor = ({ figures }, profile, content) => {
+export const figuresFor = (listing, profile, content) => {
+  const figures = withoutEcho(listing.figures).map(figure =>
+    withSlipMended(figure, profile),
+  );
   if (profile.isOralLiquid) {
     return withSpoonMended(figures, profile);
   }

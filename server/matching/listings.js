@@ -40,9 +40,15 @@ const loadEvidence = async (client, eik, listings) => {
 
 /**
  * Adds `packId` and `cause` to each of a company's `{code, name, barcode, nationalNumber}`, and
- * stores nothing. A listing that omits its barcode or number keeps the one that it had.
+ * stores nothing. A listing that omits its barcode or number keeps the one that it had. `priceOf`
+ * is asked only about the few listings that a price may settle.
  */
-export const matchListings = async (client, company, listings) => {
+export const matchListings = async (
+  client,
+  company,
+  listings,
+  priceOf = ({ priceMinor }) => priceMinor,
+) => {
   const { matchText, packIdByNationalNumber } = await currentRegisters(client);
   const evidence = await loadEvidence(client, company.eik, listings);
   const byText = await mapInTurns(listings, ({ name }) => matchText(name));
@@ -61,6 +67,7 @@ export const matchListings = async (client, company, listings) => {
         known,
         byText: byText[at],
         chain,
+        price: () => priceOf(listing),
       }),
     };
   });
@@ -123,7 +130,9 @@ const rematch = async (client, stored) => {
 /** Matches stored listings again: all, or those with one of `names` or its barcode. A transaction's last step. */
 export const rematchListings = async (client, names = null) => {
   const { rows } = await client.query(
-    `SELECT eik, chain, code, name, barcode, pack_id AS "packId" FROM listings
+    `SELECT eik, chain, code, name, barcode, pack_id AS "packId",
+            (SELECT min(median_minor) FROM listing_prices WHERE listing_id = id) AS "priceMinor"
+     FROM listings
      WHERE $1::text[] IS NULL OR name = ANY($1)
         OR barcode IN (SELECT barcode FROM listings WHERE name = ANY($1))`,
     [names],

@@ -1,3 +1,4 @@
+import { wordsOf } from '@neven/domain/text/fold';
 import { addTo, distinct } from '../collections.js';
 import { mapInTurns } from '../mapInTurns.js';
 import { strengthKey } from '../medicines/quantities.js';
@@ -7,11 +8,17 @@ import { isAmong, runsOf, skeletonOf } from './compareNames.js';
 import { MAKER_MEANINGS, otherNamesOf } from './makers.js';
 import { figuresOf, potenciesIn, readFigures } from './readFigures.js';
 import { readWords } from './readWords.js';
-import { isFlavour, meaningOf, VARIANT_MEANINGS } from './vocabulary.js';
+import {
+  isFlavour,
+  isSugarFree,
+  meaningOf,
+  VARIANT_MEANINGS,
+} from './vocabulary.js';
 
 const FEWEST_OF_A_LARGE_COMPANY = 12;
 // A maker's shorter marks, such as DS, also name variants.
 const SHORTEST_MAKER = 6;
+const SHORTEST_FORM_TERM = 4;
 const DAY_AND_NIGHT = ['day', 'night'].map(meaningOf);
 
 const wordsIn = text => readWords(readFigures(text).rest);
@@ -22,6 +29,8 @@ const readName = remembered(name => {
   const words = wordsIn(name);
   return { words, runs: runsOf(words) };
 });
+
+const stemOf = text => text.replace(/(?<=.{5})(ен|н?[аио])$/, '');
 
 const spell = words => words.map(word => word.meaning).join(' ');
 
@@ -95,6 +104,7 @@ const profileOf = product => {
     hasPotency: /^\d+ ?CH$/.test(product.strength),
     isInjected: /injection|infusion/.test(product.form),
     isLiquid: /solution|syrup|drop|spray|liquid|suspension/.test(product.form),
+    isProlonged: /prolonged|modified/.test(product.form),
     isDrops: /drop/.test(product.form),
     isNasal: /nasal/.test(product.form),
     isOralLiquid: /syrup|^oral (solution|suspension)/.test(product.form),
@@ -152,6 +162,17 @@ export const indexProfiles = async products => {
     ...holders.flat(),
     ...[...MAKER_MEANINGS].filter(name => name.length >= SHORTEST_MAKER),
   ]);
+  const nameWords = new Set(profiles.flatMap(profile => profile.nameWords));
+  const formTerms = distinct(
+    profiles.flatMap(({ product }) =>
+      wordsOf(`${product.form} ${product.formBg ?? ''}`),
+    ),
+  );
+  const isFormTerm = remembered(
+    text =>
+      text.length >= SHORTEST_FORM_TERM &&
+      formTerms.some(term => term.startsWith(stemOf(text))),
+  );
   const brands = distinct(names.map(({ words }) => words[0].meaning));
   const profilesNamedIn = ({ runs }) =>
     distinct(runs.flatMap(run => byBrand.get(skeletonOf(run.meaning)) ?? []));
@@ -173,12 +194,20 @@ export const indexProfiles = async products => {
     isVariantOf: (profile, { meaning }) =>
       VARIANT_MEANINGS.has(meaning) ||
       brandOf(profile).some(other => other.nameWords.includes(meaning)),
+    hasWord: ({ meaning }) =>
+      nameWords.has(meaning) || companyWords.has(meaning),
+    /** Whether the registers describe forms with this word, or with one that it shortens. */
+    isFormTerm: ({ text }) => isFormTerm(text),
     isCompany: ({ meaning }) =>
       MAKER_MEANINGS.has(meaning) || productsByCompany.has(meaning),
     isLargeCompany: ({ meaning }) =>
       MAKER_MEANINGS.has(meaning) ||
       productsByCompany.get(meaning)?.length >= FEWEST_OF_A_LARGE_COMPANY,
     profilesNamedIn,
+    comesSugarFree: profile =>
+      kinOf(profile).some(other =>
+        other.names.some(({ words }) => words.some(isSugarFree)),
+      ),
     comesInFlavours: profile =>
       kinOf(profile).some(
         other =>

@@ -28,7 +28,7 @@ const SHORTENED_FIRST_WORD = /^[^a-zа-я]*[a-zа-я]{5,}\./;
 const NUMBER_AFTER_SIZE =
   /(?:[xх] ?\d+|\d ?(?:бр|мл|гр?))(?![a-zа-я])[^\d+]*(?<![xх×*№] ?)[ (]\d{1,4}[^\da-zа-я%]*$/;
 // The widths at which shops' software cuts a name off.
-const FIELD_WIDTHS = [30, 40, 50];
+const FIELD_WIDTHS = [30, 40, 48, 50];
 
 /** A lone digit is a shelf mark, unless it comes first or among strengths: `КОНКОР 5`, `20/10/5`. */
 const isShelfMark = ({ value, unit }, text) =>

@@ -5,7 +5,7 @@ import { replacePhrases } from './phrases.js';
 import { BODY_PART, PURPOSE_WORD } from './purposes.js';
 import { FILLER_WORD, meaningOf } from './vocabulary.js';
 
-const describe = remembered(text => ({
+export const describeWord = remembered(text => ({
   text,
   meaning: meaningOf(text),
   isFiller: FILLER_WORD.test(text),
@@ -17,7 +17,7 @@ const isVitaminC = (word, before = '', after = 'x') =>
   word === 'с' &&
   (before.startsWith('вит') ||
     /^(форте|[xх])$/.test(after) ||
-    (describe(after).form && !after.startsWith('удълж')));
+    (describeWord(after).form && !after.startsWith('удълж')));
 
 /** A purpose runs from its preposition to the next form. The nose of `при запушен нос` is no form. */
 const markPurposes = words => {
@@ -43,4 +43,4 @@ const spellOut = text =>
 
 /** The telling words of a text that has no figures, as `{text, meaning, form, isPurpose}`. */
 export const readWords = text =>
-  markPurposes(spellOut(text).map(describe)).filter(word => !word.isFiller);
+  markPurposes(spellOut(text).map(describeWord)).filter(word => !word.isFiller);

@@ -10,6 +10,8 @@ const NOISE = [
   /(?<=купро)[ -]?94/,
   /(?<=[xх] ?\d+ (?:.* )?)[(/]?(?:(?![xхndд])[a-zа-я]-?\d{1,3}|\d{3,}(?=\/))[)/]?$/,
   /\S*inn:.*$/,
+  // The insurance fund's code.
+  /(?<![a-z])[a-z]f\d{3}(?!\d)/,
   /\*{2,}|[®™©]/g,
   // One box is no count of tablets.
   /(?<![a-zа-я\d])(?:[xх] ?)?1 ?(?:оп|опак[а-я]*|кут[а-я]*)(?![а-я])/,
@@ -35,6 +37,8 @@ const RESPELLINGS = [
   // An Х after the brand that counts nothing is the H of Lorista H.
   [/^([^a-zа-я]*[а-я]+)[ -]х (?=тб|таб|\d+ ?(?:мг|\/\d))/, '$1 h '],
   [/(?<![а-я])р[-/](?:в?о)?р(?![а-я])/g, 'разтвор'],
+  // One wholesaler marks Химакс with its first letter: `СПИРТ 70% 1Л Х`.
+  [/(?<=\d ?(?:мл|л|кг|гр?)[ ./)]+)х(?![а-я.])(?=\D*$)/, 'химакс'],
   // Apart from the form, a Ф is Forte.
   [
     /(?<![а-я])(?:ф\.(?:т|тбл?|табл?)(?![а-я])|(?<=[а-я]{3} )т\.|(?<!\d)т\.(?= ?[\dxх*]))/,
@@ -50,6 +54,7 @@ const RESPELLINGS = [
   [/(?<=\d\d ?)(?:дз|доз|dos|d)(?![a-zа-я])/g, 'д'],
   [/(?<=мг ?\/ ?)мг/g, 'мл'],
   [/(?<=\d ?)литра/g, 'л'],
+  [/(?<=експекторанс )[кn] ?(?=5)/, '№'],
   [/(?<=\d ?)(?:°|градуса)/g, '%'],
   [/(?<=\d ?)(?:[мi]\.[еu]\.?|единици)(?![a-zа-я])/g, 'iu'],
   [/(?<=\d ?)мкгр|(?<=\d ?)микрогр(?![а-я])/g, 'мкг'],
@@ -69,10 +74,15 @@ const unmixScripts = text =>
     return cyrillic && !/[a-z]/.test(cyrillic) ? cyrillic : word;
   });
 
-/** Typists write О for 0 and З for 3, and leave the space out of `АНАЛГИНтабл`. */
+// `100МЛГАЛЕН`, but not the units `МГР` and `МЛН`.
+const WORD_AFTER_UNIT =
+  /(?<=\d ?(?:мк?г|мл|кг))(?!р(?![а-я])|н(?![а-я])|рд|рам)(?=[а-я])|(?<=\dгр?)(?!р|од|ад|ан|ел|ам)(?=[а-я]{2})/gi;
+
+/** Typists write О for 0 and З for 3, and leave spaces out, as in `АНАЛГИНтабл`. */
 const mendTyping = name =>
   name
     .replace(/(?<=[А-Я]{4})(?=[а-я]{2})/g, ' ')
+    .replace(WORD_AFTER_UNIT, ' ')
     .replace(/(?<=[ .xх])З(?=[ОO\d]+ ?(?:м[гл]|бр|$))/gi, '3')
     .replace(/(?<=\d)[ОO]+(?=м[гл]|гр|бр|[^a-zа-я]|$)/gi, letters =>
       '0'.repeat(letters.length),

@@ -3,9 +3,11 @@ import { soundOf } from '@neven/domain/text/sound';
 const FILLERS = [
   'за|с|със|и|в|във|се|от|на|при|против|срещу|for|with|and|of|the|in|x|х',
   // Packaging.
-  'бр|броя|бройки|оп|опак.*|кут|кутия|туба|бл|блистер[аи]?|бутилка|буркан|стъкл.*|пластм.*|pvc|помпа|дозатор|диспенсер|дозиращ[а]?|дозиран|доз|апликатор|капкомер|мерителна|чашка|лъжичка|предв|предварително|напълн.*|pre|filled|prefilled',
+  'blisters?|bottle|бр|броя|бройки|оп|опак.*|кут|кутия|туба|бл|блистер[аи]?|бутилка|буркан|стъкл.*|пластм.*|pvc|помпа|дозатор|диспенсер|дозиращ[а]?|дозиран|доз|апликатор|капкомер|капачка|мерителна|чашка|лъжичка|предв|предварително|нап|напълн.*|монодоз[аи]|еднокр.*|дози|кашон|pre|filled|prefilled',
   // What most forms are.
-  'film|coated|hard|soft|gastro|resistant|release|oral|os|obd|gr|ns|cutaneous|medicated|compressed|фил|филм|филмир.*|обв.*|меки|мек|мека|течни|тв|твърд[аи]?|желатинови|прес|пресов.*|пер|перор.*|орал.*|стом|стомаш|стомашно(уст.*)?|гастрорез.*|ентеросолв.*|уст|уста|устата|устна|устойч.*|лигавица|кожа|кож(ен|н[аи])|дентален|венци|дерм|дермал|дермал(ен|н[аио])|рект|ректал.*|осв|освоб.*|приложение|употреба|външн[оа]',
+  'fc|film|coated|hard|soft|gastro|resistant|release|oral|os|obd|gr|ns|cutaneous|medicated|compressed|фил|филм|филмир.*|обв.*|меки|мек|мека|течни|тв|твърд[аи]?|желатинови|прес|пресов.*|пер|перор.*|орал.*|стом|стомаш|стомашно(уст.*)?|гастрорез.*|ентеросолв.*|уст|уста|устата|устна|устойч.*|лигавица|кожа|кож(ен|н[аи])|дентален|венци|дерм|дермал|дермал(ен|н[аио])|рект|ректал.*|осв|освоб.*|приложение|употреба|пиене|впр|впръс.*|външн[оа]',
+  // The solvent in the box, and the box's colour.
+  'разтворител|(син|жълт|зелен|червен|оранжев|лилав|розов)[аио]?',
   // Praise.
   'нов[аои]?|new|формула|леч|лечеб.*|медицински|безцветен|обезбол.*|болкоуспок.*|противо(възп|гъб|алерг|вирус|кашл).*|антисептич.*|отхрачващ.*|слабителн.*|хомеопат.*|тривал.*|действие|action|екшън|вкус|аромат|flavou?r',
   // Where it was made.
@@ -19,7 +21,7 @@ export const FILLER_WORD = new RegExp(`^(${FILLERS.join('|')})$`);
 
 /** A substance's salt, in Bulgarian or in pharmacists' Latin. */
 export const SALT =
-  /^((хидрохлор|hydrochlor)[a-zа-я]*|hcl|сулф|сулфат|натрий|малеат|тартрат|бе[зс]илат|фумарат)$/;
+  /^((хидрохлор|hydrochlor)[a-zа-я]*|hcl|хидрохл|сулф|сулфат|натрий|na|малеат|тартрат|бе[зс]илат|фумарат)$/;
 
 /** Words of the supplements, devices and cosmetics that share a brand with a medicine. */
 export const NOT_MEDICINE =
@@ -27,7 +29,7 @@ export const NOT_MEDICINE =
 
 // Each line is one meaning, in the spellings of shops and of both registers.
 const VARIANTS =
-  `kids kid children child деца детски детска детско pediatric педиатрик дет дец кидс кид
+  `kids kid children child деца детски детска детско pediatric педиатрик педиатричен дет дец кидс кид
   junior юноши джуниър джуниор юниор
   baby бебе бебета бейби кърмачета
   adults adult възрастни възр
@@ -35,7 +37,7 @@ const VARIANTS =
   strawberry ягода
   lemon лимон
   honey мед
-  mint peppermint мента минт ментови
+  mint peppermint menta мента минт ментови
   menthol ментол
   cherry череша вишна
   raspberry малина
@@ -62,7 +64,7 @@ const VARIANTS =
   express експрес
   rapid рапид
   ultra ултра
-  complex комплекс
+  complex комплекс компл
   intensive интензив intense интенз интенс
   liquid ликвид ликуид
   cough кашлица
@@ -76,6 +78,8 @@ const VARIANTS =
 const meaningByWord = new Map(
   VARIANTS.flatMap(words => words.map(word => [word, soundOf(words[0])])),
 );
+
+export const VARIANT_WORDS = [...meaningByWord.keys()];
 
 /** The meaning of a word that marks a variant, such as `деца` or `kids`. */
 export const variantOf = word => meaningByWord.get(word);
@@ -115,6 +119,15 @@ const SUGAR_FREE = ['sugar', 'free'].map(meaningOf);
 export const isSugarFree = word => SUGAR_FREE.includes(word.meaning);
 
 export const isFlavour = word => FLAVOURS.has(word.meaning);
+
+const PLAIN_KINDS = ['emulgel', 'liquid', 'classic'].map(meaningOf);
+
+const STRONGER_KINDS = ['forte', 'max', 'double', 'intensive'].map(meaningOf);
+
+export const marksStrongerKind = word => STRONGER_KINDS.includes(word.meaning);
+
+export const isOftenOmitted = word =>
+  isFlavour(word) || PLAIN_KINDS.includes(word.meaning);
 
 const AUDIENCES = new Map([
   [meaningOf('adults'), 'adults'],

@@ -9,8 +9,10 @@ import {
 } from './vocabulary.js';
 
 const PROSE_WORDS = 3;
-// Shorter words are marks, such as the ZOK of Betaloc.
-const SHORTEST_ODD_WORD = 5;
+const SHORTEST_LONG_WORD = 5;
+
+/** So short a word may mark another product, as the ZOK of Betaloc does. */
+const longestMarkOf = ({ product }) => (product.rxRequired ? 3 : 2);
 
 /** How many of the listing's form words a register's form only tolerates. Infinity if one rules it out. */
 const formDoubt = (words, text) => {
@@ -54,9 +56,12 @@ const weighSpelling = (name, profile, listing, index) => {
   const leadsTitle =
     missing.length === 0 && !lacksMaker && !extra.includes(listing.words[0]);
   const unknown = unexplained.filter(
-    word => !audienceOf(word) && !isCompany(word, listing, index),
+    word =>
+      !audienceOf(word) &&
+      !isCompany(word, listing, index) &&
+      !(index.isFormTerm(word) && !index.isVariant(word)),
   );
-  const long = unknown.filter(word => word.text.length >= SHORTEST_ODD_WORD);
+  const long = unknown.filter(word => word.text.length >= SHORTEST_LONG_WORD);
   // A web shop's title may praise the goods: `против пърхот и себореен дерматит`.
   const isProse = leadsTitle && long.length >= PROSE_WORDS;
   // A purpose that no rule knows may be a cosmetic's, so the strength must vouch for it.
@@ -69,8 +74,12 @@ const weighSpelling = (name, profile, listing, index) => {
   // `ПУЛМИКОРТ РЕСПУЛИ`: a word that no register uses, which may yet be on the box.
   const oddWord =
     leadsTitle && !isProse
-      ? long.find(
-          word => word.isInName && !word.isPurpose && !index.isVariant(word),
+      ? unknown.find(
+          word =>
+            word.isInName &&
+            !word.isPurpose &&
+            !index.isVariant(word) &&
+            word.text.length > longestMarkOf(profile),
         )
       : undefined;
 
@@ -140,6 +149,7 @@ const weighSpelling = (name, profile, listing, index) => {
       unexplained.some(isForeign),
     needsStrength:
       isProse ||
+      Boolean(oddWord) ||
       oddPurposes.length > 0 ||
       borrowed.length > 0 ||
       // Some shops put the form inside the name: `ОТРИВИН спрей БРИЙД КЛИЙН`.
@@ -155,6 +165,7 @@ const weighSpelling = (name, profile, listing, index) => {
       Number(lacksMaker),
       looseForms,
       remarks.length + omittedForms + Number(explained.isMakerApart),
+      Number(comparison.isShortened),
     ],
   };
 };

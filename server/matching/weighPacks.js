@@ -2,6 +2,8 @@ import { compareFigures } from './compareFigures.js';
 import { amountOf, concentrationOf } from '../medicines/quantities.js';
 import { byDoubt, weighName } from './weighName.js';
 
+const SPECIAL_TABLET = /(dispersible|effervescent) tablet/;
+
 const shareBrand = (a, b) =>
   a.names.some(name =>
     b.names.some(other => name.words[0].meaning === other.words[0].meaning),
@@ -57,6 +59,11 @@ const compareWithPacks = (named, all, listing) =>
       return { pack, named, figures };
     });
 
+/** A shop that writes `ТАБЛ` would say so if they were effervescent, or melted in the mouth. */
+const isSpecialFormUnsaid = ({ profile }, { words }) =>
+  SPECIAL_TABLET.test(profile.product.form) &&
+  words.some(({ form }) => form?.fits.test('tablet'));
+
 const isNamedProduct = ({ named, figures }) =>
   !named.isRuledOut &&
   !omitsIngredient(named, figures) &&
@@ -104,6 +111,7 @@ export const weighPacks = (listing, index) => {
           Number(named.profile.isInjected && !mayBeInjected),
           Number(isUnpriced),
           Number(!figures.size),
+          Number(isSpecialFormUnsaid(named, listing)),
         ],
       };
     })

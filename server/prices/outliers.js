@@ -25,14 +25,15 @@ const medianOfChains = points =>
     }),
   );
 
+export const mostLegalPrice = ceilingMinor =>
+  ceilingMinor ? Math.floor((ceilingMinor * 11) / 10) : Infinity;
+
 /**
  * The prices that are believed for a pack: from a third of its median to three times it, and at
  * most 10% over its ceiling. `listings` are `{chain, shopCount, lowest, median, highest}`.
  */
 export const boundsOf = (listings, ceilingMinor) => {
-  const mostLegal = ceilingMinor
-    ? Math.floor((ceilingMinor * 11) / 10)
-    : Infinity;
+  const mostLegal = mostLegalPrice(ceilingMinor);
   const points = listings.flatMap(pricePointsOf);
   const legal = points.filter(({ value }) => value <= mostLegal);
   const medianMinor =

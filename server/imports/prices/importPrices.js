@@ -72,7 +72,12 @@ const takeFile = async (client, read, report) => {
         : describeEmptiness(report),
     );
   }
-  const matched = await matchListings(client, company, read.listings);
+  const matched = await matchListings(
+    client,
+    company,
+    read.listings,
+    ({ offers }) => offers.summarise().median_minor,
+  );
   if (!isKnownPharmacy && !looksLikePharmacy(matched)) {
     return {
       skipped: 'not a pharmacy: few of its goods are registered medicines',
