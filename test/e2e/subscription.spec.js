@@ -1,3 +1,4 @@
+import { storeRecords } from './support/cache.js';
 import { expect, test } from './support/fixtures.js';
 import {
   button,
@@ -89,4 +90,28 @@ test("a store outage and an empty restore don't end the subscription", async ({
   await expect(page.getByRole('alert')).toHaveText('Абонаментът е активен.');
   await relaunchIntoLab(page);
   await expect(button(page, 'Ново изследване')).toBeEnabled();
+});
+
+test("the paywall hides neither storage that fails nor a report that can't be read", async ({
+  page,
+}) => {
+  await storeRecords(page, { labReports: [{ id: 'damaged' }] });
+  await page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      if (!window.isMended && key.startsWith('record:labReports:')) {
+        throw new DOMException('The disk has failed', 'UnknownError');
+      }
+      return get.call(this, key);
+    };
+  });
+  await relaunchIntoLab(page);
+  await expect(
+    shownText(page, 'Не можем да прочетем данните ви'),
+  ).toBeVisible();
+
+  await page.evaluate(() => (window.isMended = true));
+  await press(page, 'Опитай отново');
+  await expect(shownText(page, '1 запис не може да се прочете')).toBeVisible();
+  await expect(button(page, 'Ново изследване')).toBeDisabled();
 });

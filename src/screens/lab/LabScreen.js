@@ -16,7 +16,9 @@ const LabScreen = () => {
   if (unready) {
     return <UnreadScreen title={t('common.tabs.lab')} collection={unready} />;
   }
-  return entitlement.isActive || reports.records.length > 0 ? (
+  // The paywall would hide that there are reports which can't be read.
+  const hasReports = reports.records.length + reports.damagedCount > 0;
+  return entitlement.isActive || hasReports ? (
     <LabHome reports={reports} isEntitled={entitlement.isActive} />
   ) : (
     <Paywall />
