@@ -140,6 +140,30 @@ test("a chain's changes", async t => {
   );
 
   await t.test(
+    "keep a known out from the state's file, when later files omit it",
+    async () => {
+      const renamed = { ...analgin, name: `${ANALGIN_20} *`, price: '1.99' };
+      await importRows(LINDEN, [renamed, panadol], minutesAgo(90));
+      await sendFile([analgin, panadol], 60);
+      await send([{ stock: 0 }], 55);
+      assert.equal((await sendFile([panadol], 50)).counts.withdrawn, 1);
+      await assertServed(['199 out']);
+
+      await send([{ stock: 5 }], 52);
+      await importRows(LINDEN, [{ ...renamed, price: '2.05' }, panadol]);
+      assert.equal((await sendFile([panadol], 40)).counts.withdrawn, 0);
+      await assertServed(['205 out']);
+      const { skipped } = await sendFile([{ ...panadol, shop: 'Нов' }], 35);
+      assert.match(skipped, /withdraw 1 of the company's 1 offers/);
+
+      await sendFile([{ ...analgin, stock: 5 }, panadol], 30);
+      await assertServed(['210 in_stock']);
+      await send([{ stock: 1 }], 20);
+      await assertServed(['210 low']);
+    },
+  );
+
+  await t.test(
     "give way to the state's file once the feed has died",
     async () => {
       await sendFile([analgin], 15 * 24 * 60);

@@ -69,6 +69,35 @@ export const carryOver = async (client, file, previous) => {
   }
 };
 
+/**
+ * A feed's file often omits what is sold out. Withdrawn, such an offer would come back as the
+ * state's, of unknown stock, so it stays out at the state's price. The two may name the pack differently.
+ */
+export const keepSoldOut = async (client, file, previous, stateFile) => {
+  const { rows } = await client.query(
+    `WITH omitted AS MATERIALIZED (
+       SELECT listing_id, shop_id FROM offers AS known
+       WHERE file_id = $1 AND stock = 'out' AND NOT EXISTS (
+         SELECT FROM offers WHERE (file_id, listing_id, shop_id) = ($2, known.listing_id, known.shop_id) OFFSET 0
+       )
+     )
+     INSERT INTO offers
+     SELECT $2, state.listing_id, state.shop_id, price_minor, priced_at, $4, 'out', true
+     FROM omitted, LATERAL (
+       SELECT array_agg(same.id) AS ids FROM listings JOIN listings AS same USING (pack_id, eik)
+       WHERE listings.id = omitted.listing_id
+     ) AS pack, LATERAL (
+       SELECT * FROM offers WHERE file_id = $3 AND listing_id = ANY(ids) AND shop_id = omitted.shop_id OFFSET 0
+     ) AS state
+     WHERE omitted.shop_id = ANY($5) AND NOT EXISTS (
+       SELECT FROM offers WHERE file_id = $2 AND listing_id = ANY(ids) AND shop_id = omitted.shop_id OFFSET 0
+     )
+     ON CONFLICT DO NOTHING RETURNING listing_id, shop_id`,
+    [previous.id, file.id, stateFile.id, file.priced_at, file.shop_ids],
+  );
+  await summariseOffers(client, file.id, rows);
+};
+
 /** Gives the state's new prices to the offers of which the feed has told only the stock. */
 export const lendStatePrices = async (client, stateFile, feedFile) => {
   const { rows } = await client.query(

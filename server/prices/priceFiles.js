@@ -3,7 +3,7 @@ import { inTransaction, lock } from '../database/transaction.js';
 import { Refusal } from '../refusal.js';
 import { announceFile } from './announce.js';
 import { updateBounds } from './bounds.js';
-import { carryOver, lendStatePrices } from './carryOver.js';
+import { carryOver, keepSoldOut, lendStatePrices } from './carryOver.js';
 
 /** A transaction in which nobody else changes a company's offers. A dry run is undone at its end. */
 export const changingCompany = (db, { eik, isDryRun }, work) =>
@@ -69,6 +69,12 @@ const announceCompany = async (client, eik, packs) => {
 export const publishFile = async (client, file, { current, held }) => {
   if (current) {
     await carryOver(client, file, current);
+  }
+  if (current && file.source === 'feed') {
+    const state = await findFiles(client, file.eik, 'state');
+    if (state.current) {
+      await keepSoldOut(client, file, current, state.current);
+    }
   }
   const packs = await packsInFiles(client, [file.id, current?.id]);
   for (const outdated of [current, held]) {

@@ -169,6 +169,19 @@ test('a price file', async t => {
     },
   );
 
+  await t.test('is held when most of its prices would be', async () => {
+    await importRows(LINDEN, range(0.8));
+    for (const factor of [100, 0.1]) {
+      assert.match(
+        (await importRows(LINDEN, range(0.8 * factor))).skipped,
+        /over three times the last ones, or under a third/,
+      );
+    }
+    assert.equal(await count('pack_offers'), 30);
+    const fewWrong = [...range(80).slice(0, 5), ...range(0.8).slice(5)];
+    assert.equal((await importRows(LINDEN, fewWrong)).counts.held, 5);
+  });
+
   await t.test(
     'is held when its prices all move by the rate of the lev',
     async () => {

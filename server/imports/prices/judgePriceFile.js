@@ -4,6 +4,7 @@ import { medianOfSorted } from '../../prices/median.js';
 const LEVA_PER_EURO = 1e6 / levaToEuroMinor(1e6);
 const LEVA_TOLERANCE = 0.15;
 const LEVA_SHARE = 0.8;
+const MOST_MOVE = 3;
 // Other companies' prices differ anyway, so it takes more of them to tell.
 const FEWEST_COMPARED = { own: 2, market: 20 };
 
@@ -16,12 +17,18 @@ const movedByLeva = (ratios, fewest) =>
       ratios.length * LEVA_SHARE,
   );
 
+/** Each such price would be held, which would drop the chain's offers as surely as omitting them. */
+const movedOutOfBounds = ratios =>
+  ratios.length >= FEWEST_COMPARED.market &&
+  ratios.filter(ratio => Math.max(ratio, 1 / ratio) > MOST_MOVE).length * 2 >
+    ratios.length;
+
 const breaksMostCeilings = ratios =>
   ratios.length >= FEWEST_COMPARED.market &&
   ratios.filter(ratio => ratio > 1).length >= ratios.length * LEVA_SHARE;
 
 /** Compares with the company's last prices or, where it has too few, with the ceilings and everyone's prices. */
-const findCurrencyMistake = async (client, file) => {
+const findUnitMistake = async (client, file) => {
   const { rows } = await client.query(
     `SELECT fresh.median_minor::float / (
               SELECT median_minor FROM current_listings AS own
@@ -45,9 +52,27 @@ const findCurrencyMistake = async (client, file) => {
   if (kind === 'market' && breaksMostCeilings(ratiosTo('ceiling'))) {
     return 'nearly all its prices are over their legal ceilings, as if they were in leva';
   }
+  if (kind === 'own' && movedOutOfBounds(ratios)) {
+    return 'most of its prices are over three times the last ones, or under a third of them';
+  }
   return movedByLeva(ratios, FEWEST_COMPARED[kind])
     ? `its prices are about ${medianOfSorted(ratios).toFixed(2)} times ${kind === 'own' ? 'the last ones' : "other pharmacies'"}, as if leva and euro were mixed up`
     : null;
+};
+
+// These outlive the files that omit them. Counted, they would pile up until a sound file was held.
+const KEPT_SOLD_OUT = "has_state_price AND stock = 'out'";
+
+const countKeptSoldOut = async (client, { id, source }) => {
+  if (source === 'state') {
+    return 0;
+  }
+  const { rows } = await client.query(
+    `SELECT count((SELECT pack_id FROM listings WHERE id = listing_id))::integer
+     FROM offers WHERE file_id = $1 AND ${KEPT_SOLD_OUT}`,
+    [id],
+  );
+  return rows[0].count;
 };
 
 /** By pack and shop, so that a renamed product is not taken for a withdrawn one. */
@@ -57,7 +82,7 @@ const countWithdrawn = async (client, file, previous) => {
               SELECT count(*) FROM (
                 SELECT shop_id FROM unnest(old_ids) AS id, LATERAL (
                   SELECT * FROM offers WHERE (file_id, listing_id) = ($1, id) OFFSET 0
-                ) AS offer WHERE greatest(priced_at, stocked_at) <= $3
+                ) AS offer WHERE greatest(priced_at, stocked_at) <= $3 AND NOT (${KEPT_SOLD_OUT})
                 EXCEPT SELECT shop_id FROM unnest(new_ids) AS id, LATERAL (
                   SELECT shop_id FROM offers WHERE (file_id, listing_id) = ($2, id) OFFSET 0
                 ) AS offer
@@ -73,7 +98,11 @@ const countWithdrawn = async (client, file, previous) => {
      ) AS pack`,
     [previous.id, file.id, file.priced_at],
   );
-  return rows[0];
+  const [{ before, withdrawn }] = rows;
+  return {
+    before: before - (await countKeptSoldOut(client, previous)),
+    withdrawn,
+  };
 };
 
 /** How many offers a stored file would withdraw, and why it must be held, if it must. */
@@ -86,6 +115,6 @@ export const judgePriceFile = async (client, file, previous) => {
     heldCause:
       previous?.priced_at && withdrawn * 2 > before
         ? `it would withdraw ${withdrawn} of the company's ${before} offers`
-        : await findCurrencyMistake(client, file),
+        : await findUnitMistake(client, file),
   };
 };
