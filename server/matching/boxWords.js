@@ -4,7 +4,7 @@ const ON_THE_BOX = [
   [/^nurofen junior .*suspension/, 'форте'],
   [/^voltaren .*gel$/, 'емулгел'],
   [/^(voltaren emulgel.*|almiral)\|gel$/, '', '1%'],
-  [/^voltaren forte\|/, 'часа', '12'],
+  [/^voltaren forte\|/, 'часа лесно отваряне отваряща', '12'],
   [/^voltaren forte\|/, '', '2%'],
   [/^voltaren\|.*plaster/, 'часа', '24'],
   [/^analgin chin\|/, '', '200 mg/50 mg'],
@@ -37,10 +37,8 @@ const ON_THE_BOX = [
   [/^okitask/, '', '40 mg'],
   [/^fortrans\|/, '', '74 g'],
   [/^dentinox\|/, 'n н'],
-  [/^otrivin menthol/, 'евкалипт'],
   [/^strepsils? intensive.*spray/, 'директ'],
   [/^clarinase/, 'репетабс'],
-  [/^mig for children/, '', '400'],
   [/^trittico\|/, 'ac ас'],
 ];
 
@@ -64,6 +62,7 @@ const ALSO_SOLD_AS = [
   [/^magnesium diasporal direct\|/, 'диаспорал директ'],
   [/^solutio pyoctanini galen/, 'пиоктанин гален фарма'],
   [/^aspirin complex hot/, 'аспирин комплекс хот'],
+  [/^otrivin menthol/, 'отривин ментол евкалипт'],
   [/^microlax\|/, 'микролакс'],
   // These went by the brand alone.
   [/^diclac max\|/, 'диклак'],

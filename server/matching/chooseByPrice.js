@@ -9,9 +9,12 @@ const WHOLE_BOX_SHARE = 0.6;
 
 const ceilingOf = ({ pack }) => pack.ceilingMinor;
 
-/** A small maker may sell with no state price, and then no ceiling rules it out. */
-const isUnpricedMaker = ({ named }) =>
-  named.lacksMaker && !named.profile.isPriced;
+/** A price proves nothing of goods that may be another maker's, or no medicine at all. */
+const isSurelyNamed = ({ named, figures }) =>
+  !named.lacksMaker &&
+  !named.hasUnknownWord &&
+  named.looseForms === 0 &&
+  !figures.hasUnchecked;
 
 /**
  * Of the packs that a text fits equally, the dearest, with the prices that only a whole box of it
@@ -19,7 +22,7 @@ const isUnpricedMaker = ({ named }) =>
  */
 export const chooseByPrice = (allowed, weighed, listing) => {
   const tied = allowed.filter(each => byDoubt(each, allowed[0]) === 0);
-  if (!tied.every(ceilingOf) || allowed.some(isUnpricedMaker)) {
+  if (!tied.every(each => ceilingOf(each) && isSurelyNamed(each))) {
     return undefined;
   }
   const [dearest, ...cheaper] = tied.toSorted(

@@ -35,14 +35,12 @@ const match = await createMatcher(
     Diclonal|Диклонал|Diclofenac|M01AB05|solution for injection|75 mg/3 ml|5 of 3 ml
     Sinusal|Синусал|Paracetamol|N02BE51|tablet|650 mg/60 mg/20 mg/4 mg|12
     Rivanol VT|Риванол ВТ|Ethacridine|D08AA01|cutaneous solution|0.1%|1 of 100 ml|Софарма АД
-    Rivanol Chemax|Риванол Химакс|Ethacridine|D08AA01|cutaneous solution|0.1%|1 of 100 ml|Химакс Фарма ЕООД
-    Rivanol Kupro|Риванол Купро|Ethacridine|D08AA01|cutaneous solution|0.1%|1 of 100 ml|Купро ЕООД`).map(
+    Rivanol Chemax|Риванол Химакс|Ethacridine|D08AA01|cutaneous solution|0.1%|1 of 100 ml|Химакс Фарма ЕООД`).map(
     product => ({
       ...product,
       packs: product.packs.map(pack => ({
         ...pack,
-        ceilingMinor: CEILINGS[pack.id] ?? null,
-        nationalNumbers: CEILINGS[pack.id] ? pack.nationalNumbers : [],
+        ceilingMinor: CEILINGS[pack.id],
       })),
     }),
   ),
@@ -72,7 +70,7 @@ test('a price tells a box from a piece, and a cut count from a true one', () => 
   assert.equal(packAt('СИНУСАЛ ТАБЛ. Х 1', 1100), null);
 });
 
-test('a price settles neither a contradiction nor a maker with no ceiling', () => {
+test('a price settles neither a contradiction nor an unnamed maker', () => {
   assert.equal(packAt('ГРИПАЛ САШЕ Х 20', 650), null);
   assert.equal(packAt('ДИКЛОНАЛ АМП 75МГ НА БРОЙ', 190), null);
   assert.equal(packAt('РИВАНОЛ 0.1% 100МЛ', 190), null);

@@ -1,7 +1,8 @@
 import { sizeOf } from './compareFigures.js';
-import { audienceOf } from './vocabulary.js';
+import { audienceOf, isInhaler } from './vocabulary.js';
 import { byDoubt } from './weighName.js';
 
+const VITAMIN_OR_MINERAL = /^(A1[12]|B03B)/;
 // Pharmacies open these boxes and sell them by the piece.
 const SOLD_SINGLY = /ampoule|vial|sachet|syringe|bottle|tube|patch|piece/;
 
@@ -48,6 +49,31 @@ const readsPlainer = ({ named, figures, isUnpriced }, best) =>
   figures.size !== false &&
   (figures.size || (figures.strength && !best.figures.strength));
 
+/** Shops write `СИМБИКОРТ ИНХ.` for the Turbuhaler as for the aerosol. */
+const omitsOnlyInhaler = ({ named: { missing }, figures, isUnpriced }) =>
+  !isUnpriced &&
+  figures.strength &&
+  missing.length > 0 &&
+  missing.every(isInhaler);
+
+/** Supplements go by the same plain names as these medicines. */
+const mayBeSupplement = ({
+  named: { lacksMaker, lacksVariant, missing, profile },
+  figures,
+}) =>
+  (lacksMaker || lacksVariant) &&
+  !profile.isInjected &&
+  VITAMIN_OR_MINERAL.test(profile.product.atcCode) &&
+  !(figures.strength && figures.size && missing.every(profile.isMaker));
+
+/** A supplement may share an unsold medicine's name, but not its form and strength too. */
+const isUnsoldNamesake = ({ named, figures, isUnpriced }) =>
+  isUnpriced &&
+  (named.missing.length > 0 ||
+    (named.looseForms > 0 &&
+      !figures.strength &&
+      named.profile.product.rxRequired));
+
 const isMeasured = ({ pack }) => sizeOf(pack).count === 1;
 
 /** A better-named product that lacks this size. `15МЛ` tells nothing against one that comes in tablets. */
@@ -73,6 +99,7 @@ export const doubtAbout = ([best, ...rivals], weighed, listing) => {
       rival =>
         byDoubt(best, rival) === 0 ||
         (isUnpriced && !rival.isUnpriced) ||
+        omitsOnlyInhaler(rival) ||
         (rival.named.looseForms < named.looseForms && !rival.isUnpriced) ||
         (isAudienceGuessed &&
           rival.named !== named &&
@@ -101,12 +128,7 @@ export const doubtAbout = ([best, ...rivals], weighed, listing) => {
   ) {
     return 'the name has an unknown word';
   }
-  // A supplement may share an unsold medicine's name, but not its form and strength too.
-  return isUnpriced &&
-    (named.missing.length > 0 ||
-      (named.looseForms > 0 &&
-        !figures.strength &&
-        named.profile.product.rxRequired))
+  return mayBeSupplement(best) || isUnsoldNamesake(best)
     ? 'the name is incomplete'
     : null;
 };

@@ -90,7 +90,10 @@ const asContentByWeight = (figure, { profile, content }) => {
     return false;
   }
   const units = `${unit} ${content.unit}`;
-  const isMislabelled = units === 'ml ml' && product.packs.length === 1;
+  const isMislabelled =
+    units === 'ml ml' &&
+    product.packs.length === 1 &&
+    (profile.isDrops || product.rxRequired);
   const [less, more] = [value, content.amount].sort((a, b) => a - b);
   const isSyrupWeighed =
     product.form === 'syrup' &&

@@ -69,12 +69,19 @@ export const FORM_WORDS = [
     /^(?!.*(spray|powder|granule)).*solution|^oral (suspension|emulsion)/,
   ],
   [
-    /^(амп|ампул.*|инж|инжекц.*|инф|инфуз.*|шпр|шприц|спринц.*|банка|pfs|amp|ampoules?|inj|injection|infusion)$/,
+    /^(амп|ампул.*|инж|инжекц.*|инф|инфуз.*|шпр|шприц|банка|amp|ampoules?|inj|injection|infusion)$/,
     /injection|infusion/,
     /solution|nebuli|implant/,
   ],
+  [/^(спринц.*|pfs)$/, /injection|infusion/, /solution|implant/, /^(?!pen)/],
   [
-    /^(писалк[аи]|пис|pens?|солостар|solostar|флекстъч|flextouch|к[ув]икпен|kwikpen)$/,
+    /^((моно)?дози)$/,
+    /^(?!.*(injection|tablet))/,
+    undefined,
+    /piece|sachet|dose/,
+  ],
+  [
+    /^(писалк[аи]|пис|pens?|солостар|solostar|флекстъч|flextouch|к(у|в|иу)и?кпен|kwikpen)$/,
     /injection/,
     undefined,
     /pen|dose/,

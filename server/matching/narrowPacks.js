@@ -25,6 +25,7 @@ const isElaborationOf = (longer, plain) =>
 const isStrongerKindOf = (stronger, plain) =>
   byDoubt(stronger, plain) === 0 &&
   stronger.named.missing.some(marksStrongerKind) &&
+  !plain.named.hasUnknownWord &&
   plain.named.missing.every(isOftenOmitted);
 
 const OUTRANKED = [isCrateOf, isElaborationOf, isStrongerKindOf];

@@ -211,7 +211,8 @@ export const indexProfiles = async products => {
     comesInFlavours: profile =>
       kinOf(profile).some(
         other =>
-          other.strength === profile.strength &&
+          other.strengthFigures[0]?.value ===
+            profile.strengthFigures[0]?.value &&
           other.names.some(({ words }) => words.some(isFlavour)),
       ),
     /** Whether this is the only syrup, or the only drops, of its brand that has a state price. */

@@ -29,6 +29,7 @@ const NUMBER_AFTER_SIZE =
   /(?:[xх] ?\d+|\d ?(?:бр|мл|гр?))(?![a-zа-я])[^\d+]*(?<![xх×*№] ?)[ (]\d{1,4}[^\da-zа-я%]*$/;
 // The widths at which shops' software cuts a name off.
 const FIELD_WIDTHS = [30, 40, 48, 50];
+const CUT_COUNT = / [xх]$/i;
 
 /** A lone digit is a shelf mark, unless it comes first or among strengths: `КОНКОР 5`, `20/10/5`. */
 const isShelfMark = ({ value, unit }, text) =>
@@ -65,7 +66,10 @@ const isPartOfPack = (text, counts) =>
 
 /** Takes a shop's text apart. */
 export const readListing = name => {
-  const text = tidyListing(name).replace(FORMER_LISTING, '');
+  const fillsField = FIELD_WIDTHS.includes(name.length);
+  const text = tidyListing(
+    fillsField ? name.replace(CUT_COUNT, '') : name,
+  ).replace(FORMER_LISTING, '');
   const { rest: withoutCounts, counts, isSum, isMultiplied } = readCounts(text);
   const { figures, rest } = readFigures(withoutCounts);
   const words = placeWords(readWords(rest), text);
@@ -92,7 +96,7 @@ export const readListing = name => {
     potencies: potenciesIn(text),
     isBundle: BUNDLE.test(text) || SECOND_ARTICLE.test(text),
     isPartOfPack: isPartOfPack(text, counts),
-    fillsField: FIELD_WIDTHS.includes(name.length),
+    fillsField,
     lastDigits: /\d+$/.exec(name)?.[0],
   };
 };

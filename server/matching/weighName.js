@@ -4,15 +4,16 @@ import { isColdOrCough } from './purposes.js';
 import {
   audienceOf,
   isNeverOmitted,
+  meaningOf,
   NOT_MEDICINE,
   VARIANT_MEANINGS,
 } from './vocabulary.js';
 
+// A brand's Intensive has another substance, so only the strength shows that it is meant.
+const INTENSIVE = meaningOf('intensive');
 const PROSE_WORDS = 3;
-const SHORTEST_LONG_WORD = 5;
-
-/** So short a word may mark another product, as the ZOK of Betaloc does. */
-const longestMarkOf = ({ product }) => (product.rxRequired ? 3 : 2);
+// Shorter words are marks, such as the ZOK of Betaloc.
+const SHORTEST_ODD_WORD = 5;
 
 /** How many of the listing's form words a register's form only tolerates. Infinity if one rules it out. */
 const formDoubt = (words, text) => {
@@ -61,7 +62,7 @@ const weighSpelling = (name, profile, listing, index) => {
       !isCompany(word, listing, index) &&
       !(index.isFormTerm(word) && !index.isVariant(word)),
   );
-  const long = unknown.filter(word => word.text.length >= SHORTEST_LONG_WORD);
+  const long = unknown.filter(word => word.text.length >= SHORTEST_ODD_WORD);
   // A web shop's title may praise the goods: `против пърхот и себореен дерматит`.
   const isProse = leadsTitle && long.length >= PROSE_WORDS;
   // A purpose that no rule knows may be a cosmetic's, so the strength must vouch for it.
@@ -74,12 +75,8 @@ const weighSpelling = (name, profile, listing, index) => {
   // `ПУЛМИКОРТ РЕСПУЛИ`: a word that no register uses, which may yet be on the box.
   const oddWord =
     leadsTitle && !isProse
-      ? unknown.find(
-          word =>
-            word.isInName &&
-            !word.isPurpose &&
-            !index.isVariant(word) &&
-            word.text.length > longestMarkOf(profile),
+      ? long.find(
+          word => word.isInName && !word.isPurpose && !index.isVariant(word),
         )
       : undefined;
 
@@ -112,10 +109,9 @@ const weighSpelling = (name, profile, listing, index) => {
     return (
       (word.isInName && word !== oddWord) ||
       (text.length > 1 && index.isVariant(word) && !borrowed.includes(word)) ||
+      (name.isUnregistered && (text.length > 2 || /[а-я]/.test(text))) ||
       (text.length > 2 &&
-        (lacksMaker ||
-          name.isUnregistered ||
-          (missing.length > 0 && word.isInTitle)))
+        (lacksMaker || (missing.length > 0 && word.isInTitle)))
     );
   };
 
@@ -139,6 +135,7 @@ const weighSpelling = (name, profile, listing, index) => {
     lacksMaker,
     looseForms,
     audience: unexplained.map(audienceOf).find(Boolean),
+    hasUnknownWord: unknown.length > 0,
     hasOddWord: Boolean(oddWord),
     needsSize: missing.length > 0 && unknown.some(word => word.text.length > 2),
     isRuledOut:
@@ -149,12 +146,12 @@ const weighSpelling = (name, profile, listing, index) => {
       unexplained.some(isForeign),
     needsStrength:
       isProse ||
-      Boolean(oddWord) ||
       oddPurposes.length > 0 ||
       borrowed.length > 0 ||
       // Some shops put the form inside the name: `ОТРИВИН спрей БРИЙД КЛИЙН`.
       long.some(word => word.isInTitle && !word.isPurpose) ||
       profile.hasPotency ||
+      missing.some(word => word.meaning === INTENSIVE) ||
       (lacksVariant && profile.product.rxRequired) ||
       (unexplained.some(word => mayNameChildrens(word, profile, index)) &&
         !listing.words.some(word => audienceOf(word) && !extra.includes(word))),

@@ -60,7 +60,12 @@ const compareWithPacks = (named, all, listing) =>
     });
 
 /** A shop that writes `ТАБЛ` would say so if they were effervescent, or melted in the mouth. */
-const isSpecialFormUnsaid = ({ profile }, { words }) =>
+const isSpecialFormUnsaid = (
+  { profile, hasUnknownWord, looseForms },
+  { words },
+) =>
+  !hasUnknownWord &&
+  looseForms === 0 &&
   SPECIAL_TABLET.test(profile.product.form) &&
   words.some(({ form }) => form?.fits.test('tablet'));
 

@@ -24,10 +24,14 @@ const match = await createMatcher(
     Gripal Coldmax|Грипал Колдмакс|Paracetamol|N02BE51|powder for oral solution|1000 mg/12.2 mg|10
     Metalgin|Металгин|Metamizole|N02BB02|oral drops, solution|500 mg/ml|1 of 20 ml
     Mycostin|Микостин|Nystatin|A07AA02|tablet|500 000 IU|20
-    Tussin|Тусин|Ketotifen|R06AX17|syrup|0.2 mg/ml|1 of 125 ml
+    Tussin|Тусин|Cefaclor|J01DC04|syrup|0.2 mg/ml|1 of 125 ml
     Bronchal|Бронхал|Thyme|R05CA10|syrup|5 g/100 g|1 of 150 ml
     Gynelle|Гинел|Desogestrel|G03AA09|tablet|150 µg|21;63
     Uragel with Lidocaine|Урагел с лидокаин|Lidocaine|N01BB52|gel|2%|1 of 12 g
+    Budecort|Будекорт|Budesonide|R03BA02|pressurised inhalation, suspension|160 µg|1 of 120 doses
+    Budecort Turbuhaler|Будекорт Турбухалер|Budesonide|R03BA02|inhalation powder|160 µg|1 of 120 doses
+    Lacrimol|Лакримол|Hypromellose|S01XA20|eye drops, solution|3 mg/ml|1 of 10 ml
+    Pyridoxine Sopharma|Пиридоксин Софарма|Pyridoxine|A11HA02|tablet|25 mg|20|Софарма АД
     Rivanol VT|Риванол ВТ|Ethacridine|D08AA01|cutaneous solution|0.1%|1 of 100 ml|Софарма АД
     Rivanol Chemax|Риванол Химакс|Ethacridine|D08AA01|cutaneous solution|0.1%|1 of 100 ml|Химакс Фарма ЕООД`),
 );
@@ -51,6 +55,8 @@ testRules(match, {
   'a lone Х after the volume is Химакс': {
     'РИВАНОЛ 0,1% 100МЛ Х': CHEMAX,
     'РИВАНОЛ 0,1% 100МЛ Х 1': null,
+    'РИВАНОЛ 0,1% 100МЛ Х БР': null,
+    'РИВАНОЛ Р-Р, КОЖА 0,1% 100МЛ Х': null,
     'МЕТАЛГИН КАПКИ 20МЛ Х': 'Metalgin 500 mg/ml/1x20',
   },
   'a release mark describes a prolonged form that has no mark of its own': {
@@ -58,17 +64,28 @@ testRules(match, {
     'ЛЕРКА SR 10МГ Х 30': null,
     'ВЕНЛАКС SR 150МГ Х 30': null,
   },
-  'a short unknown word needs the strength, and no second ingredient': {
-    'ДОЛОРИН КУК 400МГ Х 10': DOLORIN,
-    'ДОЛОРИН КУК Х 10': null,
-    'ЛЕРКА АСЕ 10МГ Х 30': null,
-    'ЛЕРКА ДИУР 10МГ/10МГ Х 30': null,
+  'a short unknown word, or one with a second strength, makes another product':
+    {
+      'ДОЛОРИН ФАСТ 400МГ Х 10': null,
+      'ИНДАМОЛ ТЕНЗО 1.5МГ Х 30': 'Indamol 1.5 mg/30',
+      'ИНДАМОЛ ТЕНЗО 1.5МГ/1.5МГ Х 30': null,
+    },
+  'an inhaler, a syringe and single doses are not taken for their kin': {
+    'БУДЕКОРТ ИНХ. 160МКГ 120 ДОЗИ': null,
+    'БУДЕКОРТ АЕРОЗОЛ 160МКГ 120 ДОЗИ': 'Budecort 160 µg/1x120d',
+    'ЛАКРИМОЛ КАПКИ': 'Lacrimol 3 mg/ml/1x10',
+    'ЛАКРИМОЛ КАПКИ МОНОДОЗИ': null,
+  },
+  'a vitamin with no maker may be a supplement': {
+    'ПИРИДОКСИН ТАБЛ': null,
+    'ПИРИДОКСИН ТАБЛ 25МГ Х 20': 'Pyridoxine Sopharma 25 mg/20',
   },
   'the stronger kind of a brand is named, and a whole word beats a shortened one':
     {
       'АРТРОЛАТ ГЕЛ 100Г': 'Artrolat Emulgel 1.16%/1x100',
       'АРТРОЛАТ ГЕЛ 2,32% 100Г': 'Artrolat Forte 2.32%/1x100',
       'ГРИПАЛ КОЛД Х 10': 'Gripal Cold 500 mg/10',
+      'АРТРОЛАТ ГЕЛ 100Г ЧЕРВЕН': null,
       'ФАРИНГАЛ Х 24': null,
     },
   'a figure may be rounded, repeated, or in a wrong unit': {
