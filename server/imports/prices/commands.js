@@ -23,19 +23,36 @@ const whenPriced = (place, givenDate) => {
 };
 
 /** Day by day from the oldest, each with its entry in the history. Every date is checked before the first import. */
-const datedFiles = async function* (db, places, date) {
+const importByDay = (db, places, date) => {
   const maxAgeMs = readMaxAgeMs(process.env);
   const days = groupBy(places, place => whenPriced(place, date));
-  for (const time of [...days.keys()].sort((a, b) => a - b)) {
-    const dated = days.get(time).map(place => withDate(place, time));
-    try {
-      for await (const file of filesAt(dated, filesUnder)) {
-        yield { ...file, pricedAt: new Date(time) };
+  // A reading is slow, and a refusal should not wait for one.
+  const changedDays = new Set();
+
+  const datedFiles = async function* () {
+    for (const time of [...days.keys()].sort((a, b) => a - b)) {
+      const dated = days.get(time).map(place => withDate(place, time));
+      try {
+        for await (const file of filesAt(dated, filesUnder)) {
+          yield { ...file, time };
+        }
+      } finally {
+        if (changedDays.has(time)) {
+          await recordDailyPrices(db, time, maxAgeMs);
+        }
       }
-    } finally {
-      await recordDailyPrices(db, time, maxAgeMs);
     }
-  }
+  };
+
+  return runImports(db, datedFiles(), async ({ time, ...file }) => {
+    const report = await importPrices(db, await withDigest(file), {
+      pricedAt: new Date(time),
+    });
+    if (!report.skipped) {
+      changedDays.add(time);
+    }
+    return report;
+  });
 };
 
 export const addPriceCommands = ({ importCommand, withDatabase }) => {
@@ -47,10 +64,6 @@ export const addPriceCommands = ({ importCommand, withDatabase }) => {
       "the prices' own day, unless a ZIP's name gives it",
     )
     .action(
-      withDatabase((db, places, { date }) =>
-        runImports(db, datedFiles(db, places, date), async file =>
-          importPrices(db, await withDigest(file), { pricedAt: file.pricedAt }),
-        ),
-      ),
+      withDatabase((db, places, { date }) => importByDay(db, places, date)),
     );
 };

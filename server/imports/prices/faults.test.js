@@ -113,7 +113,10 @@ test('the catalogue stays whole', async t => {
   await t.test(
     'when a ZIP is too large, lies about its size or is cut short',
     async () => {
+      await importRows(MINT, allAt('2.00'));
       const before = await served();
+      const daysRead = async () =>
+        (await db.query('SELECT DISTINCT day FROM daily_prices')).rowCount;
       const zip = await zipOf({ [FILE_NAME]: await priceBytes(allAt('1.50')) });
       const run = async bytes => {
         await writeFile(join(folder, 'prices.zip'), bytes);
@@ -129,7 +132,9 @@ test('the catalogue stays whole', async t => {
         assert.match(stderr, message);
       }
       assert.deepEqual(await served(), before);
+      assert.equal(await daysRead(), 0, 'a refusal waited for the history');
       assert.equal((await run(zip)).status, 0);
+      assert.equal(await daysRead(), 1);
       assert.deepEqual(await served(), [{ price_minor: 150, count: 100 }]);
     },
   );
