@@ -165,6 +165,17 @@ test('pulls', async t => {
     },
   );
 
+  await t.test("log in with an address's password", async () => {
+    const zip = await stateZip(2.04, 2.14);
+    published['/closed/2026-05-13.zip'] = response =>
+      response.req.headers.authorization === `Basic ${btoa('neven:p@ss')}`
+        ? response.end(zip)
+        : response.writeHead(401).end();
+    const address = `${site.replace('//', '//neven:p%40ss@')}/closed/{date}.zip`;
+    await pull({ PULL_PRICES_URLS: address });
+    assert.deepEqual(await offers(), ['204 2026-05-13', '214 2026-05-13']);
+  });
+
   await t.test('can be made by the import command', async () => {
     await runCatalogue(
       url,

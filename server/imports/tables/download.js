@@ -20,11 +20,24 @@ export const withDate = (address, time) =>
 export const labelOfAddress = address =>
   unescape(address.replace(/^https?:\/\/([^/]*@)?|[?#].*/gi, ''));
 
+/** `fetch` refuses an address with a password in it, and takes one as a header. */
+const requestFor = address => {
+  const url = new URL(address);
+  const login = unescape(`${url.username}:${url.password}`);
+  url.username = url.password = '';
+  return new Request(url, {
+    headers:
+      login === ':'
+        ? {}
+        : { authorization: `Basic ${Buffer.from(login).toString('base64')}` },
+  });
+};
+
 /** Fetches an address into a temporary file: `{name, path, modifiedAt, remove}`. */
 export const download = async address => {
   const label = labelOfAddress(address);
   try {
-    const response = await fetch(address, {
+    const response = await fetch(requestFor(address), {
       signal: AbortSignal.timeout(PATIENCE_MS),
     });
     if (response.status !== 200) {
