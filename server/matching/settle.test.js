@@ -114,6 +114,7 @@ test('settling listings', async t => {
       ['99999999999', NO_SIZE, 'none'],
       [widest.id, NO_SIZE, '3'],
       [widest.id, NO_SIZE, 'reject'],
+      [widest.id, NO_SIZE, '7'],
     ];
     const report = await importDecisions(
       db,
@@ -131,6 +132,7 @@ test('settling listings', async t => {
       { line: 6, cause: 'no listing has the number "99999999999"' },
       { line: 7, cause: 'the row has no candidate 3' },
       { line: 8, cause: `no price of "${NO_SIZE}" is held` },
+      { line: 9, cause: 'the row has no candidate 7' },
     ]);
     await hasOffers('панадол таблетки', 12, 3);
     await hasOffers('аналгин таблетки', 20, 1);

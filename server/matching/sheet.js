@@ -64,13 +64,16 @@ export const exportDoubts = async db => {
   return { content, count: doubts.length };
 };
 
-/** A candidate's number means the pack that the sheet showed, which today's list may not. */
+/**
+ * A candidate's number means the pack that the sheet showed, which today's list may not.
+ * Any other lone digit is likelier a slip than a national number.
+ */
 const decisionIn = fields => {
   const decision = fields.decision.replace(/[.,]0+$|\s/g, '');
-  if (!CHOICES.includes(decision)) {
+  if (!/^\d$/.test(decision)) {
     return decision;
   }
-  const [, packId] = /\[(\w+)\]$/.exec(fields[decision]) ?? [];
+  const [, packId] = /\[(\w+)\]$/.exec(fields[decision] ?? '') ?? [];
   if (!packId) {
     throw new RowFault(`the row has no candidate ${decision}`);
   }
