@@ -1,5 +1,5 @@
 import { chooseByPrice } from './chooseByPrice.js';
-import { doubtAbout, mayBePiece } from './doubtAbout.js';
+import { doubtAbout, mayBePiece, SIZE_UNSTATED } from './doubtAbout.js';
 import { narrowPacks } from './narrowPacks.js';
 import { weighPacks } from './weighPacks.js';
 
@@ -29,7 +29,7 @@ export const choosePack = (listing, index) => {
     }
     return (
       doubtAbout(fitting, weighed, listing) ??
-      (mayBePiece(fitting[0]) ? 'the pack size is not stated' : null)
+      (mayBePiece(fitting[0]) ? SIZE_UNSTATED : null)
     );
   };
   const cause = causeOf();

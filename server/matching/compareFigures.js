@@ -14,16 +14,19 @@ const wholePackOf = (pack, { hasTwoParts, product: { packs } }) =>
     ? packs.find(other => other !== pack)
     : pack;
 
+/** Whether the count that ends a listing may be the first digits of a larger one. */
+export const mayBeStartOf = (larger, stated, { lastDigits }) =>
+  larger > stated &&
+  String(stated) === lastDigits &&
+  String(larger).startsWith(lastDigits);
+
 /** The `Х 100` of a syrup is its volume, and the `Х 2` that ends a full field may be `Х 24`. */
 const roleOfCount = (stated, against) => {
   const { count, listing } = against;
   if (count === 1 && stated !== 1 && isContent(stated, against)) {
     return { content: stated, isUnitGuessed: true };
   }
-  return listing.fillsField &&
-    count > stated &&
-    String(stated) === listing.lastDigits &&
-    String(count).startsWith(stated)
+  return listing.fillsField && mayBeStartOf(count, stated, listing)
     ? { isCountCut: true }
     : { count: stated };
 };

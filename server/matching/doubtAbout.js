@@ -1,19 +1,19 @@
-import { sizeOf } from './compareFigures.js';
+import { mayBeStartOf, sizeOf } from './compareFigures.js';
 import { audienceOf, isInhaler } from './vocabulary.js';
 import { byDoubt } from './weighName.js';
+
+export const SIZE_UNSTATED = 'the pack size is not stated';
 
 const VITAMIN_OR_MINERAL = /^(A1[12]|B03B)/;
 // Pharmacies open these boxes and sell them by the piece.
 const SOLD_SINGLY = /ampoule|vial|sachet|syringe|bottle|tube|patch|piece/;
 
 /** The `Х 10` that ends a full field may be what is left of `Х 100`. */
-const mayBeCutFrom = (other, best, { fillsField, lastDigits }) =>
-  (fillsField || best.isUnpriced) &&
+const mayBeCutFrom = (other, best, listing) =>
+  (listing.fillsField || best.isUnpriced) &&
   other.named === best.named &&
   !other.isUnpriced &&
-  other.pack.size > best.pack.size &&
-  String(best.pack.size) === lastDigits &&
-  String(other.pack.size).startsWith(lastDigits);
+  mayBeStartOf(other.pack.size, best.pack.size, listing);
 
 /** A priced pack of the same name that only a stray word rules out. */
 const isNamesakeOf = (other, best) =>
@@ -120,7 +120,7 @@ export const doubtAbout = ([best, ...rivals], weighed, listing) => {
     (isUnpriced && (!figures.size || figures.isGuessed)) ||
     weighed.some(other => mayBeCutFrom(other, best, listing))
   ) {
-    return 'the pack size is not stated';
+    return SIZE_UNSTATED;
   }
   if (
     (named.hasOddWord && !isOnlyOneSpelledOut(best, weighed)) ||

@@ -1,10 +1,10 @@
-import { wordsOf } from '@neven/domain/text/fold';
 import { addTo, distinct } from '../collections.js';
 import { mapInTurns } from '../mapInTurns.js';
 import { strengthKey } from '../medicines/quantities.js';
 import { remembered } from '../medicines/remembered.js';
 import { boxTextOf } from './boxWords.js';
 import { isAmong, runsOf, skeletonOf } from './compareNames.js';
+import { createFormTermTest } from './formTerms.js';
 import { MAKER_MEANINGS, otherNamesOf } from './makers.js';
 import { figuresOf, potenciesIn, readFigures } from './readFigures.js';
 import { readWords } from './readWords.js';
@@ -18,7 +18,6 @@ import {
 const FEWEST_OF_A_LARGE_COMPANY = 12;
 // A maker's shorter marks, such as DS, also name variants.
 const SHORTEST_MAKER = 6;
-const SHORTEST_FORM_TERM = 4;
 const DAY_AND_NIGHT = ['day', 'night'].map(meaningOf);
 
 const wordsIn = text => readWords(readFigures(text).rest);
@@ -29,8 +28,6 @@ const readName = remembered(name => {
   const words = wordsIn(name);
   return { words, runs: runsOf(words) };
 });
-
-const stemOf = text => text.replace(/(?<=.{5})(ен|н?[аио])$/, '');
 
 const spell = words => words.map(word => word.meaning).join(' ');
 
@@ -163,16 +160,6 @@ export const indexProfiles = async products => {
     ...[...MAKER_MEANINGS].filter(name => name.length >= SHORTEST_MAKER),
   ]);
   const nameWords = new Set(profiles.flatMap(profile => profile.nameWords));
-  const formTerms = distinct(
-    profiles.flatMap(({ product }) =>
-      wordsOf(`${product.form} ${product.formBg ?? ''}`),
-    ),
-  );
-  const isFormTerm = remembered(
-    text =>
-      text.length >= SHORTEST_FORM_TERM &&
-      formTerms.some(term => term.startsWith(stemOf(text))),
-  );
   const brands = distinct(names.map(({ words }) => words[0].meaning));
   const profilesNamedIn = ({ runs }) =>
     distinct(runs.flatMap(run => byBrand.get(skeletonOf(run.meaning)) ?? []));
@@ -196,8 +183,7 @@ export const indexProfiles = async products => {
       brandOf(profile).some(other => other.nameWords.includes(meaning)),
     hasWord: ({ meaning }) =>
       nameWords.has(meaning) || companyWords.has(meaning),
-    /** Whether the registers describe forms with this word, or with one that it shortens. */
-    isFormTerm: ({ text }) => isFormTerm(text),
+    isFormTerm: createFormTermTest(profiles.map(({ product }) => product)),
     isCompany: ({ meaning }) =>
       MAKER_MEANINGS.has(meaning) || productsByCompany.has(meaning),
     isLargeCompany: ({ meaning }) =>

@@ -1,7 +1,7 @@
 import { groupBy } from '../collections.js';
 import { weightedMedian } from './median.js';
 
-const MEDIAN_FACTOR = 3;
+export const MEDIAN_FACTOR = 3;
 // Of two prices far apart, with no ceiling to vouch for either, nothing tells which is wrong.
 const FEWEST_OFFERS_WITHOUT_CEILING = 3;
 // Between as many chains on either side, those with more shops decide.

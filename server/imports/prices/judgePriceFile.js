@@ -1,10 +1,10 @@
 import { levaToEuroMinor } from '@neven/domain/money';
 import { medianOfSorted } from '../../prices/median.js';
+import { MEDIAN_FACTOR } from '../../prices/outliers.js';
 
 const LEVA_PER_EURO = 1e6 / levaToEuroMinor(1e6);
 const LEVA_TOLERANCE = 0.15;
 const LEVA_SHARE = 0.8;
-const MOST_MOVE = 3;
 // Other companies' prices differ anyway, so it takes more of them to tell.
 const FEWEST_COMPARED = { own: 2, market: 20 };
 
@@ -20,7 +20,8 @@ const movedByLeva = (ratios, fewest) =>
 /** Each such price would be held, which would drop the chain's offers as surely as omitting them. */
 const movedOutOfBounds = ratios =>
   ratios.length >= FEWEST_COMPARED.market &&
-  ratios.filter(ratio => Math.max(ratio, 1 / ratio) > MOST_MOVE).length * 2 >
+  ratios.filter(ratio => Math.max(ratio, 1 / ratio) > MEDIAN_FACTOR).length *
+    2 >
     ratios.length;
 
 const breaksMostCeilings = ratios =>

@@ -39,6 +39,10 @@ const KINDS = {
 
 export const isValue = ({ kind }) => ['number', 'bound', 'word'].includes(kind);
 
+/** A unit such as `g/L`, which no everyday word spells by chance. */
+export const isUnitWithSlash = ({ text }) =>
+  text.includes('/') && readUnit(text);
+
 export const pieceOf = (kind, words) => ({ kind, ...spanOf(words) });
 
 export const textPiece = words => ({

@@ -4,7 +4,7 @@ import { advises, statesResult } from './comments.js';
 import { fieldsOf } from './fields.js';
 import { splitFinding } from './findings.js';
 import { lineOf, linesOf, partsOfWord, spanOf, textOf } from './lines.js';
-import { isValue } from './measures.js';
+import { isUnitWithSlash, isValue } from './measures.js';
 import { namesMarker } from './names.js';
 import { inline, splitPhrase } from './phrase.js';
 import { sectionOf } from './sections.js';
@@ -205,9 +205,7 @@ const listsResults = ({ lines, rows }) =>
     ? rows.filter(({ name, value }) => statesResult(name[0], value)).length >=
       Math.min(FEWEST_LISTED, Math.max(rows.length, 2))
     : rows.some(
-        ({ name, unit }) =>
-          name[0]?.isName ||
-          unit.some(({ text }) => text.includes('/') && readUnit(text)),
+        ({ name, unit }) => name[0]?.isName || unit.some(isUnitWithSlash),
       );
 
 /**

@@ -2,6 +2,7 @@ import { readUnit } from '@neven/domain/lab/units';
 import { runsOf } from '../numbers.js';
 import { splitFinding } from './findings.js';
 import { fluidOf } from './fluids.js';
+import { isUnitWithSlash } from './measures.js';
 import { namesMarker } from './names.js';
 import {
   DATE,
@@ -105,7 +106,7 @@ export const withSections = pages => {
             section !== 'treatment' ||
             (name.some(({ isName }) => isName) &&
               unit.some(({ text }) => readUnit(text))) ||
-            unit.some(({ text }) => text.includes('/') && readUnit(text)),
+            unit.some(isUnitWithSlash),
         );
     }),
   );
